@@ -1,0 +1,2 @@
+export const LANGUAGES = ['ja', 'en', 'zh', 'ko', 'es'] as const;
+export type Language = (typeof LANGUAGES)[number];

@@ -1,0 +1,75 @@
+import type { Change } from '@Types/changes';
+import type { ProjectData } from '@Types/projectData';
+import type { Project } from '@Types/records';
+import { groupBy } from '@Utils/collections';
+import isEqual from 'fast-deep-equal';
+
+import { buildCalendar } from './workingCalendar';
+
+interface ProjectRecord {
+  id: string;
+  projectId: string;
+  deleted: boolean;
+}
+
+function applyToRecords<Item extends ProjectRecord>(
+  projectId: string,
+  records: readonly Item[],
+  changes: readonly Change[] | undefined,
+): readonly Item[] {
+  if (!changes) return records;
+  const fieldsById = new Map<string, Partial<Item>>();
+  for (const { id, fields } of changes) {
+    const earlierFields = fieldsById.get(id);
+    fieldsById.set(id, (earlierFields ? { ...earlierFields, ...fields } : fields) as Partial<Item>);
+  }
+
+  const nextRecords: Item[] = [];
+  let hasChanged = false;
+  for (const record of records) {
+    const fields = fieldsById.get(record.id);
+    if (!fields?.deleted) nextRecords.push(fields ? { ...record, ...fields } : record);
+    if (!fields) continue;
+    fieldsById.delete(record.id);
+    hasChanged = true;
+  }
+  for (const [id, fields] of fieldsById) {
+    if (fields.deleted || fields.projectId !== projectId) continue;
+    nextRecords.push({ id, ...fields } as Item);
+    hasChanged = true;
+  }
+  return hasChanged ? nextRecords : records;
+}
+
+/**
+ * Returns `data` after `changes`. A change to an id that `data` lacks adds a record only when it
+ * has this project's `projectId`, so a change that creates or restores one must list every field.
+ */
+export function applyChangesToData(data: ProjectData, changes: readonly Change[]): ProjectData {
+  const { id } = data.project;
+  const changesByType = groupBy(changes, (change) => change.type);
+  const project = (changesByType.get('project') ?? [])
+    .filter((change) => change.id === id)
+    .reduce((record, { fields }) => ({ ...record, ...fields }) as Project, data.project);
+  const calendarExceptions = applyToRecords(
+    id,
+    data.calendarExceptions,
+    changesByType.get('calendarException'),
+  );
+  const hasCalendarChanged =
+    calendarExceptions !== data.calendarExceptions ||
+    !isEqual(project.workWeek, data.project.workWeek);
+
+  return {
+    project,
+    calendar: hasCalendarChanged
+      ? buildCalendar(project.workWeek, calendarExceptions)
+      : data.calendar,
+    calendarExceptions,
+    workTypes: applyToRecords(id, data.workTypes, changesByType.get('workType')),
+    groups: applyToRecords(id, data.groups, changesByType.get('group')),
+    tasks: applyToRecords(id, data.tasks, changesByType.get('task')),
+    dependencies: applyToRecords(id, data.dependencies, changesByType.get('dependency')),
+    assignments: applyToRecords(id, data.assignments, changesByType.get('assignment')),
+  };
+}

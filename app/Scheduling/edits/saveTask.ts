@@ -1,0 +1,95 @@
+import type { Change, RecordFields } from '@Types/changes';
+import type { IsoDate } from '@Types/dates';
+import type { ProjectData } from '@Types/projectData';
+import type { Assignment, Dependency, Task } from '@Types/records';
+import { indexById } from '@Utils/collections';
+
+import { createDeletion, pickChangedFields, requireRecord, requireRow } from './records';
+import { assertSupportedDate } from './validation';
+import { withPropagation } from './withPropagation';
+
+export type PredecessorItem = Pick<Dependency, 'id' | 'fromTaskId' | 'type' | 'lagDays'>;
+export type AssignmentItem = Pick<Assignment, 'id' | 'personName' | 'memberId' | 'hoursPerDay'>;
+
+/**
+ * A list as the form opened with it and as the user left it. Only their difference is written,
+ * which preserves what a sync changed in the meantime. A new item has a new id.
+ */
+export interface ListEdit<Item> {
+  initial: readonly Item[];
+  edited: readonly Item[];
+}
+
+export interface TaskEdit {
+  taskId: string;
+  /** The fields that the user changed. */
+  fields: Partial<
+    Pick<
+      Task,
+      | 'name'
+      | 'start'
+      | 'durationDays'
+      | 'isEndOfDay'
+      | 'workTypeId'
+      | 'groupId'
+      | 'progress'
+      | 'memo'
+    >
+  >;
+  predecessors?: ListEdit<PredecessorItem>;
+  assignments?: ListEdit<AssignmentItem>;
+  today: IsoDate;
+}
+
+function getTaskFields(data: ProjectData, edit: TaskEdit): RecordFields<'task'> {
+  const { taskId, today } = edit;
+  const task = requireRecord(data.tasks, taskId);
+  const displayedTask = { ...task, start: requireRow(data, taskId).start };
+  const fields: RecordFields<'task'> = pickChangedFields(displayedTask, edit.fields);
+  if (fields.start !== undefined) {
+    assertSupportedDate(fields.start);
+    fields.propagatedStart = null;
+  }
+  if (fields.progress !== undefined) {
+    fields.progressDate =
+      task.progressDate && task.progressDate > today ? task.progressDate : today;
+  }
+  return fields;
+}
+
+/** `creationFields` are the fields of a new record that its list item lacks. */
+function diffList<Item extends { id: string }>(
+  type: 'dependency' | 'assignment',
+  records: readonly Item[],
+  listEdit: ListEdit<Item> | undefined,
+  creationFields: RecordFields<'dependency'> | RecordFields<'assignment'>,
+): Change[] {
+  if (!listEdit) return [];
+  const recordsById = indexById(records);
+  const initialItemsById = indexById(listEdit.initial);
+  const editedItemsById = indexById(listEdit.edited);
+  const changes = listEdit.initial
+    .filter(({ id }) => recordsById.has(id) && !editedItemsById.has(id))
+    .map(({ id }) => createDeletion(type, id));
+
+  for (const { id, ...values } of listEdit.edited) {
+    const initialItem = initialItemsById.get(id);
+    if (initialItem && !recordsById.has(id)) continue;
+    const fields = initialItem
+      ? pickChangedFields(initialItem, values)
+      : { ...values, ...creationFields };
+    changes.push({ type, id, fields } as Change);
+  }
+  return changes;
+}
+
+/** Saves the Task Editor's form as one edit. */
+export function saveTask(data: ProjectData, edit: TaskEdit): Change[] {
+  const { taskId, predecessors, assignments } = edit;
+  const baseFields = { projectId: data.project.id, deleted: false };
+  return withPropagation(data, [
+    { type: 'task', id: taskId, fields: getTaskFields(data, edit) },
+    ...diffList('dependency', data.dependencies, predecessors, { ...baseFields, toTaskId: taskId }),
+    ...diffList('assignment', data.assignments, assignments, { ...baseFields, taskId }),
+  ]);
+}

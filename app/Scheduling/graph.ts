@@ -1,0 +1,78 @@
+export const NO_EDGE = -1;
+
+/** Stands for infinity in an `Int32Array`, with room to add an edge weight. */
+export const UNBOUNDED = 1_000_000_000;
+
+/** A weighted directed graph on integer nodes, stored as linked lists of outgoing edges. */
+export class Graph {
+  /** Indexed by node. */
+  readonly firstEdges: Int32Array;
+  private readonly inDegrees: Int32Array;
+  /** Indexed by edge. */
+  readonly nextEdges: number[] = [];
+  readonly targets: number[] = [];
+  readonly weights: number[] = [];
+
+  constructor(nodeCount: number) {
+    this.firstEdges = new Int32Array(nodeCount).fill(NO_EDGE);
+    this.inDegrees = new Int32Array(nodeCount);
+  }
+
+  addEdge(source: number, target: number, weight: number): void {
+    const edge = this.targets.length;
+    this.targets[edge] = target;
+    this.weights[edge] = weight;
+    this.nextEdges[edge] = this.firstEdges[source];
+    this.firstEdges[source] = edge;
+    this.inDegrees[target]++;
+  }
+
+  /** Returns the nodes in topological order, omitting those on or after a cycle. */
+  sortNodes(): number[] {
+    const { firstEdges, nextEdges, targets } = this;
+    const inDegrees = this.inDegrees.slice();
+    const nodeCount = inDegrees.length;
+    const sortedNodes: number[] = [];
+    for (let node = 0; node < nodeCount; node++) {
+      if (inDegrees[node] === 0) sortedNodes.push(node);
+    }
+    for (let index = 0; index < sortedNodes.length; index++) {
+      for (let edge = firstEdges[sortedNodes[index]]; edge !== NO_EDGE; edge = nextEdges[edge]) {
+        if (--inDegrees[targets[edge]] === 0) sortedNodes.push(targets[edge]);
+      }
+    }
+    return sortedNodes;
+  }
+
+  /**
+   * Raises `values` until `values[target] >= values[source] + weight` for every edge. Returns the
+   * lower bound that its incoming edges put on each node, or `-UNBOUNDED` where there is none.
+   */
+  runForwardPass(sortedNodes: readonly number[], values: Int32Array): Int32Array {
+    const { firstEdges, nextEdges, targets, weights } = this;
+    const lowerBounds = new Int32Array(values.length).fill(-UNBOUNDED);
+    for (let index = 0; index < sortedNodes.length; index++) {
+      const node = sortedNodes[index];
+      if (lowerBounds[node] > values[node]) values[node] = lowerBounds[node];
+      const value = values[node];
+      if (value === -UNBOUNDED) continue;
+      for (let edge = firstEdges[node]; edge !== NO_EDGE; edge = nextEdges[edge]) {
+        const bound = value + weights[edge];
+        if (bound > lowerBounds[targets[edge]]) lowerBounds[targets[edge]] = bound;
+      }
+    }
+    return lowerBounds;
+  }
+
+  /** Lowers `values` until `values[source] <= values[target] - weight` for every edge. */
+  runBackwardPass(sortedNodes: readonly number[], values: Int32Array): void {
+    const { firstEdges, nextEdges, targets, weights } = this;
+    for (let index = sortedNodes.length - 1; index >= 0; index--) {
+      const node = sortedNodes[index];
+      for (let edge = firstEdges[node]; edge !== NO_EDGE; edge = nextEdges[edge]) {
+        const bound = values[targets[edge]] - weights[edge];
+        if (bound < values[node]) values[node] = bound;
+      }
+    }
+  }
+}

@@ -1,0 +1,44 @@
+export { applyChangesToData } from './applyChangesToData';
+export { fromDayNumber, toDayNumber } from './dayNumbers';
+export { type CalendarEdit, changeCalendar } from './edits/changeCalendar';
+export { addDependency, changeDependency, deleteDependency } from './edits/dependencyEdits';
+export { type DragMode, type DragResult, dragTask } from './edits/drag';
+export {
+  createDragPreview,
+  type DragPreview,
+  type DragStep,
+  type MovedRow,
+} from './edits/dragPreview';
+export {
+  canRunOutlineCommand,
+  type OutlineCommand,
+  relocateTask,
+  runOutlineCommand,
+} from './edits/outlineEdits';
+export {
+  type AssignmentItem,
+  type ListEdit,
+  type PredecessorItem,
+  saveTask,
+  type TaskEdit,
+} from './edits/saveTask';
+export { ORDER_STEP, type OutlinePosition } from './edits/siblingOrder';
+export { addTask, deleteTask, duplicateTask, type NewTask } from './edits/taskEdits';
+export { withPropagation } from './edits/withPropagation';
+export {
+  computeSchedule,
+  getSchedule,
+  type Schedule,
+  type ScheduleRow,
+  type Span,
+} from './schedule';
+export {
+  computeProjectStatus,
+  countOverdueTasks,
+  isActiveOn,
+  isOverdueOn,
+  type ProjectStatus,
+  type ScheduleSummary,
+  summarizeSchedule,
+} from './status';
+export { buildCalendar, getWorkingCalendar, type WorkingCalendar } from './workingCalendar';

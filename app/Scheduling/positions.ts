@@ -1,0 +1,73 @@
+import type { IsoDate } from '@Types/dates';
+import type { ScheduleInput, ScheduleTask } from '@Types/schedule';
+
+import { UNBOUNDED } from './graph';
+import { buildNetwork, type Network } from './network';
+import { aggregateSummaries } from './outline';
+
+/** The result of the forward pass, in working-day indexes by row. */
+export interface Positions {
+  network: Network;
+  startIndexes: Int32Array;
+  /** Exclusive. */
+  endIndexes: Int32Array;
+  /** The earliest start that predecessors allow; `-UNBOUNDED` for a row without any. */
+  earliestStartIndexes: Int32Array;
+}
+
+/** Returns 1 for an end-of-day milestone, whose index is that of the next working day; else 0. */
+export function getIndexOffset(task: ScheduleTask): number {
+  return task.isEndOfDay && task.durationDays === 0 ? 1 : 0;
+}
+
+export function toStartIndex(network: Network, row: number, start: IsoDate): number {
+  return network.workingCalendar.getIndex(start) + getIndexOffset(network.outline.tasks[row]);
+}
+
+export function toStartDate(network: Network, row: number, startIndex: number): IsoDate {
+  return network.workingCalendar.getDate(startIndex - getIndexOffset(network.outline.tasks[row]));
+}
+
+/** Returns each leaf's index for the later of `start` and `propagatedStart`. */
+export function getStoredStartIndexes(network: Network): Int32Array {
+  const { tasks, descendantCounts } = network.outline;
+  const startIndexes = new Int32Array(tasks.length).fill(-UNBOUNDED);
+  for (let row = 0; row < tasks.length; row++) {
+    if (descendantCounts[row] > 0) continue;
+    const { start, propagatedStart } = tasks[row];
+    const storedStart = propagatedStart && propagatedStart > start ? propagatedStart : start;
+    startIndexes[row] = toStartIndex(network, row, storedStart);
+  }
+  return startIndexes;
+}
+
+/** Starts each leaf at its entry in `minStartIndexes`, or later where a predecessor requires it. */
+export function computePositions(
+  network: Network,
+  minStartIndexes: Int32Array = getStoredStartIndexes(network),
+): Positions {
+  const { outline, rowCount, graph, sortedNodes } = network;
+  const nodeValues = new Int32Array(rowCount * 2).fill(-UNBOUNDED);
+  nodeValues.set(minStartIndexes);
+  const earliestStartIndexes = graph.runForwardPass(sortedNodes, nodeValues).subarray(0, rowCount);
+  const startIndexes = nodeValues.subarray(0, rowCount);
+  aggregateSummaries(outline, startIndexes, Math.min);
+  return { network, startIndexes, endIndexes: nodeValues.subarray(rowCount), earliestStartIndexes };
+}
+
+/** Memoizes `compute` by the identity of `calendar`, `tasks` and `dependencies`. */
+export function memoizeByInput<Result>(
+  compute: (input: ScheduleInput) => Result,
+): (input: ScheduleInput) => Result {
+  const entriesByTasks = new WeakMap<object, Omit<ScheduleInput, 'tasks'> & { result: Result }>();
+  return (input) => {
+    const { calendar, tasks, dependencies } = input;
+    const entry = entriesByTasks.get(tasks);
+    if (entry?.calendar === calendar && entry.dependencies === dependencies) return entry.result;
+    const result = compute(input);
+    entriesByTasks.set(tasks, { calendar, dependencies, result });
+    return result;
+  };
+}
+
+export const getPositions = memoizeByInput((input) => computePositions(buildNetwork(input)));

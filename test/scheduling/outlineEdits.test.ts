@@ -1,0 +1,104 @@
+import {
+  canRunOutlineCommand,
+  ORDER_STEP,
+  relocateTask,
+  runOutlineCommand,
+} from '@Scheduling/index';
+
+import {
+  createChain,
+  createData,
+  createDependency,
+  createTask,
+  expectEditError,
+  getOutline,
+  getRows,
+  TUESDAY,
+} from './fixtures';
+import { createDeepOutlines, formatId } from './largeProjects';
+
+const tasks = [
+  createTask('a'),
+  createTask('b', { parentId: 'a' }),
+  createTask('c', { parentId: 'a' }),
+  createTask('d'),
+];
+const data = createData(tasks);
+
+describe('runOutlineCommand', () => {
+  it.each([
+    ['indent', 'd', ['1 a', '1.1 b', '1.2 c', '1.3 d']],
+    ['indent', 'c', ['1 a', '1.1 b', '1.1.1 c', '2 d']],
+    ['outdent', 'b', ['1 a', '1.1 c', '2 b', '3 d']],
+    ['moveUp', 'c', ['1 a', '1.1 c', '1.2 b', '2 d']],
+    ['moveDown', 'a', ['1 d', '2 a', '2.1 b', '2.2 c']],
+  ])('runs %s on %s', (command, taskId, expectedOutline) => {
+    expect(canRunOutlineCommand(data, taskId, command)).toBe(true);
+    expect(getOutline(data, runOutlineCommand(data, taskId, command))).toEqual(expectedOutline);
+  });
+
+  it.each([
+    ['indent', 'b'],
+    ['outdent', 'a'],
+    ['moveUp', 'b'],
+    ['moveDown', 'c'],
+  ])('has no target for %s on %s', (command, taskId) => {
+    expect(canRunOutlineCommand(data, taskId, command)).toBe(false);
+    expect(runOutlineCommand(data, taskId, command)).toEqual([]);
+  });
+
+  it('refuses to indent a task under its predecessor', () => {
+    expectEditError(() => runOutlineCommand(createChain(), 'b', 'indent'), 'cycle');
+  });
+
+  it('refuses to make a summary of a task with an SS dependency', () => {
+    const dependent = createData(tasks, [createDependency('b', 'd', { type: 'SS' })]);
+    expectEditError(() => runOutlineCommand(dependent, 'c', 'indent'), 'summaryDependencyType');
+  });
+
+  it("keeps the date that its parent's predecessor gave an outdented task", () => {
+    const dependent = createData(tasks, [createDependency('d', 'a')]);
+    expect(getRows(dependent, runOutlineCommand(dependent, 'c', 'outdent')).c.start).toBe(TUESDAY);
+  });
+
+  it('outdents a member of a parent cycle without moving the other', () => {
+    const cyclic = createData([
+      createTask('a', { parentId: 'b' }),
+      createTask('b', { parentId: 'a' }),
+    ]);
+    expect(getOutline(cyclic, runOutlineCommand(cyclic, 'a', 'outdent'))).toEqual(['1 b', '2 a']);
+  });
+});
+
+describe('relocateTask', () => {
+  it('writes only the moved task when an order is free', () => {
+    expect(relocateTask(data, 'd', { parentId: 'a', previousSiblingId: 'b' })).toEqual([
+      { type: 'task', id: 'd', fields: { parentId: 'a', order: ORDER_STEP * 2.5 } },
+    ]);
+  });
+
+  it('changes nothing for the current position', () => {
+    expect(relocateTask(data, 'c', { parentId: 'a', previousSiblingId: 'b' })).toEqual([]);
+  });
+
+  it('refuses a position in its own subtree', () => {
+    expectEditError(
+      () => relocateTask(data, 'a', { parentId: 'b', previousSiblingId: null }),
+      'cycle',
+    );
+  });
+
+  describe('in an outline of 20 levels', () => {
+    const deep = createData([...createDeepOutlines(20).tasks, createTask('leaf')]);
+    const relocateToLevel = (level) =>
+      relocateTask(deep, 'leaf', { parentId: formatId(level - 2), previousSiblingId: null });
+
+    it('accepts level 20', () => {
+      expect(getRows(deep, relocateToLevel(20)).leaf.depth).toBe(19);
+    });
+
+    it('refuses level 21', () => {
+      expectEditError(() => relocateToLevel(21), 'depthLimit');
+    });
+  });
+});

@@ -15,3 +15,18 @@ export function groupBy<Item, Key>(
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
+
+/** Returns a copy of `items` sorted by `order`, then by id. */
+export function sortByOrder<Item extends { id: string; order: number }>(
+  items: readonly Item[],
+): Item[] {
+  return [...items].sort(
+    (left, right) => left.order - right.order || compareText(left.id, right.id),
+  );
+}
+
+/** Compares by code unit, which sorts ids, ISO dates and timestamps. */
+export function compareText(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}

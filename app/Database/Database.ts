@@ -1,0 +1,81 @@
+import type { TypedRecord } from '@Types/changes';
+
+import { migrateDatabase } from './migrateDatabase';
+import { runInTransaction } from './runInTransaction';
+import type { SqlConnection } from './SqlConnection';
+
+export interface Transaction {
+  sql: SqlConnection;
+  /** The device's time at the start of the transaction, in epoch milliseconds. */
+  nowMillis: number;
+  /** The records written so far. Commit listeners receive them. */
+  writtenRecords: TypedRecord[];
+  /** Called after a successful commit, before the next operation starts. */
+  commitCallbacks: (() => void)[];
+}
+
+export type CommitListener = (writtenRecords: readonly TypedRecord[]) => void;
+
+/**
+ * One SQLite file. Reads and writes run one at a time, so that a read never sees an open
+ * transaction. A callback must use the connection that it is given: calling `read` or `write`
+ * inside one would deadlock.
+ */
+export class Database {
+  private readonly listeners = new Set<CommitListener>();
+  private lastOperation: Promise<unknown> = Promise.resolve();
+
+  private constructor(
+    private readonly sql: SqlConnection,
+    private readonly getTime: () => number,
+  ) {}
+
+  static async open(sql: SqlConnection, getTime = (): number => Date.now()): Promise<Database> {
+    try {
+      // With synchronous = FULL, a committed edit also survives a power loss.
+      await sql.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+      await migrateDatabase(sql);
+    } catch (error) {
+      await sql.closeAsync();
+      throw error;
+    }
+    return new Database(sql, getTime);
+  }
+
+  read<Result>(query: (sql: SqlConnection) => Promise<Result>): Promise<Result> {
+    return this.enqueueOperation(() => query(this.sql));
+  }
+
+  /** Runs `work` in one transaction, and notifies the listeners before the next operation. */
+  write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    return this.enqueueOperation(async () => {
+      const transaction: Transaction = {
+        sql: this.sql,
+        nowMillis: this.getTime(),
+        writtenRecords: [],
+        commitCallbacks: [],
+      };
+      const result = await runInTransaction(this.sql, () => work(transaction));
+      this.listeners.forEach((listener) => listener(transaction.writtenRecords));
+      transaction.commitCallbacks.forEach((callback) => callback());
+      return result;
+    });
+  }
+
+  /** Calls `listener` after every commit. Returns a function that unsubscribes. */
+  subscribe(listener: CommitListener): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  close(): Promise<void> {
+    return this.enqueueOperation(() => this.sql.closeAsync());
+  }
+
+  private enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = this.lastOperation.then(operation);
+    // The caller receives the rejection; it must not fail the operations queued after it.
+    this.lastOperation = result.catch(() => undefined);
+    return result;
+  }
+}

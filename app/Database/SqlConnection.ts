@@ -1,0 +1,9 @@
+export type SqlValue = string | number | null;
+
+/** The part of expo-sqlite's `SQLiteDatabase` that the app uses. */
+export interface SqlConnection {
+  execAsync(source: string): Promise<void>;
+  runAsync(source: string, params: SqlValue[]): Promise<unknown>;
+  getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
+  closeAsync(): Promise<void>;
+}

@@ -1,0 +1,112 @@
+import type { Change } from '@Types/changes';
+import { EditError } from '@Types/EditError';
+import type { RecordMap, RecordType } from '@Types/records';
+import { getFieldValue, getProjectId } from '@Utils/records';
+import { EMPTY_TIMESTAMP, type Timestamp } from '@Utils/timestamps';
+
+import { issueTimestamp } from './clock';
+import type { Transaction } from './Database';
+import { type FieldValues, normalizeChanges } from './normalizeChanges';
+import { enqueueEntries, type QueueEntry } from './pendingQueue';
+import { selectStoredRecords, type StoredRecord, writeStoredRecords } from './records';
+import { getFieldDefinitions } from './recordTables';
+
+/** What an edit did to one record. A creation is described as a change of `deleted`. */
+export interface AppliedChange {
+  type: RecordType;
+  id: string;
+  before: FieldValues;
+  after: FieldValues;
+}
+
+interface RecordEdit {
+  type: RecordType;
+  id: string;
+  values: FieldValues;
+  existing: StoredRecord | undefined;
+}
+
+/**
+ * The one way in which a user's edit reaches SQLite: writes the fields, gives each a new
+ * timestamp and queues the records for sync.
+ */
+export async function applyChanges(
+  transaction: Transaction,
+  changes: readonly Change[],
+): Promise<AppliedChange[]> {
+  const editsByType = new Map<RecordType, RecordEdit[]>();
+  for (const [type, valuesById] of normalizeChanges(changes)) {
+    const stored = await selectStoredRecords(transaction.sql, type, [...valuesById.keys()]);
+    editsByType.set(
+      type,
+      [...valuesById].map(([id, values]) => ({ type, id, values, existing: stored.get(id) })),
+    );
+  }
+  const allEdits = [...editsByType.values()].flat();
+  if (allEdits.length === 0) return [];
+
+  const timestamp = await issueTimestamp(transaction, findLatestTimestamp(allEdits));
+  const queueEntries: QueueEntry[] = [];
+  for (const [type, edits] of editsByType) {
+    const storedRecords: StoredRecord[] = [];
+    for (const edit of edits) {
+      const { storedRecord, queueEntry } = stampEdit(edit, timestamp);
+      storedRecords.push(storedRecord);
+      queueEntries.push(queueEntry);
+    }
+    await writeStoredRecords(transaction, type, storedRecords);
+  }
+  await enqueueEntries(transaction.sql, queueEntries);
+  return allEdits.map(describeEdit);
+}
+
+function findLatestTimestamp(edits: readonly RecordEdit[]): Timestamp {
+  let latest = EMPTY_TIMESTAMP;
+  for (const { existing } of edits) {
+    for (const timestamp of Object.values(existing?.timestamps ?? {})) {
+      if (timestamp && timestamp > latest) latest = timestamp;
+    }
+  }
+  return latest;
+}
+
+function stampEdit(
+  edit: RecordEdit,
+  timestamp: Timestamp,
+): { storedRecord: StoredRecord; queueEntry: QueueEntry } {
+  const { type, id, values, existing } = edit;
+  const definitions = getFieldDefinitions(type);
+  const record = existing ? { ...existing.record, ...values } : createRecord(edit);
+  const timestamps = { ...existing?.timestamps };
+  const baseTimestamps: Record<string, Timestamp> = {};
+  for (const field of Object.keys(values)) {
+    if (!definitions[field]) throw new Error(`Record type ${type} has no field ${field}.`);
+    if (definitions[field].isServerOwned) continue;
+    baseTimestamps[field] = timestamps[field] ?? EMPTY_TIMESTAMP;
+    timestamps[field] = timestamp;
+  }
+  return {
+    storedRecord: { record, timestamps },
+    queueEntry: { type, id, projectId: getProjectId(record), baseTimestamps },
+  };
+}
+
+function createRecord({ type, id, values }: RecordEdit): RecordMap[RecordType] {
+  const record: FieldValues = { id, ...values };
+  for (const [field, { defaultValue }] of Object.entries(getFieldDefinitions(type))) {
+    if (field in record) continue;
+    if (defaultValue === undefined) {
+      throw new EditError('recordMissing', `No ${type} has id ${id}; a new one needs ${field}.`);
+    }
+    record[field] = defaultValue;
+  }
+  return record as unknown as RecordMap[RecordType];
+}
+
+function describeEdit({ type, id, values, existing }: RecordEdit): AppliedChange {
+  if (!existing) return { type, id, before: { deleted: true }, after: { deleted: false } };
+  const before = Object.fromEntries(
+    Object.keys(values).map((field) => [field, getFieldValue(existing.record, field)]),
+  );
+  return { type, id, before, after: values };
+}

@@ -1,0 +1,29 @@
+// JSON values that belong to this SQLite file and never sync, such as drafts and the clock.
+import type { SqlConnection } from './SqlConnection';
+
+export async function selectLocalValue<Value>(
+  sql: SqlConnection,
+  key: string,
+): Promise<Value | null> {
+  const [row] = await sql.getAllAsync<{ value: string }>(
+    'SELECT value FROM local_values WHERE key = ?',
+    [key],
+  );
+  return row ? JSON.parse(row.value) : null;
+}
+
+/** Stores `value` under `key`; null removes the key. */
+export async function writeLocalValue(
+  sql: SqlConnection,
+  key: string,
+  value: unknown,
+): Promise<void> {
+  if (value === null) {
+    await sql.runAsync('DELETE FROM local_values WHERE key = ?', [key]);
+    return;
+  }
+  await sql.runAsync('INSERT OR REPLACE INTO local_values VALUES (?, ?)', [
+    key,
+    JSON.stringify(value),
+  ]);
+}

@@ -17,6 +17,7 @@ const UNTRANSPILED_PACKAGES = [
   '@sentry/react-native',
   '@shopify/flash-list',
   'lucide-react-native',
+  'uuid',
 ];
 
 const sharedConfig = {
@@ -34,7 +35,7 @@ function createPhoneProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.mjs$': 'babel-jest' },
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-    setupFilesAfterEnv: ['<rootDir>/test/setUpPhone.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/setUp.ts'],
   };
 }
 

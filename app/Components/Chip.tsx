@@ -1,0 +1,68 @@
+import { RADIUS, SIZE, SPACING } from '@Constants/theme';
+import { useTheme } from '@Hooks/useTheme';
+import type { LucideIcon } from 'lucide-react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  isSelected?: boolean;
+  icon?: LucideIcon;
+}
+
+/** A filter or a suggestion. */
+export function Chip({ label, onPress, isSelected, icon: Icon }: ChipProps): ReactElement {
+  const { colors } = useTheme();
+  const color = isSelected ? colors.background : colors.text;
+  return (
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.surface }]}>
+        {Icon && <Icon size={14} color={color} />}
+        <AppText variant="caption" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+/** A row of chips that scrolls from edge to edge of the screen. */
+export function ChipRow({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: SIZE.touchTarget, maxWidth: 240, justifyContent: 'center' },
+  chip: {
+    minHeight: 35,
+    minWidth: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.sheet,
+  },
+  label: { flexShrink: 1 },
+  row: { flexGrow: 0, flexShrink: 0 },
+  rowContent: { gap: 8, paddingHorizontal: SPACING.page },
+});

@@ -1,0 +1,48 @@
+import { ACCENTS, SIZE } from '@Constants/theme';
+import { useTheme } from '@Hooks/useTheme';
+import type { HexColor } from '@Types/records';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Field } from './Field';
+import { Touchable } from './Touchable';
+
+interface ColorFieldProps {
+  value: HexColor;
+  onChange: (color: HexColor) => void;
+}
+
+export function ColorField({ value, onChange }: ColorFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, getAccent } = useTheme();
+  return (
+    <Field label={t('common.color')}>
+      <View role="radiogroup" style={styles.grid}>
+        {ACCENTS.map(({ name, light: color }) => (
+          <Touchable
+            key={name}
+            role="radio"
+            aria-label={t(`common.colors.${name}`)}
+            aria-checked={color === value}
+            onPress={() => onChange(color)}
+            style={styles.cell}
+          >
+            <View style={[styles.swatch, { backgroundColor: getAccent(color) }]}>
+              {color === value && (
+                <Check size={SIZE.icon} strokeWidth={3} color={colors.background} />
+              )}
+            </View>
+          </Touchable>
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },
+  cell: { width: '16.66%', padding: 4 },
+  swatch: { height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: 13 },
+});

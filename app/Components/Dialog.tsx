@@ -1,0 +1,92 @@
+import { RADIUS, SPACING } from '@Constants/theme';
+import { createStyles } from '@Hooks/useTheme';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+
+interface DialogProps extends PropsWithChildren {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
+  isBusy?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** A question or a short form, open while it is mounted. A tap outside it does not close it. */
+export function Dialog(props: DialogProps): ReactElement {
+  const { title, message, confirmLabel, cancelLabel, onConfirm, onCancel, children } = props;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onCancel}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View style={[styles.dialog, { marginTop: insets.top + SPACING.gap }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            {message ? <AppText tone="secondaryText">{message}</AppText> : null}
+            {children}
+            <View style={styles.buttons}>
+              <Button
+                isCompact
+                variant="secondary"
+                label={cancelLabel ?? t('common.cancel')}
+                onPress={onCancel}
+                style={styles.button}
+              />
+              <Button
+                isCompact
+                variant={props.isDestructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                isDisabled={props.isConfirmDisabled}
+                isBusy={props.isBusy}
+                onPress={onConfirm}
+                style={styles.button}
+              />
+            </View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.gap,
+    backgroundColor: colors.backdrop,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    flexShrink: 1,
+    marginBottom: SPACING.gap,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+  },
+  content: { gap: SPACING.gap, padding: 18 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: 4 },
+  button: { flexGrow: 1, minWidth: '45%' },
+}));

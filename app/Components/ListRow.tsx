@@ -1,0 +1,78 @@
+import { SIZE, SPACING, type Tone } from '@Constants/theme';
+import { useTheme } from '@Hooks/useTheme';
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
+  title: string;
+  subtitle?: string;
+  /** Drawn on a tinted tile. */
+  icon?: LucideIcon;
+  /** Colours the icon and the title, for example for a destructive action. */
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row; null removes it. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+/** A row of a settings list or a menu. */
+export function ListRow(props: ListRowProps): ReactElement {
+  const {
+    title,
+    subtitle,
+    icon: Icon,
+    tone,
+    leading,
+    trailing,
+    onPress,
+    ...touchableProps
+  } = props;
+  const { colors, getTint } = useTheme();
+  const iconColor = colors[tone ?? 'primaryText'];
+  const chevron = onPress && <ChevronRight size={SIZE.icon} color={colors.secondaryText} />;
+  const content = (
+    <>
+      {leading}
+      {Icon && (
+        <View style={[styles.tile, { backgroundColor: getTint(iconColor, 0.14) }]}>
+          <Icon size={SIZE.icon} color={iconColor} />
+        </View>
+      )}
+      <View style={styles.text}>
+        <AppText tone={tone} numberOfLines={3}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" tone="secondaryText">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing === undefined ? chevron : trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable {...touchableProps} onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    paddingVertical: 7,
+  },
+  tile: { width: 38, height: 38, alignItems: 'center', justifyContent: 'center', borderRadius: 12 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+import { SIZE } from '@Constants/theme';
+import { useTheme } from '@Hooks/useTheme';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppTextInput } from './AppTextInput';
+import { FieldBox } from './Field';
+import { IconButton } from './IconButton';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <FieldBox style={styles.box}>
+      <Search size={SIZE.icon} color={colors.secondaryText} />
+      <AppTextInput
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        autoFocus={autoFocus}
+        autoCorrect={false}
+        returnKeyType="search"
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton icon={X} label={t('common.clear')} onPress={() => onChange('')} />
+      )}
+    </FieldBox>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { paddingRight: 2 },
+  input: { flex: 1, minHeight: SIZE.touchTarget },
+});

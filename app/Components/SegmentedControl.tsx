@@ -1,0 +1,64 @@
+import { RADIUS, SIZE } from '@Constants/theme';
+import { createStyles } from '@Hooks/useTheme';
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string>(
+  props: SegmentedControlProps<Value>,
+): ReactElement {
+  const { label, options, value, onChange, style } = props;
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <AppText
+                variant="caption"
+                weight="semibold"
+                tone={isSelected ? 'text' : 'secondaryText'}
+                style={styles.label}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: { flexDirection: 'row', borderRadius: RADIUS.card, backgroundColor: colors.surface },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: SIZE.touchTarget,
+    minWidth: SIZE.touchTarget,
+    padding: 3,
+  },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 9, borderRadius: 12 },
+  selected: { backgroundColor: colors.background },
+  label: { textAlign: 'center' },
+}));

@@ -1,0 +1,41 @@
+import account from './account.json';
+import common from './common.json';
+import dailyReports from './dailyReports.json';
+import fileImport from './fileImport.json';
+import gantt from './gantt.json';
+import instructions from './instructions.json';
+import members from './members.json';
+import navigation from './navigation.json';
+import plan from './plan.json';
+import presets from './presets.json';
+import projectSettings from './projectSettings.json';
+import report from './report.json';
+import settings from './settings.json';
+import sites from './sites.json';
+import sync from './sync.json';
+import taskEditor from './taskEditor.json';
+import today from './today.json';
+import todos from './todos.json';
+import workload from './workload.json';
+
+export const ko = {
+  account,
+  common,
+  dailyReports,
+  fileImport,
+  gantt,
+  instructions,
+  members,
+  navigation,
+  plan,
+  presets,
+  projectSettings,
+  report,
+  settings,
+  sites,
+  sync,
+  taskEditor,
+  today,
+  todos,
+  workload,
+};

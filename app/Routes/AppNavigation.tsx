@@ -1,0 +1,44 @@
+import { ConfirmProvider } from '@Contexts/ConfirmProvider';
+import { useServices } from '@Contexts/RuntimeContext';
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { useTheme } from '@Hooks/useTheme';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+
+import { navigationRef } from './navigationRef';
+import { RootStack } from './RootStack';
+
+export function AppNavigation(): ReactElement {
+  const { linking, lockOrientation, reportError } = useServices();
+  const { colors, isDark } = useTheme();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, isDark],
+  );
+
+  function updateOrientation(): void {
+    const isGantt = navigationRef.getCurrentRoute()?.name === 'Gantt';
+    lockOrientation(isGantt ? 'landscape' : 'portrait').catch(reportError);
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onReady={updateOrientation}
+      onStateChange={updateOrientation}
+    >
+      <ConfirmProvider>
+        <BottomSheetModalProvider>
+          <RootStack />
+        </BottomSheetModalProvider>
+      </ConfirmProvider>
+    </NavigationContainer>
+  );
+}

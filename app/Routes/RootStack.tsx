@@ -1,0 +1,73 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AboutScreen } from '@Screens/About/AboutScreen';
+import { AccountScreen } from '@Screens/Account/AccountScreen';
+import { CategoriesScreen } from '@Screens/Categories/CategoriesScreen';
+import { DailyReportEditorScreen } from '@Screens/DailyReportEditor/DailyReportEditorScreen';
+import { DailyReportsScreen } from '@Screens/DailyReports/DailyReportsScreen';
+import { DuplicateProjectScreen } from '@Screens/DuplicateProject/DuplicateProjectScreen';
+import { EditProjectScreen } from '@Screens/EditProject/EditProjectScreen';
+import { ImportScreen } from '@Screens/FileImport/ImportScreen';
+import { GanttScreen } from '@Screens/Gantt/GanttScreen';
+import { InstructionDetailScreen } from '@Screens/InstructionDetail/InstructionDetailScreen';
+import { InstructionsScreen } from '@Screens/Instructions/InstructionsScreen';
+import { MembersScreen } from '@Screens/Members/MembersScreen';
+import { NewInstructionScreen } from '@Screens/NewInstruction/NewInstructionScreen';
+import { NewProjectScreen } from '@Screens/NewProject/NewProjectScreen';
+import { PlanScreen } from '@Screens/Plan/PlanScreen';
+import { ProjectCalendarScreen } from '@Screens/ProjectCalendar/ProjectCalendarScreen';
+import { ProjectSettingsScreen } from '@Screens/ProjectSettings/ProjectSettingsScreen';
+import { ProjectTodosScreen } from '@Screens/ProjectTodos/ProjectTodosScreen';
+import { ReportScreen } from '@Screens/Report/ReportScreen';
+import { SignInScreen } from '@Screens/SignIn/SignInScreen';
+import { SyncScreen } from '@Screens/SyncStatus/SyncScreen';
+import { TodoEditorScreen } from '@Screens/TodoEditor/TodoEditorScreen';
+import { WorkloadScreen } from '@Screens/Workload/WorkloadScreen';
+import type { ReactElement } from 'react';
+
+import { ProjectGuard } from './Components/ProjectGuard';
+import { MainTabs } from './MainTabs';
+import type { StackParamList } from './types';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+/** iOS's swipe back would compete with scrolling the timeline and dragging a bar. */
+const GANTT_OPTIONS = { gestureEnabled: false, animation: 'fade' } as const;
+
+/** From iOS 26 a swipe back starts anywhere by default, which would compete with the sliders. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
+export function RootStack(): ReactElement {
+  return (
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={({ route, children }) => (
+        <ProjectGuard params={route.params}>{children}</ProjectGuard>
+      )}
+    >
+      <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="NewProject" component={NewProjectScreen} />
+      <Stack.Screen name="EditProject" component={EditProjectScreen} />
+      <Stack.Screen name="DuplicateProject" component={DuplicateProjectScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="Gantt" component={GanttScreen} options={GANTT_OPTIONS} />
+      <Stack.Screen name="DailyReports" component={DailyReportsScreen} />
+      <Stack.Screen name="DailyReportEditor" component={DailyReportEditorScreen} />
+      <Stack.Screen name="Instructions" component={InstructionsScreen} />
+      <Stack.Screen name="InstructionDetail" component={InstructionDetailScreen} />
+      <Stack.Screen name="NewInstruction" component={NewInstructionScreen} />
+      <Stack.Screen name="ProjectTodos" component={ProjectTodosScreen} />
+      <Stack.Screen name="TodoEditor" component={TodoEditorScreen} />
+      <Stack.Screen name="Workload" component={WorkloadScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="Members" component={MembersScreen} />
+      <Stack.Screen name="ProjectSettings" component={ProjectSettingsScreen} />
+      <Stack.Screen name="ProjectCalendar" component={ProjectCalendarScreen} />
+      <Stack.Screen name="Categories" component={CategoriesScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="Plan" component={PlanScreen} />
+    </Stack.Navigator>
+  );
+}

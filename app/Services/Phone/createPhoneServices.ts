@@ -1,0 +1,30 @@
+import { getStringAsync } from 'expo-clipboard';
+import { selectionAsync } from 'expo-haptics';
+import { openDatabaseAsync } from 'expo-sqlite';
+import Storage from 'expo-sqlite/kv-store';
+
+import type { Services } from '../Services';
+import { getCurrentLocation } from './getCurrentLocation';
+import { installRandomValues } from './installRandomValues';
+import { lockOrientation } from './lockOrientation';
+import { PhoneDatePicker } from './PhoneDatePicker';
+import { pickFile } from './pickFile';
+
+export function createPhoneServices(): Services {
+  installRandomValues();
+  return {
+    openDatabase: (fileName) => openDatabaseAsync(fileName),
+    preferenceStorage: {
+      getItem: (key) => Storage.getItemSync(key),
+      setItem: (key, value) => Storage.setItemSync(key, value),
+      removeItem: (key) => Storage.removeItemSync(key),
+    },
+    DatePicker: PhoneDatePicker,
+    lockOrientation,
+    playHapticTick: () => void selectionAsync(),
+    pickFile,
+    readClipboardText: () => getStringAsync(),
+    getCurrentLocation,
+    reportError: (error) => console.error(error),
+  };
+}

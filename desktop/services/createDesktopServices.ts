@@ -1,0 +1,23 @@
+import type { Services } from '@Services/Services';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { DesktopDatePicker } from './DesktopDatePicker';
+import { getCurrentLocation } from './getCurrentLocation';
+import { linking } from './linking';
+import { pickFile } from './pickFile';
+
+export function createDesktopServices(): Services {
+  return {
+    openDatabase: (fileName) => openDatabaseAsync(fileName),
+    preferenceStorage: localStorage,
+    DatePicker: DesktopDatePicker,
+    linking,
+    // A PC window has no orientation and no vibration motor.
+    lockOrientation: async () => undefined,
+    playHapticTick: () => undefined,
+    pickFile,
+    readClipboardText: () => navigator.clipboard.readText(),
+    getCurrentLocation,
+    reportError: (error) => console.error(error),
+  };
+}

@@ -1,0 +1,6 @@
+const createAppConfig = require('../app.config');
+
+module.exports = (context) => ({
+  ...createAppConfig(context),
+  platforms: ['ios', 'android', 'web'],
+});

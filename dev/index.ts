@@ -1,0 +1,14 @@
+import { createPhoneServices } from '@Services/Phone/createPhoneServices';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import { App } from '../App';
+import { createDesktopServices } from '../desktop/services/createDesktopServices';
+import { withSeedChanges } from './withSeedChanges';
+
+const services = withSeedChanges(
+  Platform.OS === 'web' ? createDesktopServices() : createPhoneServices(),
+);
+
+registerRootComponent(() => createElement(App, { services }));

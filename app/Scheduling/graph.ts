@@ -44,6 +44,18 @@ export class Graph {
     return sortedNodes;
   }
 
+  /** Returns the nodes that no cycle leads to, or that lead to no cycle. */
+  findNodesOutsideCycles(): Set<number> {
+    const { firstEdges, nextEdges, targets } = this;
+    const reversedGraph = new Graph(firstEdges.length);
+    for (let node = 0; node < firstEdges.length; node++) {
+      for (let edge = firstEdges[node]; edge !== NO_EDGE; edge = nextEdges[edge]) {
+        reversedGraph.addEdge(targets[edge], node, 0);
+      }
+    }
+    return new Set([...this.sortNodes(), ...reversedGraph.sortNodes()]);
+  }
+
   /**
    * Raises `values` until `values[target] >= values[source] + weight` for every edge. Returns the
    * lower bound that its incoming edges put on each node, or `-UNBOUNDED` where there is none.

@@ -98,8 +98,10 @@ export function buildNetwork({ calendar, tasks, dependencies }: ScheduleInput): 
   let sortedGraph = buildGraph(outline, dependencyEdges);
 
   if (sortedGraph.sortedNodes.length < rowCount * 2) {
-    const acyclicNodes = new Set(sortedGraph.sortedNodes);
-    const candidateEdges = dependencyEdges.filter((edge) => !acyclicNodes.has(edge.source));
+    const acyclicNodes = sortedGraph.graph.findNodesOutsideCycles();
+    const candidateEdges = dependencyEdges.filter(
+      ({ source, target }) => !acyclicNodes.has(source) && !acyclicNodes.has(target),
+    );
     for (const id of findCyclicIds(outline, candidateEdges)) ignoreReasonsById.set(id, 'cycle');
     const acyclicEdges = dependencyEdges.filter((edge) => !ignoreReasonsById.has(edge.id));
     sortedGraph = buildGraph(outline, acyclicEdges);

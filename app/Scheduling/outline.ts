@@ -5,6 +5,8 @@ export const NO_PARENT = -1;
 /** The task tree in depth-first order. Every array is indexed by row. */
 export interface Outline {
   tasks: ScheduleTask[];
+  /** The index of each row's task in the input. */
+  inputIndexes: number[];
   rowsByTaskId: Map<string, number>;
   parentRows: Int32Array;
   depths: Int32Array;
@@ -57,7 +59,8 @@ function sortDepthFirst(tasks: readonly ScheduleTask[], parentIndexes: Int32Arra
 }
 
 export function buildOutline(inputTasks: readonly ScheduleTask[]): Outline {
-  const tasks = inputTasks.filter((task) => !task.deleted);
+  const liveIndexes = [...inputTasks.keys()].filter((index) => !inputTasks[index].deleted);
+  const tasks = liveIndexes.map((index) => inputTasks[index]);
   const rowCount = tasks.length;
   const indexesByTaskId = new Map<string, number>();
   for (let index = 0; index < rowCount; index++) indexesByTaskId.set(tasks[index].id, index);
@@ -71,6 +74,7 @@ export function buildOutline(inputTasks: readonly ScheduleTask[]): Outline {
 
   const sortedIndexes = sortDepthFirst(tasks, parentIndexes);
   const sortedTasks = sortedIndexes.map((index) => tasks[index]);
+  const inputIndexes = sortedIndexes.map((index) => liveIndexes[index]);
   const rowsByIndex = new Int32Array(rowCount);
   const rowsByTaskId = new Map<string, number>();
   const parentRows = new Int32Array(rowCount).fill(NO_PARENT);
@@ -89,7 +93,7 @@ export function buildOutline(inputTasks: readonly ScheduleTask[]): Outline {
     const parentRow = parentRows[row];
     if (parentRow !== NO_PARENT) descendantCounts[parentRow] += descendantCounts[row] + 1;
   }
-  return { tasks: sortedTasks, rowsByTaskId, parentRows, depths, descendantCounts };
+  return { tasks: sortedTasks, inputIndexes, rowsByTaskId, parentRows, depths, descendantCounts };
 }
 
 /** Tests whether `row` is `rootRow` or one of its descendants. */

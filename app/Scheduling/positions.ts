@@ -1,8 +1,8 @@
 import type { IsoDate } from '@Types/dates';
-import type { ScheduleInput, ScheduleTask } from '@Types/schedule';
+import type { ScheduleTask } from '@Types/schedule';
 
 import { UNBOUNDED } from './graph';
-import { buildNetwork, type Network } from './network';
+import type { Network } from './network';
 import { aggregateSummaries } from './outline';
 
 /** The result of the forward pass, in working-day indexes by row. */
@@ -54,20 +54,3 @@ export function computePositions(
   aggregateSummaries(outline, startIndexes, Math.min);
   return { network, startIndexes, endIndexes: nodeValues.subarray(rowCount), earliestStartIndexes };
 }
-
-/** Memoizes `compute` by the identity of `calendar`, `tasks` and `dependencies`. */
-export function memoizeByInput<Result>(
-  compute: (input: ScheduleInput) => Result,
-): (input: ScheduleInput) => Result {
-  const entriesByTasks = new WeakMap<object, Omit<ScheduleInput, 'tasks'> & { result: Result }>();
-  return (input) => {
-    const { calendar, tasks, dependencies } = input;
-    const entry = entriesByTasks.get(tasks);
-    if (entry?.calendar === calendar && entry.dependencies === dependencies) return entry.result;
-    const result = compute(input);
-    entriesByTasks.set(tasks, { calendar, dependencies, result });
-    return result;
-  };
-}
-
-export const getPositions = memoizeByInput((input) => computePositions(buildNetwork(input)));

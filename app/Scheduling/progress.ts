@@ -9,10 +9,10 @@ export function createProgressQuery({
   descendantCounts,
 }: Outline): (startRow: number, endRow: number) => number {
   // Prefix sums: entry `row` covers the rows before it.
-  const durationSums = [0];
-  const weightedProgressSums = [0];
-  const leafCounts = [0];
-  const progressSums = [0];
+  const durationSums = new Float64Array(tasks.length + 1);
+  const weightedProgressSums = new Float64Array(tasks.length + 1);
+  const leafCounts = new Float64Array(tasks.length + 1);
+  const progressSums = new Float64Array(tasks.length + 1);
   for (let row = 0; row < tasks.length; row++) {
     const isLeaf = descendantCounts[row] === 0;
     const durationDays = isLeaf ? tasks[row].durationDays : 0;
@@ -24,7 +24,7 @@ export function createProgressQuery({
   }
 
   return (startRow, endRow) => {
-    const getSum = (sums: number[]): number => sums[endRow] - sums[startRow];
+    const getSum = (sums: Float64Array): number => sums[endRow] - sums[startRow];
     if (getSum(durationSums) > 0) return getSum(weightedProgressSums) / getSum(durationSums);
     return getSum(leafCounts) > 0 ? getSum(progressSums) / getSum(leafCounts) : 0;
   };

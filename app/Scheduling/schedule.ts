@@ -1,15 +1,10 @@
 import type { DateRange, IsoDate } from '@Types/dates';
 import type { Calendar, ScheduleInput } from '@Types/schedule';
 
+import { getPositions, memoizeByInput } from './memoization';
 import { buildNetwork } from './network';
 import { aggregateSummaries, NO_PARENT } from './outline';
-import {
-  computePositions,
-  getIndexOffset,
-  getPositions,
-  memoizeByInput,
-  type Positions,
-} from './positions';
+import { computePositions, getIndexOffset, type Positions } from './positions';
 import { createProgressQuery } from './progress';
 import type { WorkingCalendar } from './workingCalendar';
 

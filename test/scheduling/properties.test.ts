@@ -143,6 +143,12 @@ describe('any edit', () => {
     });
   });
 
+  it('leaves the memoized schedule equal to a fresh computation', () => {
+    assertEditProperty(({ nextData }) => {
+      expect(getSchedule(nextData).rows).toEqual(computeSchedule(nextData).rows);
+    });
+  });
+
   it('is reverted by its inverse changes', () => {
     assertEditProperty(({ data, changes, nextData }) => {
       const recordsById = indexRecords(data);

@@ -2,9 +2,10 @@ import type { Change, RecordFields } from '@Types/changes';
 import type { ProjectData } from '@Types/projectData';
 import type { ScheduleInput } from '@Types/schedule';
 
+import { getPositions } from '../memoization';
 import { isInSubtree } from '../outline';
-import { getPositions, type Positions, toStartDate } from '../positions';
-import type { ScheduleRow } from '../schedule';
+import { type Positions, toStartDate } from '../positions';
+import { getSchedule, type ScheduleRow } from '../schedule';
 import { getSubtreeRows, requireRow } from './records';
 import { assertDayCount } from './validation';
 import { withPropagation } from './withPropagation';
@@ -91,11 +92,12 @@ export function dragTask(
     .filter((row) => !row.isSummary)
     .map((row): Change => ({ type: 'task', id: row.taskId, fields: getDraggedFields(row) }));
   const changes = withPropagation(data, directChanges);
+  const { rowsByTaskId } = getSchedule(data);
   const movedSuccessors = changes
     .slice(directChanges.length)
     .filter(
       ({ type, id, fields }) =>
-        type === 'task' && fields.propagatedStart !== requireRow(data, id).start,
+        type === 'task' && fields.propagatedStart !== rowsByTaskId.get(id)?.start,
     );
   return { ...clampedDrag, changes, movedTaskCount: directChanges.length + movedSuccessors.length };
 }

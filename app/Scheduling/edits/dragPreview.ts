@@ -1,8 +1,9 @@
 import type { ScheduleInput } from '@Types/schedule';
 
 import { UNBOUNDED } from '../graph';
+import { getPositions } from '../memoization';
 import { aggregateSummaries } from '../outline';
-import { getPositions, type Positions } from '../positions';
+import type { Positions } from '../positions';
 import type { ScheduleRow } from '../schedule';
 import { type ClampedDrag, createDragClamp, type DragMode } from './drag';
 import { getSubtreeRows, requireRow } from './records';

@@ -68,7 +68,7 @@ function getRedefinedDependencyIds(changes: readonly Change[]): Set<string> {
   return new Set(redefinitions.map((change) => change.id));
 }
 
-/** Equal keys mean duplicates. Two tasks may have dependencies of several types, such as SS and FF. */
+/** Duplicates have equal keys. Two tasks may be joined by several types, such as SS and FF. */
 export function getDependencyKey({ fromTaskId, toTaskId, type }: Dependency): string {
   return `${type} from ${fromTaskId} to ${toTaskId}`;
 }

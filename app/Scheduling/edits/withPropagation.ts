@@ -4,10 +4,10 @@ import type { ProjectData } from '@Types/projectData';
 
 import { applyChangesToData } from '../applyChangesToData';
 import { UNBOUNDED } from '../graph';
-import { buildNetwork, type Network } from '../network';
+import { getNetwork, getPositions } from '../memoization';
+import type { Network } from '../network';
 import {
   computePositions,
-  getPositions,
   getStoredStartIndexes,
   type Positions,
   toStartDate,
@@ -44,7 +44,8 @@ function findPropagationTargets(
   for (let row = 0; row < rowCount; row++) {
     const { id } = outline.tasks[row];
     if (outline.descendantCounts[row] > 0 || movedTaskIds.has(id)) continue;
-    const previousRow = previousOutline.rowsByTaskId.get(id);
+    const isSameRow = previousOutline.tasks[row]?.id === id;
+    const previousRow = isSameRow ? row : previousOutline.rowsByTaskId.get(id);
     if (previousRow === undefined) continue;
     const wasLeaf = previousOutline.descendantCounts[previousRow] === 0;
     targets.push({
@@ -119,7 +120,7 @@ export function withPropagation(data: ProjectData, directChanges: readonly Chang
   assertNoDuplicateDependency(nextData, changes);
 
   const previous = getPositions(data);
-  const network = buildNetwork(nextData);
+  const network = getNetwork(nextData);
   assertDependencyTasksExist(network, changes);
   assertValidStructure(previous.network, network, changes);
   return addPropagatedStarts(changes, computePropagatedStarts(previous, network, changes));

@@ -44,6 +44,12 @@ describe('sign-in codes', () => {
     expect(server.getMails(user.email)[1].subject).toContain('código');
   });
 
+  it('accepts an address and a code typed in full-width characters', async () => {
+    const code = await server.requestCode('li@example.com');
+    const fullWidthCode = code.replace(/\d/g, (digit) => '０１２３４５６７８９'[digit]);
+    await verifyCode('ｌｉ＠example．com', fullWidthCode).expect(200);
+  });
+
   it('accepts the right code after four wrong ones', async () => {
     const email = createAddress();
     const code = await server.requestCode(email);

@@ -14,7 +14,7 @@ export const codeRequestSchema = z
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
 export const verifyRequestSchema = z
-  .object({ email: emailSchema, code: z.string().trim().length(CODE_LENGTH) })
+  .object({ email: emailSchema, code: z.string().normalize('NFKC').trim().length(CODE_LENGTH) })
   .meta({ id: 'VerifyRequest' });
 export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 

@@ -24,7 +24,14 @@ export const dateTimeSchema = z.iso
   .datetime({ precision: 3 })
   .refine((dateTime) => dateTime >= '0001', 'Expected a year after 0');
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+/** NFKC converts the full-width characters of East Asian keyboards. */
+export const emailSchema = z
+  .string()
+  .normalize('NFKC')
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .check(z.email());
 
 export const localeSchema = z.enum(['ja', 'en', 'zh', 'ko', 'es']).meta({ id: 'Locale' });
 export type Locale = z.infer<typeof localeSchema>;

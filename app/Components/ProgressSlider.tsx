@@ -1,9 +1,9 @@
 import { SIZE } from '@Constants/theme';
 import { useServices } from '@Contexts/RuntimeContext';
-import { useTheme } from '@Hooks/useTheme';
+import { createStyles } from '@Hooks/useTheme';
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { ProgressBar } from './ProgressBar';
 
@@ -17,14 +17,11 @@ interface ProgressSliderProps {
 const STEP = 5;
 const THUMB_SIZE = 28;
 
-export function ProgressSlider({
-  label,
-  value,
-  color,
-  onChange,
-}: ProgressSliderProps): ReactElement {
+/** The library's slider takes the touches. It cannot be restyled, so it is transparent. */
+export function ProgressSlider(props: ProgressSliderProps): ReactElement {
+  const { label, value, color, onChange } = props;
   const { playHapticTick } = useServices();
-  const { colors, isDark } = useTheme();
+  const styles = useStyles();
 
   function handleValueChange(nextValue: number): void {
     if (nextValue === value) return;
@@ -32,12 +29,15 @@ export function ProgressSlider({
     onChange(nextValue);
   }
 
-  // The native track cannot be thickened, so it is transparent above a drawn one.
   return (
     <View style={styles.container}>
       <ProgressBar percent={value} color={color} style={styles.track} />
+      <View style={styles.thumbRange}>
+        <View style={[styles.thumb, { left: `${value}%` }]} />
+      </View>
       <Slider
         accessibilityLabel={label}
+        aria-valuenow={value}
         tapToSeek
         minimumValue={0}
         maximumValue={100}
@@ -46,7 +46,7 @@ export function ProgressSlider({
         onValueChange={handleValueChange}
         minimumTrackTintColor="transparent"
         maximumTrackTintColor="transparent"
-        thumbTintColor={isDark ? colors.text : color}
+        thumbTintColor="transparent"
         thumbSize={THUMB_SIZE}
         style={styles.slider}
       />
@@ -54,8 +54,17 @@ export function ProgressSlider({
   );
 }
 
-const styles = StyleSheet.create({
-  container: { justifyContent: 'center' },
-  track: { position: 'absolute', left: 2, right: 2 },
-  slider: { height: SIZE.touchTarget },
-});
+const useStyles = createStyles(({ colors }) => ({
+  container: { height: SIZE.touchTarget, justifyContent: 'center' },
+  track: { position: 'absolute', left: 0, right: 0 },
+  thumbRange: { position: 'absolute', left: 0, right: THUMB_SIZE },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: THUMB_SIZE / 2,
+    backgroundColor: colors.onPrimary,
+    boxShadow: `0 1px 5px ${colors.backdrop}`,
+  },
+  // Except on iOS the control is about 20 points high and ignores `height`.
+  slider: { transform: [{ scaleY: Platform.OS === 'ios' ? 1.1 : 2.3 }] },
+}));

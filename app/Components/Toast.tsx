@@ -9,7 +9,7 @@ import FlashMessage, {
   type MessageComponentProps,
   showMessage,
 } from 'react-native-flash-message';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -37,7 +37,8 @@ export function showToast(toast: ToastProps): void {
 }
 
 export function ToastHost(): ReactElement {
-  return <FlashMessage animated={!useReducedMotion()} MessageComponent={ToastContent} />;
+  // The library's hide animation removes a message that is shown while it runs.
+  return <FlashMessage animated={false} MessageComponent={ToastContent} />;
 }
 
 function ToastContent({
@@ -57,7 +58,10 @@ function Toast({ message, isError, action }: ToastProps): ReactElement {
     ? { marginTop: insets.top + 8 }
     : { marginBottom: insets.bottom + (isShort ? SPACING.gap : TAB_BAR_CLEARANCE) };
   return (
-    <View style={[styles.toast, isError && styles.error, margins]}>
+    <Animated.View
+      entering={FadeIn.duration(150)}
+      style={[styles.toast, isError && styles.error, margins]}
+    >
       <View style={styles.message}>
         {isError && <CircleAlert size={SIZE.icon} color={colors.background} />}
         <AppText role="alert" color={colors.background} style={styles.text}>
@@ -77,7 +81,7 @@ function Toast({ message, isError, action }: ToastProps): ReactElement {
           </AppText>
         </Touchable>
       )}
-    </View>
+    </Animated.View>
   );
 }
 

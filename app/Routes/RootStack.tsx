@@ -40,9 +40,7 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={SCREEN_OPTIONS}
-      screenLayout={({ route, children }) => (
-        <ProjectGuard params={route.params}>{children}</ProjectGuard>
-      )}
+      screenLayout={({ route, children }) => <ProjectGuard route={route}>{children}</ProjectGuard>}
     >
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="NewProject" component={NewProjectScreen} />

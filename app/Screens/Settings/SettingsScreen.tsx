@@ -1,6 +1,70 @@
-import { TabScreen } from '@Components/TabScreen';
+import { ColorDot } from '@Components/ColorDot';
+import { ListRow } from '@Components/ListRow';
+import { RowGroup } from '@Components/RowGroup';
+import { Section } from '@Components/Section';
+import { TAB_BAR_CLEARANCE, TabScreen } from '@Components/TabScreen';
+import { SIZE, SPACING } from '@Constants/theme';
+import { useNavigation } from '@react-navigation/native';
+import { getRole } from '@Stores/access';
+import { useProjects, useWorkspaceState } from '@Stores/hooks/useWorkspaceState';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { AccountCard } from './Components/AccountCard';
+import { AccountRows } from './Components/AccountRows';
+import { LanguageRow } from './Components/LanguageRow';
+import { ThemeRow } from './Components/ThemeRow';
 
 export function SettingsScreen(): ReactElement {
-  return <TabScreen title="Settings" caption="Mizuito" />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const allProjects = useProjects();
+  const projects = useWorkspaceState((state) =>
+    allProjects.filter((project) => getRole(state, project) !== 'viewer'),
+  );
+  return (
+    <TabScreen title={t('navigation.tabs.Settings')} caption={t('settings.about.appName')}>
+      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <AccountCard />
+        <AccountRows />
+        <Section title={t('settings.app')}>
+          <RowGroup>
+            <LanguageRow />
+            <ThemeRow />
+            <ListRow
+              icon={Info}
+              title={t('settings.about.title')}
+              onPress={() => navigation.navigate('About')}
+            />
+          </RowGroup>
+        </Section>
+        {projects.length > 0 && (
+          <Section title={t('projectSettings.title')}>
+            <RowGroup>
+              {projects.map(({ id, name, color }) => (
+                <ListRow
+                  key={id}
+                  title={name}
+                  leading={<ColorDot color={color} />}
+                  onPress={() => navigation.navigate('ProjectSettings', { projectId: id })}
+                />
+              ))}
+            </RowGroup>
+          </Section>
+        )}
+      </ScrollView>
+    </TabScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    maxWidth: SIZE.contentMaxWidth,
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.page,
+    paddingTop: 6,
+    paddingBottom: TAB_BAR_CLEARANCE,
+  },
+});

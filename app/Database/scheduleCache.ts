@@ -4,7 +4,12 @@ import type { RecordType } from '@Types/records';
 
 import type { SqlConnection } from './SqlConnection';
 
-const INPUT_TYPES: readonly RecordType[] = ['project', 'calendarException', 'task', 'dependency'];
+export const SCHEDULE_INPUT_TYPES: readonly RecordType[] = [
+  'project',
+  'calendarException',
+  'task',
+  'dependency',
+];
 
 /** Returns the cached values for `key`, by project id. */
 export async function selectScheduleCache<Value>(
@@ -36,7 +41,7 @@ export async function invalidateScheduleCache(
   writtenType: RecordType,
   projectIds: readonly (string | null)[],
 ): Promise<void> {
-  if (!INPUT_TYPES.includes(writtenType)) return;
+  if (!SCHEDULE_INPUT_TYPES.includes(writtenType)) return;
   await sql.runAsync(
     'DELETE FROM schedule_cache WHERE project_id IN (SELECT value FROM json_each(?))',
     [JSON.stringify(projectIds)],

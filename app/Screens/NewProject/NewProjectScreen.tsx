@@ -1,6 +1,63 @@
+import { Button } from '@Components/Button';
+import { FormScrollView } from '@Components/FormScrollView';
 import { Screen } from '@Components/Screen';
+import { WorkWeekField } from '@Components/WorkWeekField';
+import type { ScreenProps } from '@Routes/types';
+import { buildProjectChanges } from '@Stores/projects';
+import FileInput from 'lucide-react-native/icons/file-input';
 import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
-export function NewProjectScreen(): ReactElement {
-  return <Screen title="NewProject" />;
+import { PresetField } from './Components/PresetField';
+import { ProjectColorField } from './Components/ProjectColorField';
+import { ProjectNameField } from './Components/ProjectNameField';
+import { StartDateField } from './Components/StartDateField';
+import { useCreateProject } from './hooks/useCreateProject';
+import { useProjectDefaults } from './hooks/useProjectDefaults';
+
+export function NewProjectScreen({ navigation }: ScreenProps<'NewProject'>): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit, formState } = useForm({ defaultValues: useProjectDefaults() });
+  const submitProject = useCreateProject(formState.isDirty);
+  const submitForm = handleSubmit((values) =>
+    submitProject((projectId) => buildProjectChanges(projectId, values, t)),
+  );
+
+  return (
+    <Screen
+      title={t('sites.new.title')}
+      actions={
+        <Button
+          variant="text"
+          icon={FileInput}
+          label={t('sites.menu.import')}
+          onPress={() => navigation.replace('Import')}
+        />
+      }
+      footer={
+        <Button
+          label={t('sites.new.submit')}
+          isBusy={formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <FormScrollView>
+        <ProjectNameField control={control} name="name" />
+        <StartDateField control={control} name="startDate" />
+        <Controller
+          control={control}
+          name="industryPreset"
+          render={({ field }) => <PresetField value={field.value} onChange={field.onChange} />}
+        />
+        <Controller
+          control={control}
+          name="workWeek"
+          render={({ field }) => <WorkWeekField value={field.value} onChange={field.onChange} />}
+        />
+        <ProjectColorField control={control} name="color" />
+      </FormScrollView>
+    </Screen>
+  );
 }

@@ -1,6 +1,17 @@
+import { ActionGrid, type GridAction } from '@Components/ActionGrid';
+import { ListRow } from '@Components/ListRow';
 import { Sheet } from '@Components/Sheet';
+import { useTheme } from '@Hooks/useTheme';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
+import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
 import type { Project } from '@Types/records';
-import type { PropsWithChildren, ReactElement } from 'react';
+import Trash from 'lucide-react-native/icons/trash';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DeleteProjectDialog } from './Components/DeleteProjectDialog';
+import { type ProjectAction, useProjectActions } from './hooks/useProjectActions';
 
 interface ProjectMenuProps extends PropsWithChildren {
   project: Project;
@@ -9,9 +20,61 @@ interface ProjectMenuProps extends PropsWithChildren {
 
 /** The menu of a site card and of the Gantt, open while it is mounted. `children` come first. */
 export function ProjectMenu({ project, onClose, children }: ProjectMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, getAccent } = useTheme();
+  const { isShort } = useWindowLayout();
+  const { role } = useProjectAccess(project);
+  const { shortcuts, screens, management } = useProjectActions(project);
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+
+  if (isDeleteDialogOpen) return <DeleteProjectDialog project={project} onClose={onClose} />;
+
+  function toMenuItem(action: ProjectAction, color: string): GridAction {
+    return {
+      ...action,
+      color,
+      onPress: () => {
+        onClose();
+        action.onPress();
+      },
+    };
+  }
+
+  const screenItems = [...shortcuts, ...screens].map((action) =>
+    toMenuItem(action, getAccent(project.color)),
+  );
+  const managementItems = management.map((action) => toMenuItem(action, colors.secondaryText));
+  const deleteItem = {
+    label: t('sites.delete.action'),
+    icon: Trash,
+    color: colors.danger,
+    onPress: () => setIsDeleteDialogOpen(true),
+  };
+  if (role === 'owner') managementItems.push(deleteItem);
+
   return (
     <Sheet title={project.name} onClose={onClose}>
       {children}
+      <ActionGrid
+        columnCount={3}
+        actions={isShort ? [...screenItems, ...managementItems] : screenItems}
+      />
+      {!isShort && (
+        <View style={styles.rows}>
+          {managementItems.map((item) => (
+            <ListRow
+              key={item.label}
+              title={item.label}
+              icon={item.icon}
+              tone={item === deleteItem ? 'danger' : 'text'}
+              trailing={null}
+              onPress={item.onPress}
+            />
+          ))}
+        </View>
+      )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ rows: { marginTop: 6 } });

@@ -1,6 +1,70 @@
+import { IconButton } from '@Components/IconButton';
+import { QueryView } from '@Components/QueryView';
 import { TabScreen } from '@Components/TabScreen';
-import type { ReactElement } from 'react';
+import { useDateFormatter } from '@Hooks/useDateFormatter';
+import { useTheme } from '@Hooks/useTheme';
+import { useToday } from '@Hooks/useToday';
+import { useIsFocused } from '@react-navigation/native';
+import { usePreference } from '@Stores/hooks/usePreference';
+import { useSites } from '@Stores/hooks/useSites';
+import Moon from 'lucide-react-native/icons/moon';
+import Search from 'lucide-react-native/icons/search';
+import Sun from 'lucide-react-native/icons/sun';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NoSites } from './Components/NoSites';
+import { SiteList } from './Components/SiteList';
 
 export function SitesScreen(): ReactElement {
-  return <TabScreen title="Sites" caption="Mizuito" />;
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const { isDark } = useTheme();
+  const [, setTheme] = usePreference('theme');
+  const today = useToday();
+  const sitesQuery = useSites(today, useIsFocused());
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const isSearching = searchText !== null;
+  const hasSites = sitesQuery.status === 'ready' && sitesQuery.data.length > 0;
+
+  return (
+    <TabScreen
+      title={t('navigation.tabs.Sites')}
+      caption={formatDate(today, 'long')}
+      actions={
+        <>
+          {hasSites && (
+            <IconButton
+              isFilled
+              icon={isSearching ? X : Search}
+              label={t(isSearching ? 'sites.search.close' : 'sites.search.open')}
+              onPress={() => setSearchText(isSearching ? null : '')}
+            />
+          )}
+          <IconButton
+            isFilled
+            icon={isDark ? Sun : Moon}
+            label={t(isDark ? 'sites.useLightTheme' : 'sites.useDarkTheme')}
+            onPress={() => setTheme(isDark ? 'light' : 'dark')}
+          />
+        </>
+      }
+    >
+      <QueryView query={sitesQuery}>
+        {(sites) =>
+          hasSites ? (
+            <SiteList
+              sites={sites}
+              today={today}
+              searchText={searchText}
+              onSearchTextChange={setSearchText}
+            />
+          ) : (
+            <NoSites />
+          )
+        }
+      </QueryView>
+    </TabScreen>
+  );
 }

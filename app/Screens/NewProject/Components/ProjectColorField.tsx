@@ -1,0 +1,10 @@
+import { ColorField } from '@Components/ColorField';
+import type { ReactElement } from 'react';
+import { type FieldValues, useController, type UseControllerProps } from 'react-hook-form';
+
+export function ProjectColorField<Values extends FieldValues>(
+  props: UseControllerProps<Values>,
+): ReactElement {
+  const { field } = useController(props);
+  return <ColorField value={field.value} onChange={field.onChange} />;
+}

@@ -1,0 +1,74 @@
+import { Card } from '@Components/Card';
+import { IconButton } from '@Components/IconButton';
+import { SyncBadge } from '@Components/SyncBadge';
+import { Touchable } from '@Components/Touchable';
+import { useTheme } from '@Hooks/useTheme';
+import { useNavigation } from '@react-navigation/native';
+import { useProjectActions } from '@Screens/ProjectMenu/hooks/useProjectActions';
+import type { Site } from '@Stores/siteOverview';
+import type { IsoDate } from '@Types/dates';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SiteCardHeader } from './SiteCardHeader';
+import { SiteProgress } from './SiteProgress';
+
+interface SiteCardProps {
+  site: Site;
+  today: IsoDate;
+  onOpenMenu: () => void;
+}
+
+export function SiteCard({ site, today, onOpenMenu }: SiteCardProps): ReactElement {
+  const { project } = site;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const accent = useTheme().getAccent(project.color);
+  const { shortcuts } = useProjectActions(project);
+  return (
+    <Card testID="site-card" tintColor={accent} style={styles.card}>
+      <Touchable
+        onPress={() => navigation.navigate('Gantt', { projectId: project.id })}
+        style={styles.body}
+      >
+        <SiteCardHeader site={site} today={today} accent={accent} />
+        <SiteProgress site={site} today={today} accent={accent} />
+      </Touchable>
+      <View style={styles.footer}>
+        <View style={styles.badge}>
+          <SyncBadge projectId={project.id} />
+        </View>
+        {shortcuts.map(({ label, icon, onPress }) => (
+          <IconButton
+            key={label}
+            icon={icon}
+            label={`${label}: ${project.name}`}
+            color={accent}
+            onPress={onPress}
+          />
+        ))}
+        <IconButton
+          icon={Ellipsis}
+          label={`${t('sites.menu.open')}: ${project.name}`}
+          color={accent}
+          onPress={onOpenMenu}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  body: { gap: 12, padding: 14, paddingBottom: 0 },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 14,
+    paddingRight: 2,
+    paddingBottom: 2,
+  },
+  badge: { flex: 1, flexDirection: 'row' },
+});

@@ -1,0 +1,101 @@
+import { MAX_DATE } from '@Constants/limits';
+import { selectProjectData } from '@Database/projects';
+import { selectScheduleCache, writeScheduleCache } from '@Database/scheduleCache';
+import type { SqlConnection } from '@Database/SqlConnection';
+import {
+  computeProjectStatus,
+  getSchedule,
+  type ProjectStatus,
+  type ScheduleSummary,
+  summarizeSchedule,
+} from '@Scheduling/index';
+import type { IsoDate } from '@Types/dates';
+import type { Language } from '@Types/language';
+import type { Project } from '@Types/records';
+import { compareText } from '@Utils/collections';
+
+import { compareProjectAge } from './access';
+import type { Workspace } from './workspace';
+
+/** A project as the Site Overview lists it. */
+export interface Site {
+  project: Project;
+  summary: ScheduleSummary;
+  status: ProjectStatus;
+}
+
+export const SITE_FILTERS = ['all', 'behind', 'finished'] as const;
+export type SiteFilter = (typeof SITE_FILTERS)[number];
+
+export const SITE_SORT_KEYS = ['delay', 'name', 'endDate', 'progress'] as const;
+export type SiteSortKey = (typeof SITE_SORT_KEYS)[number];
+
+/** Cached values outlive an app update: change the key when `ScheduleSummary` changes. */
+const SUMMARY_CACHE_KEY = 'summary.v1';
+
+async function computeSummary(
+  { store }: Workspace,
+  sql: SqlConnection,
+  project: Project,
+): Promise<ScheduleSummary> {
+  const data =
+    store.getState().projectData.get(project.id) ?? (await selectProjectData(sql, project));
+  const summary = summarizeSchedule(getSchedule(data));
+  // The list must open on a full disk too. Without the cached value it is computed again.
+  await writeScheduleCache(sql, project.id, SUMMARY_CACHE_KEY, summary).catch(() => undefined);
+  return summary;
+}
+
+/** Returns all sites, oldest first. It reads the tasks only of a project that has changed. */
+export async function loadSites(
+  workspace: Workspace,
+  sql: SqlConnection,
+  today: IsoDate,
+): Promise<Site[]> {
+  const cachedSummaries = await selectScheduleCache<ScheduleSummary>(sql, SUMMARY_CACHE_KEY);
+  const projects = [...workspace.store.getState().projects.values()].sort(compareProjectAge);
+  const sites: Site[] = [];
+  for (const project of projects) {
+    const summary =
+      cachedSummaries.get(project.id) ?? (await computeSummary(workspace, sql, project));
+    sites.push({ project, summary, status: computeProjectStatus(summary, today) });
+  }
+  return sites;
+}
+
+export function isSiteFinished({ status }: Site): boolean {
+  return status.actualPercent === 100;
+}
+
+export function filterSites(sites: readonly Site[], filter: SiteFilter): readonly Site[] {
+  if (filter === 'behind') return sites.filter(({ status }) => status.delayDays > 0);
+  return filter === 'finished' ? sites.filter(isSiteFinished) : sites;
+}
+
+/** Sites that compare as equal keep their order. */
+export function sortSites(
+  sites: readonly Site[],
+  sortKey: SiteSortKey,
+  language: Language,
+): Site[] {
+  return [...sites].sort(createSiteComparator(sortKey, language));
+}
+
+function createSiteComparator(
+  sortKey: SiteSortKey,
+  language: Language,
+): (left: Site, right: Site) => number {
+  switch (sortKey) {
+    case 'delay':
+      return (left, right) => right.status.delayDays - left.status.delayDays;
+    case 'progress':
+      return (left, right) => left.status.actualPercent - right.status.actualPercent;
+    case 'endDate':
+      return (left, right) =>
+        compareText(left.summary.span?.end ?? MAX_DATE, right.summary.span?.end ?? MAX_DATE);
+    case 'name': {
+      const collator = new Intl.Collator(language, { numeric: true });
+      return (left, right) => collator.compare(left.project.name, right.project.name);
+    }
+  }
+}

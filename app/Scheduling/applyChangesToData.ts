@@ -19,9 +19,12 @@ function applyToRecords<Item extends ProjectRecord>(
 ): readonly Item[] {
   if (!changes) return records;
   const fieldsById = new Map<string, Partial<Item>>();
-  for (const { id, fields } of changes) {
-    const earlierFields = fieldsById.get(id);
-    fieldsById.set(id, (earlierFields ? { ...earlierFields, ...fields } : fields) as Partial<Item>);
+  const creatableIds = new Set<string>();
+  for (const change of changes) {
+    const fields = change.fields as Partial<Item>;
+    const earlierFields = fieldsById.get(change.id);
+    fieldsById.set(change.id, earlierFields ? { ...earlierFields, ...fields } : fields);
+    if (fields.projectId === projectId) creatableIds.add(change.id);
   }
 
   const nextRecords: Item[] = [];
@@ -30,12 +33,13 @@ function applyToRecords<Item extends ProjectRecord>(
     const fields = fieldsById.get(record.id);
     if (!fields?.deleted) nextRecords.push(fields ? { ...record, ...fields } : record);
     if (!fields) continue;
-    fieldsById.delete(record.id);
+    creatableIds.delete(record.id);
     hasChanged = true;
   }
-  for (const [id, fields] of fieldsById) {
-    if (fields.deleted || fields.projectId !== projectId) continue;
-    nextRecords.push({ id, ...fields } as Item);
+  for (const id of creatableIds) {
+    const record = { id, ...fieldsById.get(id) } as Item;
+    if (record.deleted) continue;
+    nextRecords.push(record);
     hasChanged = true;
   }
   return hasChanged ? nextRecords : records;

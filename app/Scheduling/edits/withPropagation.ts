@@ -6,6 +6,7 @@ import { applyChangesToData } from '../applyChangesToData';
 import { UNBOUNDED } from '../graph';
 import { getNetwork, getPositions } from '../memoization';
 import type { Network } from '../network';
+import type { Outline } from '../outline';
 import {
   computePositions,
   getStoredStartIndexes,
@@ -22,86 +23,80 @@ import {
   assertValidStructure,
 } from './validation';
 
-/** A leaf whose start the edit does not set, and which propagation may therefore write. */
-interface PropagationTarget {
-  row: number;
-  /** The effective start before the edit; null for a former summary. */
-  previousStart: IsoDate | null;
-  wasSuccessor: boolean;
-}
+const NOT_A_TARGET = -1;
 
-function findPropagationTargets(
-  previous: Positions,
-  { outline, rowCount }: Network,
+/** Returns the previous row of each propagation target: an existing leaf not moved directly. */
+function mapTargetsToPreviousRows(
+  previous: Outline,
+  next: Outline,
   changes: readonly Change[],
-): PropagationTarget[] {
+): Int32Array {
   const directMoves = changes.filter(
     ({ type, fields }) => type === 'task' && ('start' in fields || 'propagatedStart' in fields),
   );
-  const movedTaskIds = new Set(directMoves.map((change) => change.id));
-  const previousOutline = previous.network.outline;
-  const targets: PropagationTarget[] = [];
-  for (let row = 0; row < rowCount; row++) {
-    const { id } = outline.tasks[row];
-    if (outline.descendantCounts[row] > 0 || movedTaskIds.has(id)) continue;
-    const isSameRow = previousOutline.tasks[row]?.id === id;
-    const previousRow = isSameRow ? row : previousOutline.rowsByTaskId.get(id);
-    if (previousRow === undefined) continue;
-    const wasLeaf = previousOutline.descendantCounts[previousRow] === 0;
-    targets.push({
-      row,
-      previousStart: wasLeaf
-        ? toStartDate(previous.network, previousRow, previous.startIndexes[previousRow])
-        : null,
-      wasSuccessor: previous.earliestStartIndexes[previousRow] !== -UNBOUNDED,
-    });
+  const previousRows = new Int32Array(next.tasks.length).map((_, row) => {
+    if (next.descendantCounts[row] > 0) return NOT_A_TARGET;
+    const { id } = next.tasks[row];
+    return previous.tasks[row]?.id === id ? row : (previous.rowsByTaskId.get(id) ?? NOT_A_TARGET);
+  });
+  for (const { id } of directMoves) {
+    const row = next.rowsByTaskId.get(id);
+    if (row !== undefined) previousRows[row] = NOT_A_TARGET;
   }
-  return targets;
+  return previousRows;
 }
 
-/** Returns the `propagatedStart` values to write, by task id. */
-function computePropagatedStarts(
+/** Returns the effective start of a leaf that has a predecessor, and otherwise null. */
+function getSuccessorStart(positions: Positions, row: number): IsoDate | null {
+  const { network, startIndexes, earliestStartIndexes } = positions;
+  const isLeaf = network.outline.descendantCounts[row] === 0;
+  if (!isLeaf || earliestStartIndexes[row] === -UNBOUNDED) return null;
+  return toStartDate(network, row, startIndexes[row]);
+}
+
+function computePropagation(
   previous: Positions,
   network: Network,
   changes: readonly Change[],
-): Map<string, IsoDate> {
-  const targets = findPropagationTargets(previous, network, changes);
+): Change<'task'>[] {
+  const { outline, rowCount } = network;
+  const previousRows = mapTargetsToPreviousRows(previous.network.outline, outline, changes);
   const storedStartIndexes = getStoredStartIndexes(network);
-  const minStartIndexes = storedStartIndexes.slice();
-  for (const { row, previousStart, wasSuccessor } of targets) {
-    if (previousStart && wasSuccessor) {
-      minStartIndexes[row] = toStartIndex(network, row, previousStart);
-    }
-  }
+  const minStartIndexes = previousRows.map((previousRow, row) => {
+    const start = previousRow === NOT_A_TARGET ? null : getSuccessorStart(previous, previousRow);
+    return start ? toStartIndex(network, row, start) : storedStartIndexes[row];
+  });
   const next = computePositions(network, minStartIndexes);
   assertDatesInRange(previous, next);
 
-  const startsByTaskId = new Map<string, IsoDate>();
-  for (const { row, previousStart } of targets) {
+  const propagation: Change<'task'>[] = [];
+  for (let row = 0; row < rowCount; row++) {
     const startIndex = next.startIndexes[row];
-    if (startIndex === storedStartIndexes[row]) continue;
+    if (previousRows[row] === NOT_A_TARGET || startIndex === storedStartIndexes[row]) continue;
     const propagatedStart = toStartDate(network, row, startIndex);
+    const hasMoved = propagatedStart !== getSuccessorStart(previous, previousRows[row]);
     const isBoundByPredecessor = startIndex === next.earliestStartIndexes[row];
-    if (propagatedStart === previousStart && isBoundByPredecessor) continue;
-    startsByTaskId.set(network.outline.tasks[row].id, propagatedStart);
+    if (!hasMoved && isBoundByPredecessor) continue;
+    propagation.push({ type: 'task', id: outline.tasks[row].id, fields: { propagatedStart } });
   }
-  return startsByTaskId;
+  return propagation;
 }
 
 /** Extends the direct change of a task where there is one, so that no record is listed twice. */
-function addPropagatedStarts(
+function mergeChanges(
   directChanges: readonly Change[],
-  startsByTaskId: ReadonlyMap<string, IsoDate>,
+  propagation: readonly Change<'task'>[],
 ): Change[] {
   const changes = [...directChanges];
   const indexesById = new Map(changes.map((change, index) => [change.id, index]));
-  startsByTaskId.forEach((propagatedStart, id) => {
-    const index = indexesById.get(id) ?? changes.length;
+  for (const change of propagation) {
+    const index = indexesById.get(change.id) ?? changes.length;
     const direct = changes[index];
-    const fields =
-      direct?.type === 'task' ? { ...direct.fields, propagatedStart } : { propagatedStart };
-    changes[index] = { type: 'task', id, fields };
-  });
+    changes[index] =
+      direct?.type === 'task'
+        ? { ...change, fields: { ...direct.fields, ...change.fields } }
+        : change;
+  }
   return changes;
 }
 
@@ -123,5 +118,5 @@ export function withPropagation(data: ProjectData, directChanges: readonly Chang
   const network = getNetwork(nextData);
   assertDependencyTasksExist(network, changes);
   assertValidStructure(previous.network, network, changes);
-  return addPropagatedStarts(changes, computePropagatedStarts(previous, network, changes));
+  return mergeChanges(changes, computePropagation(previous, network, changes));
 }

@@ -6,7 +6,8 @@ import type { IsoDate } from '@Types/dates';
 export type TabParamList = {
   Sites: undefined;
   Today: undefined;
-  Todos: undefined;
+  /** `projectId` is the selected filter. */
+  Todos: { projectId?: string } | undefined;
   Settings: undefined;
 };
 

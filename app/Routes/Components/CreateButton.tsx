@@ -1,18 +1,17 @@
 import { Touchable } from '@Components/Touchable';
 import { usePlanGate } from '@Hooks/usePlanGate';
 import { createStyles, useTheme } from '@Hooks/useTheme';
-import { useNavigation } from '@react-navigation/native';
+import { type Route, useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TabParamList } from '../types';
 import { CreateSheet } from './CreateSheet';
 
 export const CREATE_BUTTON_SIZE = 60;
 
 /** The raised "+". What it creates depends on the selected tab. */
-export function CreateButton({ tabName }: { tabName: keyof TabParamList }): ReactElement {
+export function CreateButton({ tabRoute }: { tabRoute: Route<string> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { requireProjectQuota } = usePlanGate();
@@ -21,10 +20,10 @@ export function CreateButton({ tabName }: { tabName: keyof TabParamList }): Reac
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function handlePress(): void {
-    if (tabName === 'Sites') {
+    if (tabRoute.name === 'Sites') {
       if (requireProjectQuota()) navigation.navigate('NewProject');
-    } else if (tabName === 'Todos') {
-      navigation.navigate('TodoEditor');
+    } else if (tabRoute.name === 'Todos') {
+      navigation.navigate('TodoEditor', tabRoute.params);
     } else {
       setIsSheetOpen(true);
     }

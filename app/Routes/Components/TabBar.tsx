@@ -49,7 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         {tabButtons.slice(2)}
       </View>
       <View style={styles.createButton}>
-        <CreateButton tabName={tabNames[state.index]} />
+        <CreateButton tabRoute={state.routes[state.index]} />
       </View>
     </View>
   );

@@ -1,10 +1,10 @@
-import { ACCENTS } from '@Constants/theme';
 import type { Change } from '@Types/changes';
 import { EditError } from '@Types/EditError';
 import type { ProjectData } from '@Types/projectData';
 import type { Category, HexColor } from '@Types/records';
 import { sortByOrder } from '@Utils/collections';
 import { createId } from '@Utils/ids';
+import { suggestAccent } from '@Utils/suggestAccent';
 import { normalizeText } from '@Utils/text';
 
 import { editSchedule } from './edits';
@@ -29,12 +29,6 @@ export function countCategoryTasks(data: ProjectData, type: CategoryType, id: st
   return data.tasks.filter((task) => task[`${type}Id`] === id).length;
 }
 
-/** Returns the first accent that `categories` do not use; accents repeat once all are used. */
-export function suggestCategoryColor(categories: readonly Category[]): HexColor {
-  const unused = ACCENTS.find(({ light }) => categories.every(({ color }) => color !== light));
-  return (unused ?? ACCENTS[categories.length % ACCENTS.length]).light;
-}
-
 /** Appends a work type or group and resolves to its id, or to the id of one with that name. */
 export async function createCategory(
   workspace: Workspace,
@@ -51,7 +45,7 @@ export async function createCategory(
     const fields = {
       projectId,
       name: name.trim(),
-      color: color ?? suggestCategoryColor(categories),
+      color: color ?? suggestAccent(categories),
       order: (categories.at(-1)?.order ?? 0) + 1,
       deleted: false,
     };

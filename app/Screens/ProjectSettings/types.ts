@@ -1,0 +1,6 @@
+import type { Project } from '@Types/records';
+
+export interface SettingsSectionProps {
+  project: Project;
+  canEdit: boolean;
+}

@@ -1,0 +1,74 @@
+import { AppText } from '@Components/AppText';
+import { Card } from '@Components/Card';
+import { IconButton } from '@Components/IconButton';
+import { Touchable } from '@Components/Touchable';
+import { MAX_DATE, MIN_DATE } from '@Constants/limits';
+import { SIZE, SPACING } from '@Constants/theme';
+import { useServices } from '@Contexts/RuntimeContext';
+import { useDateFormatter } from '@Hooks/useDateFormatter';
+import { useToday } from '@Hooks/useToday';
+import type { DateRange, IsoDate } from '@Types/dates';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+interface PeriodBarProps {
+  period: DateRange;
+  /** `direction` is -1 for the previous period and 1 for the next. */
+  onShift: (direction: number) => void;
+  onDatePick: (date: IsoDate) => void;
+}
+
+export function PeriodBar({ period, onShift, onDatePick }: PeriodBarProps): ReactElement {
+  const { start, end } = period;
+  const { t } = useTranslation();
+  const { DatePicker } = useServices();
+  const { formatDate, formatRange } = useDateFormatter();
+  const isCurrentYear = useToday().slice(0, 4) === start.slice(0, 4);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <Card style={styles.bar}>
+      <IconButton icon={ChevronLeft} label={t('workload.earlier')} onPress={() => onShift(-1)} />
+      <Touchable
+        accessibilityHint={t('workload.goToDate')}
+        onPress={() => setIsPickerOpen(true)}
+        style={styles.period}
+      >
+        <AppText weight="semibold" style={styles.label}>
+          {isCurrentYear
+            ? formatRange(start, end)
+            : `${formatDate(start, 'dayMonthYear')} – ${formatDate(end, 'dayMonthYear')}`}
+        </AppText>
+      </Touchable>
+      <IconButton icon={ChevronRight} label={t('workload.later')} onPress={() => onShift(1)} />
+      {isPickerOpen && (
+        <DatePicker
+          title={t('workload.goToDate')}
+          value={start}
+          minimumDate={MIN_DATE}
+          maximumDate={MAX_DATE}
+          onCancel={() => setIsPickerOpen(false)}
+          onPick={(date) => {
+            setIsPickerOpen(false);
+            onDatePick(date);
+          }}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    maxWidth: 448,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: SPACING.page,
+    marginVertical: 4,
+    padding: 0,
+  },
+  period: { flex: 1, minHeight: SIZE.touchTarget, justifyContent: 'center' },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,109 @@
+import { AppText } from '@Components/AppText';
+import { Touchable } from '@Components/Touchable';
+import { SIZE } from '@Constants/theme';
+import { createStyles, useTheme } from '@Hooks/useTheme';
+import { isOverload, type WorkloadRow } from '@Scheduling/workload';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useHoursFormatter } from '../hooks/useHoursFormatter';
+
+interface PersonRowProps {
+  row: WorkloadRow;
+  /** One for each entry of `row.hours`. */
+  dateLabels: readonly string[];
+  /** Null puts the name above the cells. */
+  nameWidth: number | null;
+  onCellPress: (columnIndex: number) => void;
+}
+
+export function PersonRow({
+  row,
+  dateLabels,
+  nameWidth,
+  onCellPress,
+}: PersonRowProps): ReactElement {
+  const { t } = useTranslation();
+  const formatHours = useHoursFormatter();
+  const { colors } = useTheme();
+  const styles = useStyles();
+
+  function renderCell(hours: number, index: number): ReactElement {
+    if (hours === 0) {
+      return (
+        <View key={index} style={styles.column}>
+          <View style={styles.cell} />
+        </View>
+      );
+    }
+    const isOverloaded = isOverload(hours);
+    const color = isOverloaded ? colors.background : colors.text;
+    const hoursLabel = t('workload.hours', { hours: formatHours(hours) });
+    const label = `${row.person.name}, ${dateLabels[index]}, ${hoursLabel}`;
+    return (
+      <Touchable
+        key={index}
+        aria-label={isOverloaded ? `${label}, ${t('workload.overloaded')}` : label}
+        onPress={() => onCellPress(index)}
+        style={styles.column}
+      >
+        <View style={[styles.cell, isOverloaded ? styles.overloadedCell : styles.bookedCell]}>
+          <AppText
+            variant={Number.isInteger(hours) ? 'body' : 'caption'}
+            weight="semibold"
+            color={color}
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {formatHours(hours)}
+          </AppText>
+          {isOverloaded && <TriangleAlert size={12} strokeWidth={2.5} color={color} />}
+        </View>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={[styles.row, nameWidth !== null && styles.inlineRow]}>
+      <View
+        style={nameWidth === null ? styles.nameLine : [styles.nameColumn, { width: nameWidth }]}
+      >
+        <AppText numberOfLines={2} style={styles.name}>
+          {row.person.name}
+        </AppText>
+        <AppText variant="caption" tone="secondaryText">
+          {t('workload.hours', { hours: formatHours(row.totalHours) })}
+        </AppText>
+      </View>
+      <View style={styles.cells}>{row.hours.map(renderCell)}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, getTint }) => ({
+  row: { paddingTop: 6 },
+  inlineRow: { flexDirection: 'row', alignItems: 'center' },
+  nameColumn: { paddingRight: 6 },
+  nameLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    padding: 2,
+  },
+  name: { flexShrink: 1 },
+  cells: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
+  column: { flex: 1, paddingHorizontal: 2 },
+  cell: {
+    minHeight: SIZE.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 12,
+    backgroundColor: getTint(colors.secondaryText, 0.06),
+  },
+  bookedCell: { backgroundColor: getTint(colors.primaryText, 0.18) },
+  overloadedCell: { backgroundColor: colors.warning },
+}));

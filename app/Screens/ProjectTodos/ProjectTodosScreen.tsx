@@ -1,6 +1,43 @@
+import { Button } from '@Components/Button';
+import { QueryView } from '@Components/QueryView';
+import { ReadOnlyBanner } from '@Components/ReadOnlyBanner';
 import { Screen } from '@Components/Screen';
+import { useRouteProject } from '@Contexts/RouteProjectContext';
+import { useNavigation } from '@react-navigation/native';
+import { useTodoItems } from '@Stores/hooks/useTodoItems';
+import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { filterTodoItems } from '../Todos/buildTodoRows';
+import { NewMemoButton } from '../Todos/Components/NewMemoButton';
+import { TodoList } from '../Todos/Components/TodoList';
 
 export function ProjectTodosScreen(): ReactElement {
-  return <Screen title="ProjectTodos" />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const project = useRouteProject();
+  const access = useProjectAccess(project);
+  const query = useTodoItems();
+  return (
+    <Screen
+      title={t('common.features.todos')}
+      subtitle={project.name}
+      actions={access.canEdit && <NewMemoButton projectId={project.id} />}
+      footer={
+        access.canEdit ? (
+          <Button
+            label={t('todos.todo.new')}
+            onPress={() => navigation.navigate('TodoEditor', { projectId: project.id })}
+          />
+        ) : (
+          <ReadOnlyBanner access={access} />
+        )
+      }
+    >
+      <QueryView query={query}>
+        {(items) => <TodoList items={filterTodoItems(items, [project.id])} />}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,0 +1,67 @@
+import { showToast } from '@Components/Toast';
+import { useDiscardGuard } from '@Hooks/useDiscardGuard';
+import { useRunEdit } from '@Hooks/useRunEdit';
+import { useNavigation } from '@react-navigation/native';
+import {
+  createTodoItem,
+  setTodoItemDeleted,
+  type TodoItem,
+  type TodoValues,
+  updateTodoItem,
+} from '@Stores/todos';
+import type { Workspace } from '@Stores/workspace';
+import { useState } from 'react';
+import { type Control, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+interface TodoFormState {
+  control: Control<TodoValues>;
+  /** Stays true while the screen closes, so that a second tap repeats nothing. */
+  isBusy: boolean;
+  saveItem: () => Promise<void>;
+  deleteItem: (item: TodoItem) => Promise<void>;
+}
+
+/** Without `item`, saving creates one. */
+export function useTodoForm(initialValues: TodoValues, item?: TodoItem): TodoFormState {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runEdit = useRunEdit();
+  const [isClosing, setIsClosing] = useState(false);
+  const { control, formState, handleSubmit } = useForm({ defaultValues: initialValues });
+  const { dirtyFields, isDirty, isSubmitting } = formState;
+  const { disableGuard } = useDiscardGuard(item ? isDirty : Boolean(dirtyFields.text));
+
+  async function commitAndClose(edit: (workspace: Workspace) => Promise<void>): Promise<boolean> {
+    setIsClosing(true);
+    const isSaved = await runEdit(edit);
+    setIsClosing(isSaved);
+    if (isSaved) {
+      disableGuard();
+      navigation.goBack();
+    }
+    return isSaved;
+  }
+
+  const saveItem = handleSubmit(async (values) => {
+    await commitAndClose((workspace) =>
+      item ? updateTodoItem(workspace, item, values) : createTodoItem(workspace, values),
+    );
+  });
+
+  async function deleteItem(storedItem: TodoItem): Promise<void> {
+    const isSaved = await commitAndClose((workspace) =>
+      setTodoItemDeleted(workspace, storedItem, true),
+    );
+    if (!isSaved) return;
+    showToast({
+      message: t(`todos.${storedItem.type}.deleted`),
+      action: {
+        label: t('common.undo'),
+        onPress: () => runEdit((workspace) => setTodoItemDeleted(workspace, storedItem, false)),
+      },
+    });
+  }
+
+  return { control, isBusy: isSubmitting || isClosing, saveItem, deleteItem };
+}

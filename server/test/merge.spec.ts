@@ -90,10 +90,11 @@ describe('progress', () => {
     expect(await viewer.pullRecord(task)).toMatchObject({ progress: 0 });
   });
 
-  it('is rejected without its date', async () => {
-    expect(await owner.pushEdit(task, { progress: 70 })).toMatchObject({
-      code: 'invalid_record',
-      field: 'progressDate',
+  it('merges by timestamp when it comes without a date', async () => {
+    await editor.pushEdit(task, { progress: 70 });
+    expect(await viewer.pullRecord(task)).toMatchObject({
+      progress: 70,
+      progressDate: '2027-01-06',
     });
   });
 });

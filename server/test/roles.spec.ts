@@ -4,7 +4,6 @@ import { addMember, createProject, sendInvite } from './support/team.js';
 
 const server = setUpServer();
 
-const OWNER = ['owner'];
 const WRITERS = ['owner', 'editor'];
 const MEMBERS = ['owner', 'editor', 'viewer'];
 const ACTORS = [...MEMBERS, 'invited', 'removed', 'stranger'];

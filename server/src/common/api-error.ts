@@ -26,7 +26,7 @@ const STATUS_BY_CODE = {
   service_unavailable: 503,
 } as const;
 
-export type ErrorCode = keyof typeof STATUS_BY_CODE;
+type ErrorCode = keyof typeof STATUS_BY_CODE;
 
 export const errorBodySchema = z
   .object({

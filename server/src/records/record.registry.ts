@@ -46,12 +46,13 @@ const RECORD_OPTIONS: { [Type in RecordType]: RecordOptions<RecordMap[Type]> } =
     defaults: { isWorking: false, reason: '' },
     deriveId: ({ projectId, date }) => uuidV5(`calendarException:${date}`, projectId),
   },
-  workType: { table: 'work_types' },
-  group: { table: 'task_groups' },
+  workType: { table: 'work_types', defaults: { order: 0 } },
+  group: { table: 'task_groups', defaults: { order: 0 } },
   task: {
     table: 'tasks',
     defaults: {
       parentId: null,
+      order: 0,
       propagatedStart: null,
       isEndOfDay: false,
       workTypeId: null,
@@ -121,7 +122,7 @@ const RECORD_OPTIONS: { [Type in RecordType]: RecordOptions<RecordMap[Type]> } =
   },
 };
 
-export interface RecordDefinition extends RecordOptions<RecordValues> {
+interface RecordDefinition extends RecordOptions<RecordValues> {
   scopeColumn: 'id' | 'project_id' | 'scope_id';
   references: Record<string, RecordType>;
   fields: string[];

@@ -43,7 +43,10 @@ export function serializeRow(record: StoredRecord, version: number): Record<stri
     field_timestamps: record.timestamps,
     seen_text_timestamps: record.seenTextTimestamps,
   };
-  for (const { field, column } of FIELD_COLUMNS[record.type]) row[column] = record.values[field];
+  // An omitted key is NULL too, and PostgreSQL has less to parse.
+  for (const { field, column } of FIELD_COLUMNS[record.type]) {
+    row[column] = record.values[field] ?? undefined;
+  }
   return row;
 }
 

@@ -13,10 +13,6 @@ export interface PackedTimestamps {
   timestamps?: FieldTimestamps | null;
 }
 
-export function getMillis(timestamp: Timestamp): number {
-  return Number(timestamp.slice(0, 13));
-}
-
 export function getDeviceId(timestamp: Timestamp): string {
   return timestamp.slice(-12);
 }
@@ -31,12 +27,17 @@ export function unpackTimestamps(fields: string[], packed: PackedTimestamps): Fi
   return timestamps;
 }
 
-/** `deleted` is rarely edited, so its timestamp is the one that unedited fields share. */
+/** Returns the earliest timestamp of a written field, which all unedited fields share. */
+function findCommonTimestamp(timestamps: FieldTimestamps): Timestamp {
+  let earliest = EMPTY_TIMESTAMP;
+  for (const timestamp of Object.values(timestamps)) {
+    if (timestamp && (!earliest || timestamp < earliest)) earliest = timestamp;
+  }
+  return earliest;
+}
+
 export function packTimestamps(timestamps: FieldTimestamps): PackedTimestamps {
-  const packed: PackedTimestamps = {
-    timestamp: timestamps.deleted ?? EMPTY_TIMESTAMP,
-    timestamps: null,
-  };
+  const packed: PackedTimestamps = { timestamp: findCommonTimestamp(timestamps), timestamps: null };
   for (const field in timestamps) {
     if (timestamps[field] === packed.timestamp) continue;
     packed.timestamps ??= {};

@@ -45,10 +45,7 @@ export function mergeChange(stored: StoredRecord, change: Change): StoredRecord 
     fields.filter((field) => change.timestamps[field] > timestamps[field]),
   );
 
-  if (change.type === 'task' && PROGRESS_FIELDS.some((field) => fields.includes(field))) {
-    const missingField = PROGRESS_FIELDS.find((field) => !fields.includes(field));
-    if (missingField) throw new Rejection('invalid_record', missingField);
-
+  if (change.type === 'task' && PROGRESS_FIELDS.every((field) => fields.includes(field))) {
     const isLater =
       getProgressSortKey(change.fields, change.timestamps) >
       getProgressSortKey(stored.values, timestamps);

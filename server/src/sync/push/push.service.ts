@@ -8,7 +8,6 @@ import { mapRecordTypes, RECORD_DEFINITIONS } from '../../records/record.registr
 import { RECORD_TYPES } from '../../records/record.schemas.js';
 import { RecordsRepository } from '../../records/records.repository.js';
 import { ScopesRepository, type SyncState } from '../../records/scopes.repository.js';
-import { getMillis } from '../../records/timestamps.js';
 import { UsersRepository } from '../../users/users.repository.js';
 import type { User } from '../../users/users.schemas.js';
 import {
@@ -29,8 +28,9 @@ const CLOCK_TOLERANCE_MS = 2000;
 /** Fails the whole push: skipping only a project's record would reject all of its children. */
 function checkTimestamps(changes: Change[]): void {
   const serverTime = Date.now();
-  const isInFuture = (timestamp: string): boolean =>
-    getMillis(timestamp) > serverTime + CLOCK_TOLERANCE_MS;
+  // Timestamps start with 13 digits of milliseconds, so they compare with this as strings.
+  const firstFutureMillis = String(serverTime + CLOCK_TOLERANCE_MS);
+  const isInFuture = (timestamp: string): boolean => timestamp > firstFutureMillis;
   if (changes.some(({ timestamps }) => Object.values(timestamps).some(isInFuture))) {
     throw new ApiError('timestamp_in_future', 'A field timestamp is later than serverTime', {
       serverTime,

@@ -7,7 +7,7 @@ import { flushUpdates } from './renderApp';
 /** Presses the topmost control with the accessible `name`. */
 export async function pressControl(name: string | RegExp, role = 'button') {
   const controls = await screen.findAllByRole(role, { name });
-  await act(async () => fireEvent.press(controls.at(-1)));
+  await act(async () => void fireEvent.press(controls.at(-1)));
   await flushUpdates();
 }
 

@@ -92,7 +92,6 @@ export function SiteList({
         numColumns={Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH))}
         keyExtractor={({ project }) => project.id}
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         renderItem={({ item: site }) => (

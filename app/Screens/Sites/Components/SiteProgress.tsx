@@ -4,6 +4,7 @@ import { createStyles } from '@Hooks/useTheme';
 import { countOverdueTasks } from '@Scheduling/index';
 import type { Site } from '@Stores/siteOverview';
 import type { IsoDate } from '@Types/dates';
+import { roundPercent } from '@Utils/roundPercent';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,11 +13,6 @@ interface SiteProgressProps {
   site: Site;
   today: IsoDate;
   accent: string;
-}
-
-/** Never rounds up to 100, which would show unfinished work as done. */
-function roundPercent(percent: number): number {
-  return percent < 100 ? Math.min(Math.round(percent), 99) : 100;
 }
 
 /** The actual progress as a bar, with a marker at the planned progress. */

@@ -1,0 +1,147 @@
+import { AppText } from '@Components/AppText';
+import { ColorDot } from '@Components/ColorDot';
+import { FieldError } from '@Components/Field';
+import { IconButton } from '@Components/IconButton';
+import { ListRow } from '@Components/ListRow';
+import type { Option } from '@Components/OptionSheet';
+import { SearchField } from '@Components/SearchField';
+import { SIZE, SPACING } from '@Constants/theme';
+import { useHardwareBack } from '@Hooks/useHardwareBack';
+import { createStyles, useTheme } from '@Hooks/useTheme';
+import { useValidators } from '@Hooks/useValidators';
+import { FlashList } from '@shopify/flash-list';
+import { normalizeText } from '@Utils/text';
+import Check from 'lucide-react-native/icons/check';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { TaskFormState } from '../hooks/useTaskForm';
+import type { OpenTask } from '../types';
+import { PanelHeader } from './PanelHeader';
+
+/** The props of a picker that writes its choice into the form. */
+export interface FormPickerProps {
+  task: OpenTask;
+  form: TaskFormState;
+  onClose: () => void;
+}
+
+interface PickerPageProps<Value> {
+  searchLabel: string;
+  /** Shown when there is nothing to choose or create. */
+  emptyMessage?: string;
+  options: readonly Omit<Option<Value>, 'description'>[];
+  /** Called only for the rows on screen. */
+  getDescription?: (value: Value) => string | undefined;
+  selectedValue?: Value;
+  /** The option at the top until the user searches. */
+  initialIndex?: number;
+  onSelect: (value: Value) => void;
+  /** With it, a name that no option has can be added. */
+  onCreate?: (name: string) => void;
+  onClose: () => void;
+}
+
+const NAME_RULES = { maxLength: 80 };
+
+/** A searchable list that covers the form, which keeps its values and scroll position below it. */
+export function PickerPage<Value>(props: PickerPageProps<Value>): ReactElement {
+  const {
+    searchLabel,
+    emptyMessage,
+    options,
+    selectedValue,
+    initialIndex,
+    onSelect,
+    onCreate,
+    onClose,
+  } = props;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  const [searchText, setSearchText] = useState('');
+  useHardwareBack(onClose);
+
+  const labels = useMemo(() => options.map(({ label }) => normalizeText(label)), [options]);
+  const query = normalizeText(searchText);
+  const matches = options.filter((_, index) => labels[index].includes(query));
+  const canCreate = onCreate !== undefined && query !== '' && !labels.includes(query);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={insets.top}
+      style={styles.page}
+    >
+      <PanelHeader>
+        <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onClose} />
+        <View style={styles.search}>
+          <SearchField label={searchLabel} value={searchText} onChange={setSearchText} />
+        </View>
+      </PanelHeader>
+      <FlashList
+        // A new list for each query, so that its matches show from the first one.
+        key={query}
+        data={matches}
+        initialScrollIndex={query === '' ? initialIndex : undefined}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: SPACING.page, paddingBottom: insets.bottom }}
+        renderItem={({ item: { value, label, color } }) => (
+          <ListRow
+            role="radio"
+            aria-checked={value === selectedValue}
+            title={label}
+            subtitle={props.getDescription?.(value)}
+            leading={color && <ColorDot color={color} />}
+            trailing={
+              value === selectedValue && <Check size={SIZE.icon} color={colors.primaryText} />
+            }
+            onPress={() => onSelect(value)}
+          />
+        )}
+        ListFooterComponent={
+          canCreate ? <CreateRow name={searchText.trim()} onCreate={onCreate} /> : null
+        }
+        ListEmptyComponent={
+          canCreate ? null : (
+            <AppText tone="secondaryText" style={styles.emptyMessage}>
+              {emptyMessage}
+            </AppText>
+          )
+        }
+      />
+    </KeyboardAvoidingView>
+  );
+}
+
+interface CreateRowProps {
+  name: string;
+  onCreate: (name: string) => void;
+}
+
+function CreateRow({ name, onCreate }: CreateRowProps): ReactElement {
+  const { t } = useTranslation();
+  const error = useValidators().validateText(name, NAME_RULES);
+  if (error) return <FieldError message={error} />;
+  return (
+    <ListRow
+      icon={Plus}
+      tone="primaryText"
+      title={t('taskEditor.create', { name })}
+      trailing={null}
+      onPress={() => onCreate(name)}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  page: { position: 'absolute', inset: 0, backgroundColor: colors.background },
+  search: { flex: 1 },
+  emptyMessage: { padding: 24, textAlign: 'center' },
+}));

@@ -1,0 +1,73 @@
+import { Button } from '@Components/Button';
+import { useDiscardGuard } from '@Hooks/useDiscardGuard';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useTaskForm } from '../hooks/useTaskForm';
+import type { OpenTask, PickerType } from '../types';
+import { AssigneePicker } from './AssigneePicker';
+import { CategoryPicker } from './CategoryPicker';
+import { PredecessorPicker } from './PredecessorPicker';
+import { SidePanel } from './SidePanel';
+import { TaskFields } from './TaskFields';
+import { TaskHeader } from './TaskHeader';
+
+interface TaskFormProps {
+  task: OpenTask;
+  onClose: () => void;
+}
+
+export function TaskForm({ task, onClose }: TaskFormProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useTaskForm(task);
+  const { isDirty, isSubmitting } = form.formState;
+  const { confirmDiscard } = useDiscardGuard(isDirty);
+  const [pickerType, setPickerType] = useState<PickerType | null>(null);
+  const pickerProps = { task, form, onClose: () => setPickerType(null) };
+  const isDeleted = task.restriction === 'deleted';
+
+  const submitForm = form.handleSubmit(async (values) => {
+    if (await form.saveValues(values)) onClose();
+  });
+
+  function requestClose(): void {
+    Keyboard.dismiss();
+    void confirmDiscard().then((isConfirmed) => {
+      if (isConfirmed) onClose();
+    });
+  }
+
+  function openPicker(type: PickerType): void {
+    Keyboard.dismiss();
+    setPickerType(type);
+  }
+
+  return (
+    <SidePanel onRequestClose={requestClose}>
+      <View aria-hidden={pickerType !== null} style={styles.form}>
+        <TaskHeader task={task} onRequestClose={requestClose} onClose={onClose}>
+          {(task.restriction === null || isDeleted) && (
+            <Button
+              isCompact
+              label={t(isDeleted ? 'taskEditor.saveAsNew' : 'common.save')}
+              isBusy={isSubmitting}
+              onPress={submitForm}
+              style={styles.saveButton}
+            />
+          )}
+        </TaskHeader>
+        <TaskFields task={task} form={form} onOpenPicker={openPicker} />
+      </View>
+      {pickerType === 'workType' && <CategoryPicker {...pickerProps} type="workType" />}
+      {pickerType === 'group' && <CategoryPicker {...pickerProps} type="group" />}
+      {pickerType === 'assignee' && <AssigneePicker {...pickerProps} />}
+      {pickerType === 'predecessor' && <PredecessorPicker {...pickerProps} />}
+    </SidePanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flex: 1 },
+  saveButton: { minWidth: 88, maxWidth: '60%', marginLeft: 8 },
+});

@@ -1,0 +1,75 @@
+import { useRunEdit } from '@Hooks/useRunEdit';
+import { useToday } from '@Hooks/useToday';
+import {
+  commitAsNewTask,
+  commitTaskEdit,
+  previewTaskEdit,
+  type TaskPreview,
+} from '@Stores/taskEditor';
+import isEqual from 'fast-deep-equal';
+import { useCallback, useEffect, useEffectEvent } from 'react';
+import {
+  useFieldArray,
+  type UseFieldArrayReturn,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+
+import { buildTaskEdit, type TaskFormValues, toTaskFields } from '../taskFormValues';
+import type { OpenTask } from '../types';
+
+export interface TaskFormState extends UseFormReturn<TaskFormValues> {
+  assignments: UseFieldArrayReturn<TaskFormValues, 'assignments'>;
+  predecessors: UseFieldArrayReturn<TaskFormValues, 'predecessors'>;
+  /** Returns what saving `values` would do. A field that it omits counts as unchanged. */
+  previewValues: (values: Partial<TaskFormValues>) => TaskPreview;
+  /** Resolves to true when `values` were saved. Otherwise the user has been told why not. */
+  saveValues: (values: TaskFormValues) => Promise<boolean>;
+}
+
+export function useTaskForm({
+  data,
+  row,
+  values: storedValues,
+  restriction,
+}: OpenTask): TaskFormState {
+  const { taskId } = row;
+  const today = useToday();
+  const runEdit = useRunEdit();
+  const form = useForm({ defaultValues: storedValues, mode: 'onTouched' });
+  const { control, getValues, resetField } = form;
+  const assignments = useFieldArray({ control, name: 'assignments' });
+  const predecessors = useFieldArray({ control, name: 'predecessors' });
+  const initialValues = form.formState.defaultValues as TaskFormValues;
+
+  // A field that the user has not changed follows what sync writes while the form is open.
+  const updateUnchangedFields = useEffectEvent((values: TaskFormValues) => {
+    for (const name of Object.keys(values) as (keyof TaskFormValues)[]) {
+      const isUnchanged = isEqual(getValues(name), initialValues[name]);
+      if (isUnchanged && !isEqual(values[name], initialValues[name])) {
+        resetField(name, { defaultValue: values[name] });
+      }
+    }
+  });
+  useEffect(() => updateUnchangedFields(storedValues), [storedValues]);
+
+  const previewValues = useCallback(
+    (values: Partial<TaskFormValues>) =>
+      previewTaskEdit(
+        data,
+        buildTaskEdit(taskId, initialValues, { ...initialValues, ...values }, today),
+      ),
+    [data, initialValues, taskId, today],
+  );
+
+  function saveValues(values: TaskFormValues): Promise<boolean> {
+    const edit = buildTaskEdit(taskId, initialValues, values, today);
+    return runEdit((workspace) =>
+      restriction === 'deleted'
+        ? commitAsNewTask(workspace, data.project.id, { ...edit, fields: toTaskFields(values) })
+        : commitTaskEdit(workspace, data.project.id, edit),
+    );
+  }
+
+  return { ...form, assignments, predecessors, previewValues, saveValues };
+}

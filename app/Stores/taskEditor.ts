@@ -1,0 +1,84 @@
+import {
+  addTask,
+  applyChangesToData,
+  deleteTask,
+  getSchedule,
+  type ListEdit,
+  saveTask,
+  type ScheduleRow,
+  type TaskEdit,
+} from '@Scheduling/index';
+import { EditError, type EditErrorCode } from '@Types/EditError';
+import type { ProjectData } from '@Types/projectData';
+import { createId } from '@Utils/ids';
+
+import { getProjectAccess } from './access';
+import { editSchedule } from './edits';
+import type { Workspace } from './workspace';
+
+export interface TaskPreview {
+  /** Undefined when the edit would be refused. */
+  row?: ScheduleRow;
+  errorCode?: EditErrorCode;
+  ignoredDependencyIds: readonly string[];
+}
+
+/** Returns what saving `edit` would do to its task. It writes nothing. */
+export function previewTaskEdit(data: ProjectData, edit: TaskEdit): TaskPreview {
+  try {
+    const { rowsByTaskId, ignoredDependencyIds } = getSchedule(
+      applyChangesToData(data, saveTask(data, edit)),
+    );
+    return { row: rowsByTaskId.get(edit.taskId), ignoredDependencyIds };
+  } catch (error) {
+    if (!(error instanceof EditError)) throw error;
+    return { errorCode: error.code, ignoredDependencyIds: getSchedule(data).ignoredDependencyIds };
+  }
+}
+
+export async function commitTaskEdit(
+  workspace: Workspace,
+  projectId: string,
+  edit: TaskEdit,
+): Promise<void> {
+  await editSchedule(workspace, projectId, (data) => saveTask(data, edit));
+}
+
+export async function commitTaskDeletion(
+  workspace: Workspace,
+  projectId: string,
+  taskId: string,
+): Promise<void> {
+  await editSchedule(workspace, projectId, (data) => deleteTask(data, taskId));
+}
+
+function toNewList<Item extends { id: string }>(items: readonly Item[] = []): ListEdit<Item> {
+  return { initial: [], edited: items.map((item) => ({ ...item, id: createId() })) };
+}
+
+/** Saves `edit`, which lists every field of a task that has been deleted, as a new last task. */
+export async function commitAsNewTask(
+  workspace: Workspace,
+  projectId: string,
+  edit: TaskEdit,
+): Promise<void> {
+  await editSchedule(workspace, projectId, (data) => {
+    const { rowLimit } = getProjectAccess(workspace.store.getState(), data.project);
+    if (data.tasks.length >= rowLimit) {
+      throw new EditError('planRowLimit', `Project ${projectId} has reached rowLimit ${rowLimit}.`);
+    }
+    const { rowsByTaskId } = getSchedule(data);
+    const predecessors = edit.predecessors?.edited.filter(({ fromTaskId }) =>
+      rowsByTaskId.has(fromTaskId),
+    );
+    const taskId = createId();
+    const creation = addTask(data, { id: taskId });
+    const update = saveTask(applyChangesToData(data, creation), {
+      ...edit,
+      taskId,
+      predecessors: toNewList(predecessors),
+      assignments: toNewList(edit.assignments?.edited),
+    });
+    return [...creation, ...update];
+  });
+}

@@ -1,3 +1,4 @@
+import { ErrorBoundary } from '@Components/ErrorBoundary';
 import { ToastHost } from '@Components/Toast';
 import { AppearanceProvider } from '@Contexts/AppearanceProvider';
 import { LanguageProvider } from '@Contexts/LanguageProvider';
@@ -26,7 +27,9 @@ export function App({ services }: { services: Services }): ReactElement {
             <LanguageProvider>
               <AppearanceProvider>
                 <WorkspaceProvider>
-                  <AppNavigation />
+                  <ErrorBoundary onError={services.reportError} onReset={services.resetUrl}>
+                    <AppNavigation />
+                  </ErrorBoundary>
                 </WorkspaceProvider>
                 <ToastHost />
               </AppearanceProvider>

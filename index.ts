@@ -1,9 +1,13 @@
 import { createPhoneServices } from '@Services/Phone/createPhoneServices';
+import { withCrashReports } from '@Services/withCrashReports';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from './App';
 
-const services = createPhoneServices();
+const services = withCrashReports(
+  createPhoneServices(process.env.EXPO_PUBLIC_API_URL),
+  process.env.EXPO_PUBLIC_SENTRY_DSN,
+);
 
 registerRootComponent(() => createElement(App, { services }));

@@ -1,9 +1,13 @@
+import { withCrashReports } from '@Services/withCrashReports';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '../App';
 import { createDesktopServices } from './services/createDesktopServices';
 
-const services = createDesktopServices();
+const services = withCrashReports(
+  createDesktopServices(process.env.EXPO_PUBLIC_API_URL),
+  process.env.EXPO_PUBLIC_SENTRY_DSN,
+);
 
 registerRootComponent(() => createElement(App, { services }));

@@ -1,35 +1,54 @@
+import { SIZE } from '@Constants/theme';
+import { useSyncIndicator } from '@Hooks/useSyncIndicator';
 import { useTheme } from '@Hooks/useTheme';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 interface SyncBadgeProps {
   projectId: string;
-  /** Omits the words, for the Gantt's toolbar. */
+  /** Shows only the icon and the count, and is no button: for the Gantt's toolbar. */
   isCompact?: boolean;
 }
 
-/** Says where a project's edits are stored. */
-export function SyncBadge({ isCompact }: SyncBadgeProps): ReactElement {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const label = t('sync.badge.local');
+/** Says where a project's edits are stored, and opens the Sync screen. */
+export function SyncBadge({ projectId, isCompact }: SyncBadgeProps): ReactElement {
+  const navigation = useNavigation();
+  const { label, icon: Icon, tone, count } = useSyncIndicator(projectId);
+  const icon = <Icon size={15} color={useTheme().colors[tone]} style={styles.icon} />;
+
+  if (isCompact) {
+    return (
+      <View accessible role="img" aria-label={label} style={styles.badge}>
+        {icon}
+        {count > 0 && (
+          <AppText variant="caption" tone={tone}>
+            {count}
+          </AppText>
+        )}
+      </View>
+    );
+  }
   return (
-    <View accessible aria-label={label} style={styles.badge}>
-      <HardDrive size={15} color={colors.secondaryText} />
-      {!isCompact && (
-        <AppText variant="caption" tone="secondaryText" numberOfLines={1} style={styles.label}>
-          {label}
-        </AppText>
-      )}
-    </View>
+    <Touchable
+      aria-label={label}
+      onPress={() => navigation.navigate('Sync')}
+      style={[styles.badge, styles.button]}
+    >
+      {icon}
+      <AppText variant="caption" tone={tone} numberOfLines={2} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  badge: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  button: { flexShrink: 1, minHeight: SIZE.touchTarget },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 });

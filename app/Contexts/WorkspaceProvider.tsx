@@ -1,6 +1,9 @@
 import { LoadError, LoadingIndicator } from '@Components/QueryView';
 import { SpaceGrotesk_500Medium } from '@expo-google-fonts/space-grotesk/500Medium';
 import { SpaceGrotesk_600SemiBold } from '@expo-google-fonts/space-grotesk/600SemiBold';
+import { useProfileLocale } from '@Hooks/useProfileLocale';
+import { useSyncToasts } from '@Hooks/useSyncToasts';
+import { useSyncTriggers } from '@Hooks/useSyncTriggers';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
@@ -25,6 +28,10 @@ export function WorkspaceProvider({ children }: PropsWithChildren): ReactElement
     void session.start();
     return () => void session.stop();
   }, [session]);
+
+  useSyncTriggers();
+  useSyncToasts();
+  useProfileLocale();
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

@@ -1,4 +1,5 @@
 import type { TypedRecord } from '@Types/changes';
+import { createSerialQueue } from '@Utils/createSerialQueue';
 
 import { migrateDatabase } from './migrateDatabase';
 import { runInTransaction } from './runInTransaction';
@@ -10,11 +11,16 @@ export interface Transaction {
   nowMillis: number;
   /** The records written so far. Commit listeners receive them. */
   writtenRecords: TypedRecord[];
+  /** True once the transaction has added to the pending queue. */
+  hasQueuedChanges: boolean;
   /** Called after a successful commit, before the next operation starts. */
   commitCallbacks: (() => void)[];
 }
 
-export type CommitListener = (writtenRecords: readonly TypedRecord[]) => void;
+export type CommitListener = (
+  writtenRecords: readonly TypedRecord[],
+  hasQueuedChanges: boolean,
+) => void;
 
 /**
  * One SQLite file. Reads and writes run one at a time, so that a read never sees an open
@@ -23,17 +29,20 @@ export type CommitListener = (writtenRecords: readonly TypedRecord[]) => void;
  */
 export class Database {
   private readonly listeners = new Set<CommitListener>();
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly enqueueOperation = createSerialQueue();
 
   private constructor(
     private readonly sql: SqlConnection,
-    private readonly getTime: () => number,
+    /** The device's time, in epoch milliseconds. */
+    readonly getTime: () => number,
   ) {}
 
   static async open(sql: SqlConnection, getTime = (): number => Date.now()): Promise<Database> {
     try {
       // With synchronous = FULL, a committed edit also survives a power loss.
       await sql.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+      // In a browser, temporary files would take handles from expo-sqlite's fixed pool.
+      await sql.execAsync('PRAGMA temp_store = MEMORY;');
       await migrateDatabase(sql);
     } catch (error) {
       await sql.closeAsync();
@@ -53,10 +62,13 @@ export class Database {
         sql: this.sql,
         nowMillis: this.getTime(),
         writtenRecords: [],
+        hasQueuedChanges: false,
         commitCallbacks: [],
       };
       const result = await runInTransaction(this.sql, () => work(transaction));
-      this.listeners.forEach((listener) => listener(transaction.writtenRecords));
+      this.listeners.forEach((listener) =>
+        listener(transaction.writtenRecords, transaction.hasQueuedChanges),
+      );
       transaction.commitCallbacks.forEach((callback) => callback());
       return result;
     });
@@ -70,12 +82,5 @@ export class Database {
 
   close(): Promise<void> {
     return this.enqueueOperation(() => this.sql.closeAsync());
-  }
-
-  private enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastOperation.then(operation);
-    // The caller receives the rejection; it must not fail the operations queued after it.
-    this.lastOperation = result.catch(() => undefined);
-    return result;
   }
 }

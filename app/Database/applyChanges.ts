@@ -56,7 +56,7 @@ export async function applyChanges(
     }
     await writeStoredRecords(transaction, type, storedRecords);
   }
-  await enqueueEntries(transaction.sql, queueEntries);
+  await enqueueEntries(transaction, queueEntries);
   return allEdits.map(describeEdit);
 }
 
@@ -70,6 +70,13 @@ function findLatestTimestamp(edits: readonly RecordEdit[]): Timestamp {
   return latest;
 }
 
+/** A task's `progress` and `progressDate` merge as one value, so an edit of either stamps both. */
+function listStampedFields({ type, values }: RecordEdit): Iterable<string> {
+  const fields = Object.keys(values);
+  const isProgressEdit = type === 'task' && ('progress' in values || 'progressDate' in values);
+  return isProgressEdit ? new Set([...fields, 'progress', 'progressDate']) : fields;
+}
+
 function stampEdit(
   edit: RecordEdit,
   timestamp: Timestamp,
@@ -79,7 +86,7 @@ function stampEdit(
   const record = existing ? { ...existing.record, ...values } : createRecord(edit);
   const timestamps = { ...existing?.timestamps };
   const baseTimestamps: Record<string, Timestamp> = {};
-  for (const field of Object.keys(values)) {
+  for (const field of listStampedFields(edit)) {
     if (!definitions[field]) throw new Error(`Record type ${type} has no field ${field}.`);
     if (definitions[field].isServerOwned) continue;
     baseTimestamps[field] = timestamps[field] ?? EMPTY_TIMESTAMP;

@@ -1,4 +1,4 @@
-// JSON values that belong to this SQLite file and never sync, such as drafts and the clock.
+// JSON values that belong to this SQLite file and never sync, such as drafts.
 import type { SqlConnection } from './SqlConnection';
 
 export async function selectLocalValue<Value>(
@@ -26,4 +26,18 @@ export async function writeLocalValue(
     key,
     JSON.stringify(value),
   ]);
+}
+
+export async function selectAllLocalValues(sql: SqlConnection): Promise<Map<string, unknown>> {
+  const rows = await sql.getAllAsync<{ key: string; value: string }>(
+    'SELECT key, value FROM local_values',
+    [],
+  );
+  return new Map(rows.map(({ key, value }) => [key, JSON.parse(value)]));
+}
+
+/** A draft is a value whose key contains "draft". Unlike view settings, it outlives a sign-out. */
+export async function hasDrafts(sql: SqlConnection): Promise<boolean> {
+  const rows = await sql.getAllAsync("SELECT 1 FROM local_values WHERE key LIKE '%draft%'", []);
+  return rows.length > 0;
 }

@@ -21,3 +21,10 @@ export async function selectProjectData(
     assignments: await selectProjectRecords(sql, 'assignment', project.id),
   };
 }
+
+/** Includes deleted projects. */
+export function selectProjectOwners(
+  sql: SqlConnection,
+): Promise<Pick<Project, 'id' | 'ownerId'>[]> {
+  return sql.getAllAsync('SELECT id, owner_id AS ownerId FROM projects', []);
+}

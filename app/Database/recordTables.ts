@@ -172,3 +172,15 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<Type> } = {
 export function getFieldDefinitions(type: RecordType): Record<string, FieldDefinition> {
   return RECORD_TABLES[type].fields;
 }
+
+/** Parents first. */
+export const RECORD_TYPES = Object.keys(RECORD_TABLES) as RecordType[];
+
+/** Returns the fields that a device pushes, each with its own timestamp. */
+export function listSyncedFields(type: RecordType): string[] {
+  return Object.entries(getFieldDefinitions(type))
+    .filter(
+      ([field, { isServerOwned }]) => field !== 'id' && field !== 'projectId' && !isServerOwned,
+    )
+    .map(([field]) => field);
+}

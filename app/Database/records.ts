@@ -17,6 +17,8 @@ export interface StoredRecord<Type extends RecordType = RecordType> {
   timestamps: FieldTimestamps;
 }
 
+const ID_LIST_CONDITION = 'id IN (SELECT value FROM json_each(?))';
+
 function toColumnName(field: string): string {
   return `"${field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)}"`;
 }
@@ -67,19 +69,38 @@ export function selectProjectRecords<Type extends Exclude<RecordType, 'project'>
   return selectRecords(sql, type, 'project_id = ?', [projectId]);
 }
 
+function selectStoredRows<Type extends RecordType>(
+  sql: SqlConnection,
+  type: Type,
+  condition: string,
+  params: SqlValue[],
+): Promise<StoredRecord<Type>[]> {
+  return selectJsonRows(
+    sql,
+    `json_object('record', ${buildRecordExpression(type)}, 'timestamps', json(field_timestamps))`,
+    `${RECORD_TABLES[type].name} WHERE ${condition}`,
+    params,
+  );
+}
+
 /** Returns the records with `ids`, deleted ones included, by id. */
 export async function selectStoredRecords<Type extends RecordType>(
   sql: SqlConnection,
   type: Type,
   ids: readonly string[],
 ): Promise<Map<string, StoredRecord<Type>>> {
-  const rows = await selectJsonRows<StoredRecord<Type>>(
-    sql,
-    `json_object('record', ${buildRecordExpression(type)}, 'timestamps', json(field_timestamps))`,
-    `${RECORD_TABLES[type].name} WHERE id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(ids)],
-  );
+  const rows = await selectStoredRows(sql, type, ID_LIST_CONDITION, [JSON.stringify(ids)]);
   return new Map(rows.map((row) => [row.record.id, row]));
+}
+
+/** Returns a project's records, or for a null `projectId` the global ones, deleted ones included. */
+export function selectStoredProjectRecords<Type extends RecordType>(
+  sql: SqlConnection,
+  type: Type,
+  projectId: string | null,
+): Promise<StoredRecord<Type>[]> {
+  const condition = type === 'project' ? 'id IS ?' : 'project_id IS ?';
+  return selectStoredRows(sql, type, condition, [projectId]);
 }
 
 /** Replaces whole records without queueing them. A user's edit goes through `applyChanges`. */
@@ -96,9 +117,35 @@ export async function writeStoredRecords<Type extends RecordType>(
      SELECT ${values}, value ->> '$.timestamps' FROM json_each(?)`,
     [JSON.stringify(storedRecords)],
   );
-  const projectIds = new Set(storedRecords.map(({ record }) => getProjectId(record)));
-  await invalidateScheduleCache(transaction.sql, type, [...projectIds]);
-  for (const { record } of storedRecords) {
-    transaction.writtenRecords.push({ type, record } as TypedRecord);
-  }
+  await registerWrite(
+    transaction,
+    type,
+    storedRecords.map(({ record }) => record),
+  );
+}
+
+/** Removes rows from this device only. Commit listeners receive them as deleted records. */
+export async function removeRecords<Type extends RecordType>(
+  transaction: Transaction,
+  type: Type,
+  records: readonly RecordMap[Type][],
+): Promise<void> {
+  await transaction.sql.runAsync(
+    `DELETE FROM ${RECORD_TABLES[type].name} WHERE ${ID_LIST_CONDITION}`,
+    [JSON.stringify(records.map(({ id }) => id))],
+  );
+  await registerWrite(
+    transaction,
+    type,
+    records.map((record) => ({ ...record, deleted: true })),
+  );
+}
+
+async function registerWrite<Type extends RecordType>(
+  transaction: Transaction,
+  type: Type,
+  records: readonly RecordMap[Type][],
+): Promise<void> {
+  await invalidateScheduleCache(transaction.sql, type, [...new Set(records.map(getProjectId))]);
+  for (const record of records) transaction.writtenRecords.push({ type, record } as TypedRecord);
 }

@@ -35,6 +35,8 @@ export interface DeviceServices {
   DatePicker: ComponentType<DatePickerProps>;
   /** The screens' URLs, on a device with an address bar. */
   linking?: LinkingOptions<ReactNavigation.RootParamList>;
+  /** Sets the address bar to the first screen, so that a restart does not reopen a crashed one. */
+  resetUrl?: () => void;
   lockOrientation: (orientation: Orientation) => Promise<void>;
   playHapticTick: () => void;
   /** Resolves to null when the user cancels. */

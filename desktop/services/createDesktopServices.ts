@@ -1,17 +1,20 @@
 import type { Services } from '@Services/Services';
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { createDesktopAccountServices } from './createDesktopAccountServices';
 import { DesktopDatePicker } from './DesktopDatePicker';
 import { getCurrentLocation } from './getCurrentLocation';
 import { linking } from './linking';
 import { pickFile } from './pickFile';
 
-export function createDesktopServices(): Services {
+export function createDesktopServices(apiUrl: string | undefined): Services {
   return {
+    ...createDesktopAccountServices(apiUrl),
     openDatabase: (fileName) => openDatabaseAsync(fileName),
     preferenceStorage: localStorage,
     DatePicker: DesktopDatePicker,
     linking,
+    resetUrl: () => history.replaceState(null, '', '/'),
     // A PC window has no orientation and no vibration motor.
     lockOrientation: async () => undefined,
     playHapticTick: () => undefined,

@@ -2,36 +2,35 @@ import { applyChanges } from '@Database/applyChanges';
 import { Database } from '@Database/Database';
 import { navigationRef } from '@Routes/navigationRef';
 import type { Services } from '@Services/Services';
-import { GUEST_DATABASE_NAME } from '@Stores/session';
-import * as workspaceModule from '@Stores/workspace';
+import { getDatabaseName, updateStoredSession } from '@Stores/storedSession';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import type { Change } from '@Types/changes';
 import type { RecordType } from '@Types/records';
 import type { User } from '@Types/user';
 
 import { App } from '../../App';
+import { buildTokens } from '../sync/MemoryServer';
 import { readRecords } from '../workspace';
 import { createTestServices } from './createTestServices';
 
 interface RenderOptions {
   /** What the device holds before the app starts. */
   records?: readonly Change[];
-  /** The signed-in user; without one the app runs as a guest. */
+  /** The signed-in user, offline unless `services` has an `httpClient`. Default: a guest. */
   user?: User;
   services?: Partial<Services>;
 }
 
-const { openWorkspace } = workspaceModule;
-
 /** Starts the whole app on real SQLite, with `TODAY` as the date. */
 export async function renderApp({ records = [], user, services: overrides }: RenderOptions = {}) {
   const services = createTestServices(overrides);
-  const connection = await services.openDatabase(GUEST_DATABASE_NAME);
+  const connection = await services.openDatabase(getDatabaseName(user?.id ?? null));
   const database = await Database.open(connection);
   await database.write((transaction) => applyChanges(transaction, records));
-  jest
-    .spyOn(workspaceModule, 'openWorkspace')
-    .mockImplementation((sql) => openWorkspace(sql, user ?? null));
+  if (user) {
+    updateStoredSession(services.preferenceStorage, { user });
+    await services.tokenStorage.writeTokens(user.id, buildTokens(user.id));
+  }
 
   async function launchApp() {
     render(<App services={services} />);

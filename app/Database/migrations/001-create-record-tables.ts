@@ -160,6 +160,18 @@ CREATE TABLE pending_changes (
 ) STRICT;
 CREATE INDEX pending_changes_project ON pending_changes (project_id);
 
+CREATE TABLE rejected_changes (
+  id INTEGER PRIMARY KEY AUTOINCREMENT,
+  project_id TEXT,
+  reason TEXT NOT NULL,
+  summary TEXT NOT NULL
+) STRICT;
+
+CREATE TABLE sync_state (
+  key TEXT PRIMARY KEY,
+  value TEXT NOT NULL
+) STRICT;
+
 CREATE TABLE schedule_cache (
   project_id TEXT NOT NULL,
   key TEXT NOT NULL,

@@ -4,15 +4,17 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import Storage from 'expo-sqlite/kv-store';
 
 import type { Services } from '../Services';
+import { createPhoneAccountServices } from './createPhoneAccountServices';
 import { getCurrentLocation } from './getCurrentLocation';
 import { installRandomValues } from './installRandomValues';
 import { lockOrientation } from './lockOrientation';
 import { PhoneDatePicker } from './PhoneDatePicker';
 import { pickFile } from './pickFile';
 
-export function createPhoneServices(): Services {
+export function createPhoneServices(apiUrl: string | undefined): Services {
   installRandomValues();
   return {
+    ...createPhoneAccountServices(apiUrl),
     openDatabase: (fileName) => openDatabaseAsync(fileName),
     preferenceStorage: {
       getItem: (key) => Storage.getItemSync(key),

@@ -1,0 +1,62 @@
+import type { ChangeCounts, RejectedChange, RejectionReason } from '@Types/sync';
+
+import { summarizeChanges } from './changeSummaries';
+import type { PendingRecord } from './pendingQueue';
+import { selectJsonRows } from './records';
+import type { SqlConnection } from './SqlConnection';
+
+/** Keeps the pending values of `pendingRecords` readable after they leave the queue. */
+export async function insertRejectedChanges(
+  sql: SqlConnection,
+  pendingRecords: readonly PendingRecord[],
+  reason: RejectionReason,
+): Promise<void> {
+  if (pendingRecords.length === 0) return;
+  await sql.runAsync(
+    `INSERT INTO rejected_changes (project_id, reason, summary)
+     SELECT value ->> 'projectId', ?, value FROM json_each(?)`,
+    [reason, JSON.stringify(await summarizeChanges(sql, pendingRecords))],
+  );
+}
+
+/** A push answers `forbidden` to a viewer and to a removed member alike; only a pull tells which. */
+export async function markRejectionsAsAccessLost(
+  sql: SqlConnection,
+  projectId: string,
+): Promise<void> {
+  await sql.runAsync(
+    "UPDATE rejected_changes SET reason = 'accessLost' WHERE project_id = ? AND reason = 'forbidden'",
+    [projectId],
+  );
+}
+
+/** Newest first. */
+export async function selectRejectedChanges(sql: SqlConnection): Promise<RejectedChange[]> {
+  const expression = "json_object('id', id, 'reason', reason, 'summary', json(summary))";
+  const changes = await selectJsonRows<RejectedChange>(sql, expression, 'rejected_changes', []);
+  return changes.sort((left, right) => right.id - left.id);
+}
+
+export async function deleteRejectedChanges(
+  sql: SqlConnection,
+  ids: readonly number[],
+): Promise<void> {
+  await sql.runAsync('DELETE FROM rejected_changes WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(ids),
+  ]);
+}
+
+/** Counts pending and rejected changes by project id; global records count under null. */
+export async function selectChangeCounts(
+  sql: SqlConnection,
+): Promise<Map<string | null, ChangeCounts>> {
+  const rows = await sql.getAllAsync<ChangeCounts & { projectId: string | null }>(
+    `SELECT project_id AS projectId, sum(is_pending) AS pendingCount,
+       sum(NOT is_pending) AS rejectedCount
+     FROM (SELECT project_id, TRUE AS is_pending FROM pending_changes
+           UNION ALL SELECT project_id, FALSE FROM rejected_changes)
+     GROUP BY project_id`,
+    [],
+  );
+  return new Map(rows.map(({ projectId, ...counts }) => [projectId, counts]));
+}

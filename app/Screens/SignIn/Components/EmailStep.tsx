@@ -1,0 +1,78 @@
+import { Card } from '@Components/Card';
+import { FormTextField } from '@Components/FormTextField';
+import { ListRow } from '@Components/ListRow';
+import { useLanguage } from '@Hooks/useLanguage';
+import { useRequest } from '@Hooks/useRequest';
+import { useUser, useWorkspaceState } from '@Stores/hooks/useWorkspaceState';
+import { hasEmailForm, normalizeEmail } from '@Utils/email';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Mail from 'lucide-react-native/icons/mail';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { StepLayout } from './StepLayout';
+
+interface EmailStepProps {
+  initialEmail: string;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isGuest = useUser() === null;
+  const projectCount = useWorkspaceState((state) => state.projects.size);
+  const { isBusy, runRequest } = useRequest();
+  const { control, handleSubmit, setError } = useForm({ defaultValues: { email: initialEmail } });
+
+  const sendCode = handleSubmit(async (values) => {
+    if (isBusy) return;
+    if (!hasEmailForm(values.email)) {
+      setError('email', { message: t('account.errors.invalid_email') });
+      return;
+    }
+    const email = normalizeEmail(values.email);
+    const result = await runRequest((session) => session.requestCode(email, language));
+    if (result.isOk) onCodeSent(email);
+    else setError('email', { message: result.message });
+  });
+
+  return (
+    <StepLayout
+      icon={Mail}
+      title={t('account.signIn.emailTitle')}
+      message={t(isGuest ? 'account.signIn.emailMessage' : 'account.signIn.expiredMessage')}
+      submitLabel={t('account.signIn.sendCode')}
+      isBusy={isBusy}
+      onSubmit={sendCode}
+    >
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('account.email')}
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        inputMode="email"
+        enterKeyHint="send"
+        onSubmitEditing={() => sendCode()}
+      />
+      {isGuest && (
+        <Card>
+          <ListRow icon={MonitorSmartphone} title={t('account.signIn.benefitDevices')} />
+          <ListRow icon={Users} title={t('account.signIn.benefitTeam')} />
+          {projectCount > 0 && (
+            <ListRow
+              icon={CloudUpload}
+              title={t('account.signIn.benefitSites', { count: projectCount })}
+            />
+          )}
+        </Card>
+      )}
+    </StepLayout>
+  );
+}

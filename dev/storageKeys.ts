@@ -1,0 +1,2 @@
+/** End-to-end tests store their own server's address in the browser under this key. */
+export const API_URL_KEY = 'dev.apiUrl';

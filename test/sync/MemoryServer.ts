@@ -22,7 +22,7 @@ export class MemoryServer {
   delayMillis = 0;
   /** By URL. A route fails for as long as it has an entry. */
   readonly failures = new Map<string, ScriptedFailure>();
-  readonly requests: { url: string; body: any; timeMillis: number }[] = [];
+  readonly requests: { url: string; body: any; params: any; timeMillis: number }[] = [];
   getPushResult: (record: PushRecord) => PushResult = () => ({ status: 'accepted' });
 
   private readonly pages: Partial<PullResponse>[] = [];
@@ -47,7 +47,7 @@ export class MemoryServer {
   private async handleRequest(config: InternalAxiosRequestConfig) {
     const { url, params } = config;
     const body = config.data && JSON.parse(config.data);
-    this.requests.push({ url, body, timeMillis: Date.now() });
+    this.requests.push({ url, body, params, timeMillis: Date.now() });
     if (!this.isReachable) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
     if (this.delayMillis > 0) await delayRequest(config, this.delayMillis).completion;
 

@@ -1,0 +1,180 @@
+import { addDependency, computeSchedule, dragTask } from '@Scheduling/index';
+import { editSchedule, revertLastStep } from '@Stores/edits';
+import { dismissTextConflict } from '@Stores/syncActions';
+import { createId, deriveDailyReportId } from '@Utils/ids';
+
+import { buildDependency } from '../records';
+import { dropResponse, syncDevices } from './NetworkDevice';
+import { launchTeam } from './realServerSetUp';
+
+const DAY_MILLIS = 86_400_000;
+
+async function launchOfflineTeam() {
+  const team = await launchTeam();
+  await team.owner.goOffline();
+  await team.member.goOffline();
+  return team;
+}
+
+function moveTask(device, task, dayCount) {
+  return editSchedule(device.workspace, task.fields.projectId, (data) =>
+    dragTask(data, task.id, 'move', dayCount),
+  );
+}
+
+async function createDependency(device, from, to) {
+  const dependency = { id: createId(), fromTaskId: from.id, toTaskId: to.id };
+  await editSchedule(device.workspace, from.fields.projectId, (data) =>
+    addDependency(data, dependency),
+  );
+  return dependency.id;
+}
+
+test('offline edits of different fields both survive', async () => {
+  const { owner, member, formwork } = await launchOfflineTeam();
+  await owner.editRecord(formwork, { name: 'Formwork, east' });
+  await member.editRecord(formwork, { durationDays: 8 });
+
+  await syncDevices(owner, member);
+
+  expect(await owner.readRecord(formwork)).toMatchObject({
+    name: 'Formwork, east',
+    durationDays: 8,
+  });
+  expect(await member.readRecord(formwork)).toEqual(await owner.readRecord(formwork));
+});
+
+test('opposite dependencies made offline give both devices the same schedule', async () => {
+  const { owner, member, project, formwork, rebar } = await launchOfflineTeam();
+  await createDependency(owner, formwork, rebar);
+  const laterId = await createDependency(member, rebar, formwork);
+
+  await syncDevices(member, owner);
+
+  const ownerSchedule = computeSchedule(await owner.readProjectData(project.id));
+  const memberSchedule = computeSchedule(await member.readProjectData(project.id));
+  expect([...ownerSchedule.ignoredDependencyIds]).toEqual([laterId]);
+  expect(memberSchedule.rows).toEqual(ownerSchedule.rows);
+});
+
+test('a deliberate move survives a later propagated one', async () => {
+  const { owner, member, project, formwork, rebar } = await launchTeam();
+  await owner.commitChanges(buildDependency(formwork, rebar));
+  await owner.goOffline();
+  await member.goOffline();
+  await moveTask(member, rebar, 10);
+  await moveTask(owner, formwork, 2);
+
+  await syncDevices(member, owner);
+
+  const { rows } = computeSchedule(await owner.readProjectData(project.id));
+  expect(rows.map(({ start }) => start)).toEqual(['2027-01-20', '2027-02-08']);
+});
+
+test('undone progress reaches the other device', async () => {
+  const { owner, member, project, formwork } = await launchTeam();
+  const change = { ...formwork, fields: { progress: 60, progressDate: '2027-01-20' } };
+  await editSchedule(owner.workspace, project.id, () => [change]);
+  await syncDevices(owner, member);
+  expect(await member.readRecord(formwork)).toMatchObject({ progress: 60 });
+
+  await revertLastStep(owner.workspace, project.id, 'undo');
+  await syncDevices(owner, member);
+
+  expect(await member.readRecord(formwork)).toMatchObject({ progress: 0 });
+});
+
+test("an older report's progress that syncs last does not win", async () => {
+  const { owner, member, formwork } = await launchOfflineTeam();
+  await owner.editRecord(formwork, { progress: 60, progressDate: '2027-01-20' });
+  await syncDevices(owner);
+  await member.editRecord(formwork, { progress: 30, progressDate: '2027-01-19' });
+
+  await syncDevices(member, owner);
+
+  expect(await member.readRecord(formwork)).toMatchObject({ progress: 60 });
+  expect(await owner.readRecord(formwork)).toMatchObject({ progress: 60 });
+});
+
+test("one day's report from two devices becomes one report", async () => {
+  const { owner, member, project } = await launchOfflineTeam();
+  const fields = { projectId: project.id, date: '2027-01-20', deleted: false };
+  const report = { type: 'dailyReport', id: deriveDailyReportId(project.id, fields.date) };
+  await owner.editRecord(report, { ...fields, weather: 'rain' });
+  await member.editRecord(report, { ...fields, headcount: 14 });
+
+  await syncDevices(owner, member);
+
+  const expected = [{ weather: 'rain', headcount: 14, authorId: owner.user.id }];
+  expect(await owner.readRecords('dailyReport')).toMatchObject(expected);
+  expect(await member.readRecords('dailyReport')).toMatchObject(expected);
+});
+
+describe('a memo', () => {
+  async function createConflict() {
+    const team = await launchOfflineTeam();
+    await team.owner.editRecord(team.formwork, { memo: 'Crane at 8' });
+    await team.member.editRecord(team.formwork, { memo: 'Crane at 9' });
+    await syncDevices(team.owner, team.member);
+    return team;
+  }
+
+  test('changed on two devices keeps both texts', async () => {
+    const { owner, formwork } = await createConflict();
+
+    const { memo } = await owner.readRecord(formwork);
+    const conflicts = await owner.readRecords('textConflict');
+    expect([memo, ...conflicts.map(({ text }) => text)].sort()).toEqual([
+      'Crane at 8',
+      'Crane at 9',
+    ]);
+  });
+
+  test('loses its overwritten text on every device once that is dismissed', async () => {
+    const { owner, member } = await createConflict();
+    const [conflict] = await member.readRecords('textConflict');
+
+    await dismissTextConflict(member.workspace, conflict.id);
+    await syncDevices(member, owner);
+
+    expect(await owner.readRecords('textConflict')).toEqual([]);
+  });
+
+  test('changed in turn makes no conflict, even when a push is repeated', async () => {
+    const { owner, member, formwork } = await launchTeam();
+    owner.interceptor = dropResponse;
+    await owner.editRecord(formwork, { memo: 'Crane at 8' });
+    await owner.syncNow();
+    await member.syncNow();
+
+    await member.editRecord(formwork, { memo: 'Crane at 9' });
+    await syncDevices(member, owner);
+
+    expect(await owner.readRecord(formwork)).toMatchObject({ memo: 'Crane at 9' });
+    expect(await owner.readRecords('textConflict')).toEqual([]);
+  });
+});
+
+describe('a wrong clock', () => {
+  test('a day ahead syncs its edit, and does not beat a later one', async () => {
+    const { owner, member, formwork } = await launchTeam();
+    member.getTime = () => Date.now() + DAY_MILLIS;
+    await member.editRecord(formwork, { name: 'First', durationDays: 8 });
+    await syncDevices(member, owner);
+
+    await owner.editRecord(formwork, { name: 'Second' });
+    await syncDevices(owner, member);
+
+    expect(await owner.readRecord(formwork)).toMatchObject({ name: 'Second', durationDays: 8 });
+  });
+
+  test('a day behind still beats the value that it has seen', async () => {
+    const { owner, member, formwork } = await launchTeam();
+    member.getTime = () => Date.now() - DAY_MILLIS;
+
+    await member.editRecord(formwork, { name: 'Formwork, east' });
+    await syncDevices(member, owner);
+
+    expect(await owner.readRecord(formwork)).toMatchObject({ name: 'Formwork, east' });
+  });
+});

@@ -1,0 +1,218 @@
+import { selectLocalValue, writeLocalValue } from '@Database/localValues';
+import { getDatabaseName } from '@Stores/storedSession';
+
+import { buildUser } from '../records';
+import { launchGuest, launchSyncedDevice } from './memoryServerSetUp';
+
+const DRAFT_KEY = 'reportDraft:site:2027-01-20';
+
+function writeDraft(device) {
+  return device.workspace.database.write(({ sql }) => writeLocalValue(sql, DRAFT_KEY, 'Rain'));
+}
+
+function readDraft(device) {
+  return device.workspace.database.read((sql) => selectLocalValue(sql, DRAFT_KEY));
+}
+
+/** Fails every write to a SQLite file, until `mockRestore` is called on the result. */
+async function failWrites(device, userId) {
+  const connection = await device.services.openDatabase(getDatabaseName(userId));
+  return jest.spyOn(connection, 'runAsync').mockRejectedValue(new Error('Disk full'));
+}
+
+function expireSession(server) {
+  server.failures.set('/sync/push', { status: 401, code: 'unauthorized' });
+  server.failures.set('/auth/refresh', { status: 401, code: 'session_expired' });
+}
+
+describe('a guest', () => {
+  test('makes no request', async () => {
+    const { server } = await launchGuest();
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(server.requests).toEqual([]);
+  });
+
+  test('keeps the local data when sign-in is refused', async () => {
+    const { server, device, signIn } = await launchGuest();
+    server.failures.set('/auth/verify', { status: 401, code: 'code_incorrect' });
+
+    await expect(signIn()).rejects.toMatchObject({ code: 'code_incorrect' });
+
+    expect(device.user).toBeNull();
+    expect(await device.readRecords('task')).toHaveLength(1);
+  });
+});
+
+describe('adoption', () => {
+  test('uploads through /sync/adopt, parents first', async () => {
+    const { server, device, signIn } = await launchGuest();
+
+    await signIn();
+    await device.syncNow();
+
+    const [{ body }] = server.listRequests('/sync/adopt');
+    expect(body.records.map(({ type }) => type)).toEqual(['project', 'task']);
+  });
+
+  test('leaves out a deleted project', async () => {
+    const { device, project, signIn } = await launchGuest();
+    await device.editRecord(project, { deleted: true });
+
+    await signIn();
+
+    expect(await device.countPendingChanges()).toBe(0);
+  });
+
+  test('moves drafts', async () => {
+    const { device, signIn } = await launchGuest();
+    await writeDraft(device);
+
+    await signIn();
+
+    expect(await readDraft(device)).toBe('Rain');
+  });
+
+  test("leaves the guest's data in place when the copy fails", async () => {
+    const { server, device, signIn } = await launchGuest();
+    await failWrites(device, server.user.id);
+
+    await expect(signIn()).rejects.toThrow('Disk full');
+    await device.launchApp();
+
+    expect(device.user).toBeNull();
+    expect(await device.readRecords('task')).toHaveLength(1);
+  });
+
+  test('repeated after an interruption, keeps an edit made in between', async () => {
+    const { device, task, signIn } = await launchGuest();
+    const failure = await failWrites(device, null);
+    await expect(signIn()).rejects.toThrow('Disk full');
+    failure.mockRestore();
+
+    await device.editRecord(task, { name: 'Rebar' });
+    await signIn();
+
+    expect(await device.readRecords('task')).toMatchObject([{ name: 'Rebar' }]);
+    expect(await device.countPendingChanges()).toBe(2);
+  });
+});
+
+describe('a signed-in user', () => {
+  test('starts offline with the last known plan', async () => {
+    const { server, device } = await launchSyncedDevice();
+    server.publishPage({ user: { ...server.user, plan: 'paid' } });
+    await device.syncNow();
+    server.isReachable = false;
+
+    await device.launchApp();
+
+    expect(device.user).toMatchObject({ id: server.user.id, plan: 'paid' });
+    expect(await device.readRecords('task')).toHaveLength(1);
+  });
+
+  test('refreshes the tokens once for parallel requests', async () => {
+    const { server, device } = await launchSyncedDevice();
+    server.failures.set('/plan', { status: 401, code: 'unauthorized' });
+
+    await Promise.allSettled([device.account.api.getPlan(), device.account.api.getPlan()]);
+
+    expect(server.listRequests('/auth/refresh')).toHaveLength(1);
+  });
+
+  test('whose session expired sends the pending edit after signing in again', async () => {
+    const { server, device, task, signIn } = await launchSyncedDevice();
+    expireSession(server);
+    await device.editRecord(task, { name: 'Rebar' });
+    await device.syncNow();
+    expect(device.failure).toBe('sessionExpired');
+
+    server.failures.clear();
+    await signIn();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(device.failure).toBeNull();
+    expect(await device.countPendingChanges()).toBe(0);
+  });
+});
+
+describe('sign-out', () => {
+  async function signOutWithPendingEdit() {
+    const setup = await launchSyncedDevice();
+    setup.server.isReachable = false;
+    await setup.device.editRecord(setup.task, { name: 'Rebar' });
+    await setup.device.session.signOut();
+    setup.server.isReachable = true;
+    return setup;
+  }
+
+  test('keeps pending changes for the account', async () => {
+    const { device, task, signIn } = await signOutWithPendingEdit();
+
+    await signIn();
+
+    expect(await device.readRecord(task)).toMatchObject({ name: 'Rebar' });
+    expect(await device.countPendingChanges()).toBe(1);
+  });
+
+  test('keeps a draft for the account', async () => {
+    const { device, signIn } = await launchSyncedDevice();
+    await writeDraft(device);
+
+    await device.session.signOut();
+    await signIn();
+
+    expect(await readDraft(device)).toBe('Rain');
+  });
+
+  test("shows none of the account's data to the guest or the next user", async () => {
+    const { server, device, signIn } = await signOutWithPendingEdit();
+    expect(device.workspace.store.getState().projects.size).toBe(0);
+
+    server.user = buildUser();
+    await signIn();
+
+    expect(await device.readRecords('task')).toEqual([]);
+  });
+
+  test('ends the session on the server and on the device', async () => {
+    const { server, device } = await launchSyncedDevice();
+
+    await device.session.signOut();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(server.listRequests('/auth/sign-out')).toHaveLength(1);
+    expect(await device.services.tokenStorage.readTokens(server.user.id)).toBeNull();
+  });
+
+  test("frees a synced account's file for the next account", async () => {
+    const { server, device, signIn } = await launchSyncedDevice();
+    device.services.maxAccountCount = 1;
+    await device.session.signOut();
+    server.user = buildUser();
+
+    await signIn();
+
+    expect(device.user).toEqual(server.user);
+  });
+
+  test("never gives up a file with pending changes for the next account's", async () => {
+    const { server, device, signIn } = await signOutWithPendingEdit();
+    device.services.maxAccountCount = 1;
+    server.user = buildUser();
+
+    await expect(signIn()).rejects.toMatchObject({ code: 'account_limit' });
+  });
+});
+
+test('deleting the account erases its file, drafts included', async () => {
+  const { device, signIn } = await launchSyncedDevice();
+  await writeDraft(device);
+
+  await device.session.deleteAccount();
+  await signIn();
+
+  expect(await readDraft(device)).toBeNull();
+  expect(await device.readRecords('task')).toEqual([]);
+});

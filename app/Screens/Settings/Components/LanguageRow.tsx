@@ -1,10 +1,9 @@
+import { OptionRow } from '@Components/OptionRow';
 import { usePreference } from '@Stores/hooks/usePreference';
 import { type Language, LANGUAGES } from '@Types/language';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { OptionRow } from './OptionRow';
 
 const NATIVE_NAMES: Record<Language, string> = {
   ja: '日本語',

@@ -1,9 +1,8 @@
+import { OptionRow } from '@Components/OptionRow';
 import { usePreference } from '@Stores/hooks/usePreference';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { OptionRow } from './OptionRow';
 
 export function ThemeRow(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,8 @@
-import { ListRow } from '@Components/ListRow';
-import { type Option, OptionSheet } from '@Components/OptionSheet';
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, useState } from 'react';
+
+import { ListRow } from './ListRow';
+import { type Option, OptionSheet } from './OptionSheet';
 
 interface OptionRowProps<Value> {
   icon: LucideIcon;

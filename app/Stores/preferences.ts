@@ -1,3 +1,4 @@
+import type { PaperSize } from '@Reports/types';
 import type { KeyValueStorage } from '@Services/DeviceServices';
 import type { Language } from '@Types/language';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -12,9 +13,18 @@ export interface Preferences {
   theme: ThemePreference;
   /** The sender of a guest's instructions. */
   guestName: string;
+  paperSize: PaperSize;
+  /** Whether printed pages have boxes for approval seals. */
+  hasSealBoxes: boolean;
 }
 
-const DEFAULT_PREFERENCES: Preferences = { language: null, theme: 'system', guestName: '' };
+const DEFAULT_PREFERENCES: Preferences = {
+  language: null,
+  theme: 'system',
+  guestName: '',
+  paperSize: 'A3',
+  hasSealBoxes: false,
+};
 
 export function createPreferencesStore(storage: KeyValueStorage): StoreApi<Preferences> {
   return createStore<Preferences>()(

@@ -1,5 +1,6 @@
 import type { AccountServices } from './AccountServices';
 import type { DeviceServices } from './DeviceServices';
+import type { ExportServices } from './ExportServices';
 
 /** Everything that differs between the phone, the PC and tests. An entry point hands it to `App`. */
-export type Services = AccountServices & DeviceServices;
+export type Services = AccountServices & DeviceServices & ExportServices;

@@ -2,6 +2,7 @@ import type { Services } from '@Services/Services';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { createDesktopAccountServices } from './createDesktopAccountServices';
+import { createDesktopExportServices } from './createDesktopExportServices';
 import { DesktopDatePicker } from './DesktopDatePicker';
 import { getCurrentLocation } from './getCurrentLocation';
 import { linking } from './linking';
@@ -10,6 +11,7 @@ import { pickFile } from './pickFile';
 export function createDesktopServices(apiUrl: string | undefined): Services {
   return {
     ...createDesktopAccountServices(apiUrl),
+    ...createDesktopExportServices(),
     openDatabase: (fileName) => openDatabaseAsync(fileName),
     preferenceStorage: localStorage,
     DatePicker: DesktopDatePicker,

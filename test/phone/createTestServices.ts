@@ -3,12 +3,14 @@ import type { Services } from '@Services/Services';
 
 import { createTestAccountServices } from '../createTestAccountServices';
 import { createTestStorage } from '../createTestStorage';
+import { createTestExportServices } from './createTestExportServices';
 
 /** One device: its SQLite files and preferences outlive a restart of the app. */
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
     ...createTestStorage(),
     ...createTestAccountServices(),
+    ...createTestExportServices(),
     DatePicker: PhoneDatePicker,
     lockOrientation: jest.fn(async () => undefined),
     playHapticTick: jest.fn(),

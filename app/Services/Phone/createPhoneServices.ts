@@ -5,6 +5,7 @@ import Storage from 'expo-sqlite/kv-store';
 
 import type { Services } from '../Services';
 import { createPhoneAccountServices } from './createPhoneAccountServices';
+import { createPhoneExportServices } from './createPhoneExportServices';
 import { getCurrentLocation } from './getCurrentLocation';
 import { installRandomValues } from './installRandomValues';
 import { lockOrientation } from './lockOrientation';
@@ -15,6 +16,7 @@ export function createPhoneServices(apiUrl: string | undefined): Services {
   installRandomValues();
   return {
     ...createPhoneAccountServices(apiUrl),
+    ...createPhoneExportServices(),
     openDatabase: (fileName) => openDatabaseAsync(fileName),
     preferenceStorage: {
       getItem: (key) => Storage.getItemSync(key),

@@ -1,6 +1,33 @@
+import { QueryView } from '@Components/QueryView';
 import { Screen } from '@Components/Screen';
+import { useRouteProject } from '@Contexts/RouteProjectContext';
+import type { ScreenProps } from '@Routes/types';
+import { useStoredGanttView } from '@Stores/hooks/useGanttView';
+import { useProjectData } from '@Stores/hooks/useProjectData';
 import type { ReactElement } from 'react';
 
-export function GanttScreen(): ReactElement {
-  return <Screen title="Gantt" />;
+import { GanttContent } from './Components/GanttContent';
+
+export function GanttScreen({ route }: ScreenProps<'Gantt'>): ReactElement {
+  const project = useRouteProject();
+  const dataQuery = useProjectData(project.id);
+  const viewQuery = useStoredGanttView(project.id);
+
+  if (dataQuery.status !== 'ready' || viewQuery.status !== 'ready') {
+    return (
+      <Screen title={project.name}>
+        <QueryView<unknown> query={dataQuery.status === 'ready' ? viewQuery : dataQuery}>
+          {() => null}
+        </QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <GanttContent
+      key={project.id}
+      data={dataQuery.data}
+      storedView={viewQuery.data}
+      params={route.params}
+    />
+  );
 }

@@ -1,0 +1,84 @@
+import { createStyles } from '@Hooks/useTheme';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { useChart } from '../../ChartContext';
+import { usePreviewExtent } from '../../hooks/usePreviewExtent';
+import { getBarBox, getRowExtent } from '../../model/barExtent';
+import type { BarDrag } from '../../model/dragState';
+import { BAR_RADIUS, getBarHeight, TILE_WIDTH } from '../../model/metrics';
+import type { TimeScale } from '../../model/timeScale';
+import { clampToLimits, type MountedRange } from '../../model/viewport';
+import { RowFrame } from '../Rows/RowFrame';
+import { BarShape } from './BarShape';
+
+interface DraggedBarProps {
+  scale: TimeScale;
+  range: MountedRange;
+}
+
+/** The bar under the finger and the dashed placeholder at its origin. Its `TaskBar` shows the snap. */
+export function DraggedBar(props: DraggedBarProps): ReactElement | null {
+  const { model, dragStore } = useChart();
+  const barDrag = useStore(dragStore, (state) => state.barDrag);
+  const row = barDrag && model.schedule.rowsByTaskId.get(barDrag.row.taskId);
+  if (!row || barDrag.isReleased) return null;
+  return (
+    <RowFrame position={model.layout.positions[row.rowIndex]}>
+      <MovingBar {...props} barDrag={barDrag} />
+    </RowFrame>
+  );
+}
+
+function MovingBar({
+  scale,
+  range,
+  barDrag,
+}: DraggedBarProps & { barDrag: BarDrag }): ReactElement {
+  const styles = useStyles();
+  const { bounds, touch } = useChart();
+  const { dayOffset, dayOffsetLimits } = touch;
+  const { row, mode } = barDrag;
+  const { left, width } = getBarBox(scale, getRowExtent(row));
+  const snappedWidth = getBarBox(scale, usePreviewExtent(row)).width;
+
+  const dragStyle = useAnimatedStyle(() => {
+    const offset = clampToLimits(dayOffset.get(), dayOffsetLimits.get()) * scale.dayWidth;
+    const startOffset = mode === 'resizeEnd' ? 0 : offset;
+    const endOffset = mode === 'resizeStart' ? 0 : offset;
+    return { width: width + endOffset - startOffset, transform: [{ translateX: startOffset }] };
+  });
+
+  // iOS draws a dashed border into a bitmap, so the placeholder ends with the mounted tiles.
+  const placeholderLeft = Math.max(left, range.firstColumn * TILE_WIDTH - scale.originX);
+  const placeholderRight = Math.min(
+    left + width,
+    (range.lastColumn + 1) * TILE_WIDTH - scale.originX,
+  );
+  const placeholderBox = {
+    left: placeholderLeft,
+    width: Math.max(placeholderRight - placeholderLeft, 0),
+    height: getBarHeight(bounds.rowHeight),
+  };
+  return (
+    <>
+      <View style={[styles.placeholder, placeholderBox]} />
+      <Animated.View style={[styles.bar, { left }, dragStyle]}>
+        <BarShape row={row} width={snappedWidth} hasHandles />
+      </Animated.View>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
+  placeholder: {
+    position: 'absolute',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: BAR_RADIUS,
+    borderColor: colors.secondaryText,
+  },
+}));

@@ -1,0 +1,91 @@
+import { Touchable } from '@Components/Touchable';
+import { SIZE } from '@Constants/theme';
+import { createStyles } from '@Hooks/useTheme';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useChart } from '../../ChartContext';
+import { useBarAccessibility } from '../../hooks/useBarAccessibility';
+import { usePreviewExtent } from '../../hooks/usePreviewExtent';
+import { getBarBox } from '../../model/barExtent';
+import { BAR_RADIUS, getBarHeight } from '../../model/metrics';
+import type { TimeScale } from '../../model/timeScale';
+import { ChartText } from '../ChartText';
+import type { RowProps } from '../Rows/NameRow';
+import { RowFrame } from '../Rows/RowFrame';
+import { BarShape, getLabelPlacement } from './BarShape';
+
+interface TaskBarProps extends RowProps {
+  scale: TimeScale;
+}
+
+const RING_GAP = 4;
+/** Leaves room for an outside handle, and for the elbow of a dependency line. */
+const CAPTION_GAP = 20;
+
+export const TaskBar = memo(function TaskBar({ row, position, scale }: TaskBarProps): ReactElement {
+  const styles = useStyles();
+  const { model, bounds, dragStore, rowActions, selectedRow, isLocked, isPaneNarrow } = useChart();
+  const { taskId } = row;
+  const { left, width } = getBarBox(scale, usePreviewExtent(row));
+  const accessibilityProps = useBarAccessibility(row);
+  const isDragged = useStore(
+    dragStore,
+    ({ barDrag }) => barDrag?.row.taskId === taskId && !barDrag.isReleased,
+  );
+  const isDependencyEnd = useStore(
+    dragStore,
+    ({ dependencyDrag: drag }) => drag?.from.taskId === taskId || drag?.to?.taskId === taskId,
+  );
+
+  const padding = Math.max((SIZE.touchTarget - width) / 2, 0);
+  const hasHandles = row === selectedRow && model.canEditRow(row) && !isLocked && !isDragged;
+  const caption = [
+    getLabelPlacement(row, width) === 'outside' && `${row.progress}%`,
+    isPaneNarrow && model.getName(taskId),
+  ].filter(Boolean);
+  const ringBox = {
+    left: left - RING_GAP,
+    width: width + RING_GAP * 2,
+    height: getBarHeight(bounds.rowHeight) + RING_GAP * 2,
+  };
+
+  return (
+    <RowFrame position={position} style={isDragged && styles.dropTarget}>
+      {isDependencyEnd && <View style={[styles.ring, ringBox]} />}
+      {caption.length > 0 && (
+        <ChartText
+          aria-hidden
+          variant="small"
+          weight="semibold"
+          style={[styles.caption, { left: left + width + CAPTION_GAP }]}
+        >
+          {caption.join(' · ')}
+        </ChartText>
+      )}
+      <Touchable
+        {...accessibilityProps}
+        onPress={() => rowActions.openTask(row)}
+        style={[
+          styles.target,
+          { left: left - padding, width: width + padding * 2, paddingHorizontal: padding },
+        ]}
+      >
+        <BarShape row={row} width={width} hasHandles={hasHandles} />
+      </Touchable>
+    </RowFrame>
+  );
+});
+
+const useStyles = createStyles(({ colors }) => ({
+  target: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
+  dropTarget: { opacity: 0.35 },
+  caption: { position: 'absolute', width: 240, pointerEvents: 'none' },
+  ring: {
+    position: 'absolute',
+    borderWidth: 2,
+    borderRadius: BAR_RADIUS + RING_GAP,
+    borderColor: colors.primaryText,
+  },
+}));

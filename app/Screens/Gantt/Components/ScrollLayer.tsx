@@ -1,0 +1,57 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { useChart } from '../ChartContext';
+import { TILE_WIDTH } from '../model/metrics';
+import type { TimeScale } from '../model/timeScale';
+
+interface TimeLayerProps extends PropsWithChildren {
+  scale: TimeScale;
+  lastColumn: number;
+}
+
+// A layer draws nothing. It is as large as what it holds, since Android hides a view outside its
+// parent from screen readers.
+
+/** Scrolls its children with the rows. */
+export function RowLayer({ children }: PropsWithChildren): ReactElement {
+  const { viewport, bounds } = useChart();
+  const { scrollY } = viewport;
+  const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollY.get() }] }));
+  return (
+    <Animated.View style={[styles.rowLayer, { height: bounds.contentHeight }, scrollStyle]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+/** Scrolls its children with the days, and stretches them during a pinch. */
+export function TimeLayer(props: TimeLayerProps): ReactElement {
+  // A remount applies a new scale and its transform in one frame; an update would take two.
+  return <ScaledTimeLayer key={`${props.scale.dayWidth} ${props.scale.originX}`} {...props} />;
+}
+
+function ScaledTimeLayer({ scale, lastColumn, children }: TimeLayerProps): ReactElement {
+  const { scrollX, dayWidth } = useChart().viewport;
+  const scrollStyle = useAnimatedStyle(() => {
+    const scaleX = dayWidth.get() / scale.dayWidth;
+    return { transform: [{ translateX: scale.originX * scaleX - scrollX.get() }, { scaleX }] };
+  });
+  const width = (lastColumn + 1) * TILE_WIDTH - scale.originX;
+  return (
+    <Animated.View style={[styles.timeLayer, { width }, scrollStyle]}>{children}</Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rowLayer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  timeLayer: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    transformOrigin: 'left',
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,55 @@
+import { createStyles } from '@Hooks/useTheme';
+import { useToday } from '@Hooks/useToday';
+import { toDayNumber } from '@Scheduling/index';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useChart } from '../../ChartContext';
+import { getBarBox } from '../../model/barExtent';
+import {
+  getDayX,
+  getTimeUnit,
+  isUnitStart,
+  listColumnDays,
+  listDayOffExtents,
+  type TimeScale,
+} from '../../model/timeScale';
+
+export interface ColumnProps {
+  column: number;
+  scale: TimeScale;
+}
+
+/** The days off and the week, month or year lines of one tile column. */
+export const GridColumn = memo(function GridColumn({ column, scale }: ColumnProps): ReactElement {
+  const styles = useStyles();
+  const { workingCalendar } = useChart().model.schedule;
+  const unit = getTimeUnit(scale.dayWidth);
+  const lineUnit = unit === 'day' ? 'week' : unit;
+  const days = listColumnDays(column, scale.dayWidth);
+  const dayOffExtents = lineUnit === 'week' ? listDayOffExtents(days, workingCalendar) : [];
+  return (
+    <>
+      {dayOffExtents.map((extent) => (
+        <View key={extent.startDay} style={[styles.dayOff, getBarBox(scale, extent)]} />
+      ))}
+      {days
+        .filter((day) => isUnitStart(day, lineUnit))
+        .map((day) => (
+          <View key={day} style={[styles.line, { left: getDayX(scale, day) }]} />
+        ))}
+    </>
+  );
+});
+
+export const TodayLine = memo(function TodayLine({ scale }: { scale: TimeScale }): ReactElement {
+  const styles = useStyles();
+  const centerX = getDayX(scale, toDayNumber(useToday()) + 0.5);
+  return <View style={[styles.line, styles.today, { left: centerX - 1 }]} />;
+});
+
+const useStyles = createStyles(({ colors }) => ({
+  dayOff: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.dayOff },
+  line: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.line },
+  today: { width: 2, backgroundColor: colors.primaryText },
+}));

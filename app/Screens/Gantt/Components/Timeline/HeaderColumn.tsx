@@ -1,0 +1,169 @@
+import { useDateFormatter } from '@Hooks/useDateFormatter';
+import { createStyles, useTheme } from '@Hooks/useTheme';
+import { useToday } from '@Hooks/useToday';
+import { fromDayNumber, toDayNumber } from '@Scheduling/index';
+import type { IsoDate } from '@Types/dates';
+import { getWeekday } from '@Utils/dates';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useChart } from '../../ChartContext';
+import { HEADER_HEIGHT } from '../../model/metrics';
+import {
+  getDayX,
+  getTimeUnit,
+  isUnitStart,
+  listColumnDays,
+  type TimeScale,
+  type TimeUnit,
+} from '../../model/timeScale';
+import { ChartText } from '../ChartText';
+import type { ColumnProps } from './GridColumn';
+
+const TIER_HEIGHT = HEADER_HEIGHT / 2;
+const DAY_CELL_WIDTH = 44;
+const PILL_WIDTH = 26;
+/** A lower-tier label that starts this far before or after today would touch the pill. */
+const PILL_CLEARANCE = { week: 36, month: 48, year: 52, after: 9 };
+
+function formatDayOfMonth(date: IsoDate): string {
+  return String(Number(date.slice(8)));
+}
+
+/** The two tiers of labels that start in one tile column. */
+export const HeaderColumn = memo(function HeaderColumn(props: ColumnProps): ReactElement {
+  const days = listColumnDays(props.column, props.scale.dayWidth);
+  const unit = getTimeUnit(props.scale.dayWidth);
+  return unit === 'day' ? (
+    <DayLabels days={days} scale={props.scale} />
+  ) : (
+    <PeriodLabels days={days} scale={props.scale} unit={unit} />
+  );
+});
+
+interface LabelsProps {
+  days: number[];
+  scale: TimeScale;
+}
+
+/** Weekdays above dates. The first day of a month has the month's name instead. */
+function DayLabels({ days, scale }: LabelsProps): ReactElement[] {
+  const styles = useStyles();
+  const { formatDate, formatWeekday } = useDateFormatter();
+  const { workingCalendar } = useChart().model.schedule;
+  return days.map((day) => {
+    const date = fromDayNumber(day);
+    const isMonthStart = isUnitStart(day, 'month');
+    const left = getDayX(scale, day + 0.5) - DAY_CELL_WIDTH / 2;
+    return (
+      <View key={day} style={[styles.dayCell, { left }]}>
+        <ChartText
+          variant="small"
+          weight={isMonthStart ? 'semibold' : 'medium'}
+          tone={isMonthStart ? 'primaryText' : 'secondaryText'}
+        >
+          {isMonthStart ? formatDate(date, 'month') : formatWeekday(getWeekday(date), 'narrow')}
+        </ChartText>
+        <ChartText
+          variant="caption"
+          weight="semibold"
+          tone={workingCalendar.isWorkingDay(date) ? 'text' : 'secondaryText'}
+        >
+          {formatDayOfMonth(date)}
+        </ChartText>
+      </View>
+    );
+  });
+}
+
+/** Months above the dates of Mondays, years above months, or years alone. */
+function PeriodLabels(props: LabelsProps & { unit: Exclude<TimeUnit, 'day'> }): ReactElement {
+  const { days, scale, unit } = props;
+  const styles = useStyles();
+  const { formatDate } = useDateFormatter();
+  const todayX = getDayX(scale, toDayNumber(useToday()) + 0.5);
+  const upperUnit = unit === 'week' ? 'month' : 'year';
+  const formatters = {
+    week: formatDayOfMonth,
+    month: (date: IsoDate) => formatDate(date, 'month'),
+    year: (date: IsoDate) => date.slice(0, 4),
+  };
+  const isClearOfPill = (x: number): boolean =>
+    x < todayX - PILL_CLEARANCE[unit] || x > todayX + PILL_CLEARANCE.after;
+  const upperDays = unit === 'year' ? [] : days.filter((day) => isUnitStart(day, upperUnit));
+  const lowerDays = days.filter(
+    (day) => isUnitStart(day, unit) && isClearOfPill(getDayX(scale, day)),
+  );
+
+  return (
+    <>
+      {upperDays.map((day) => (
+        <View key={day} style={[styles.period, { left: getDayX(scale, day) }]}>
+          <ChartText variant="caption" weight="semibold">
+            {formatters[upperUnit](fromDayNumber(day))}
+          </ChartText>
+        </View>
+      ))}
+      {lowerDays.map((day) => (
+        <View key={day} style={[styles.period, styles.lowerTier, { left: getDayX(scale, day) }]}>
+          <ChartText variant="caption" tone="secondaryText">
+            {formatters[unit](fromDayNumber(day))}
+          </ChartText>
+        </View>
+      ))}
+    </>
+  );
+}
+
+export const TodayPill = memo(function TodayPill({ scale }: { scale: TimeScale }): ReactElement {
+  const styles = useStyles();
+  const { onPrimary } = useTheme().colors;
+  const { formatWeekday } = useDateFormatter();
+  const today = useToday();
+  const left = getDayX(scale, toDayNumber(today) + 0.5) - PILL_WIDTH / 2;
+  return (
+    <View style={[styles.today, { left }]}>
+      <View style={styles.pill}>
+        {getTimeUnit(scale.dayWidth) === 'day' && (
+          <ChartText variant="small" color={onPrimary} style={styles.pillWeekday}>
+            {formatWeekday(getWeekday(today), 'narrow')}
+          </ChartText>
+        )}
+        <ChartText variant="caption" weight="semibold" color={onPrimary}>
+          {formatDayOfMonth(today)}
+        </ChartText>
+      </View>
+      <View style={styles.stem} />
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ colors }) => ({
+  dayCell: {
+    position: 'absolute',
+    width: DAY_CELL_WIDTH,
+    height: HEADER_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  period: {
+    position: 'absolute',
+    top: 0,
+    width: 60,
+    height: TIER_HEIGHT,
+    justifyContent: 'flex-end',
+    paddingLeft: 4,
+    borderLeftWidth: 1,
+    borderColor: colors.line,
+  },
+  lowerTier: { top: TIER_HEIGHT, justifyContent: 'flex-start' },
+  today: { position: 'absolute', bottom: 0, width: PILL_WIDTH },
+  pill: {
+    alignItems: 'center',
+    paddingVertical: 2,
+    borderRadius: 10,
+    backgroundColor: colors.primary,
+  },
+  pillWeekday: { marginTop: 1 },
+  stem: { alignSelf: 'center', width: 2, height: 4, backgroundColor: colors.primaryText },
+}));

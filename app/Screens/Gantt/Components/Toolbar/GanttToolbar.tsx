@@ -1,0 +1,122 @@
+import { IconButton } from '@Components/IconButton';
+import { createStyles, useTheme } from '@Hooks/useTheme';
+import { useNavigation } from '@react-navigation/native';
+import { ProjectMenu } from '@Screens/ProjectMenu/ProjectMenu';
+import type { GanttView } from '@Stores/ganttView';
+import type { UpdateGanttView } from '@Stores/hooks/useGanttView';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Gantt } from '../../hooks/useGantt';
+import { TOOLBAR_HEIGHT } from '../../model/metrics';
+import { HistoryButtons } from './HistoryButtons';
+import { ProjectTitle } from './ProjectTitle';
+import { RowTools } from './RowTools';
+import { ViewOptions } from './ViewOptions';
+import { ViewTools } from './ViewTools';
+
+interface GanttToolbarProps {
+  gantt: Gantt;
+  view: GanttView;
+  updateView: UpdateGanttView;
+}
+
+/** Below this width the tools take a second line. */
+const ONE_LINE_MIN_WIDTH = 560;
+/** Below this width the lock and the critical path are only in the menu. */
+const ALL_TOOLS_MIN_WIDTH = 720;
+
+/** The tools in the middle are for the view or, while a row is selected, for that row. */
+export function GanttToolbar({ gantt, view, updateView }: GanttToolbarProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const width = useWindowDimensions().width - insets.left - insets.right;
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { chart, naming, viewportCommands, selectTask } = gantt;
+  const { model, selectedRow } = chart;
+  const isViewer = model.access.role === 'viewer';
+  const isOneLine = width >= ONE_LINE_MIN_WIDTH;
+
+  const tools = (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={isOneLine ? styles.inlineTools : styles.secondLine}
+    >
+      {selectedRow && !isViewer ? (
+        <RowTools row={selectedRow} onDeselect={() => selectTask(null)} />
+      ) : (
+        <ViewTools
+          view={view}
+          updateView={updateView}
+          viewportCommands={viewportCommands}
+          hasAllTools={width >= ALL_TOOLS_MIN_WIDTH}
+        />
+      )}
+    </ScrollView>
+  );
+
+  function openMenu(): void {
+    naming.finishNaming();
+    setIsMenuOpen(true);
+  }
+
+  return (
+    <View style={[styles.toolbar, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <View style={styles.line}>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+        <ProjectTitle />
+        {isOneLine && tools}
+        {!isViewer && <HistoryButtons />}
+        <IconButton icon={Ellipsis} label={t('gantt.toolbar.more')} onPress={openMenu} />
+        {model.access.canEdit && (
+          <IconButton
+            icon={Plus}
+            label={t('gantt.toolbar.addRow')}
+            color={colors.onPrimary}
+            onPress={() => naming.startDraft(selectedRow?.taskId ?? null)}
+            style={styles.add}
+          />
+        )}
+      </View>
+      {!isOneLine && tools}
+      {isMenuOpen && (
+        <ProjectMenu project={model.data.project} onClose={() => setIsMenuOpen(false)}>
+          <ViewOptions
+            model={model}
+            view={view}
+            updateView={updateView}
+            onClose={() => setIsMenuOpen(false)}
+          />
+        </ProjectMenu>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  toolbar: { borderBottomWidth: 1, borderColor: colors.line },
+  line: {
+    minHeight: TOOLBAR_HEIGHT - 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: 6,
+  },
+  inlineTools: { flexGrow: 0 },
+  secondLine: { flexGrow: 0, marginHorizontal: 10, marginBottom: 6 },
+  add: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,94 @@
+import { usePlanGate } from '@Hooks/usePlanGate';
+import { getSchedule, type Schedule, type ScheduleRow } from '@Scheduling/index';
+import type { ProjectAccess } from '@Stores/access';
+import { findRowAbove } from '@Stores/ganttEdits';
+import type { GanttView } from '@Stores/ganttView';
+import type { ProjectData } from '@Types/projectData';
+import type { Category, HexColor } from '@Types/records';
+import { groupBy, indexById, sortByOrder } from '@Utils/collections';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { toDayExtent } from '../model/barExtent';
+import { createDependencyQuery, type DependencyQuery } from '../model/dependencyIndex';
+import { buildRowLayout, type RowLayout } from '../model/rowLayout';
+import type { DayExtent } from '../model/timeScale';
+import type { NamingTarget } from './useRowNaming';
+
+/** What the chart draws. It is built once per edit or setting, never per scroll or drag step. */
+export interface ChartModel {
+  data: ProjectData;
+  schedule: Schedule;
+  access: ProjectAccess;
+  layout: RowLayout;
+  /** The days of all tasks; without tasks, the project's start date. */
+  projectExtent: DayExtent;
+  queryDependencies: DependencyQuery;
+  collapsedTaskIds: ReadonlySet<string>;
+  /** Null without a filter, and when the filter's group has been deleted. */
+  filterGroup: Category | null;
+  /** The work types or groups that colour at least one bar. */
+  legendCategories: Category[];
+  showsCriticalPath: boolean;
+  getName: (taskId: string) => string;
+  getAssignees: (taskId: string) => string;
+  getColor: (taskId: string) => HexColor;
+  canEditRow: (row: ScheduleRow) => boolean;
+}
+
+function getDraftRowIndex(schedule: Schedule, target: NamingTarget | null): number | null {
+  if (target?.type !== 'draft') return null;
+  const rowAbove = findRowAbove(schedule, target.aboveTaskIds);
+  return rowAbove ? rowAbove.rowIndex + rowAbove.descendantCount + 1 : schedule.rows.length;
+}
+
+export function useChartModel(
+  data: ProjectData,
+  access: ProjectAccess,
+  view: GanttView,
+  namingTarget: NamingTarget | null,
+): ChartModel {
+  const { t } = useTranslation();
+  const showsCriticalPath = usePlanGate().isPaid && view.showsCriticalPath;
+  const { colorBy, groupId, collapsedTaskIds: collapsedIdList } = view;
+
+  return useMemo(() => {
+    const schedule = getSchedule(data);
+    const { startDate } = data.project;
+    const tasksById = indexById(data.tasks);
+    const assignmentsByTaskId = groupBy(data.assignments, ({ taskId }) => taskId);
+    const collapsedTaskIds = new Set(collapsedIdList);
+    const filterGroup = data.groups.find(({ id }) => id === groupId) ?? null;
+    const layout = buildRowLayout(schedule, {
+      collapsedTaskIds,
+      matchesFilter: filterGroup && (({ taskId }) => tasksById.get(taskId)?.groupId === groupId),
+      draftRowIndex: getDraftRowIndex(schedule, namingTarget),
+    });
+
+    const categories = colorBy === 'group' ? data.groups : data.workTypes;
+    const categoriesById = indexById(categories);
+    const findCategory = (taskId: string): Category | undefined =>
+      categoriesById.get(tasksById.get(taskId)?.[`${colorBy}Id`] ?? '');
+    const usedCategories = new Set(
+      schedule.rows.filter((row) => !row.isSummary).map((row) => findCategory(row.taskId)),
+    );
+
+    return {
+      data,
+      schedule,
+      access,
+      layout,
+      projectExtent: toDayExtent(schedule.span ?? { start: startDate, end: startDate }),
+      queryDependencies: createDependencyQuery(data.dependencies, schedule, layout),
+      collapsedTaskIds,
+      filterGroup,
+      legendCategories: sortByOrder(categories).filter((category) => usedCategories.has(category)),
+      showsCriticalPath,
+      getName: (taskId) => tasksById.get(taskId)?.name || t('common.untitledTask'),
+      getAssignees: (taskId) =>
+        (assignmentsByTaskId.get(taskId) ?? []).map(({ personName }) => personName).join(', '),
+      getColor: (taskId) => findCategory(taskId)?.color ?? data.project.color,
+      canEditRow: (row) => access.canEdit && row.rowIndex < access.rowLimit,
+    };
+  }, [access, collapsedIdList, colorBy, data, groupId, namingTarget, showsCriticalPath, t]);
+}

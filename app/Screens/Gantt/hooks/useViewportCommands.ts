@@ -1,0 +1,93 @@
+import { useToday } from '@Hooks/useToday';
+import { type ScheduleRow, toDayNumber } from '@Scheduling/index';
+import type { UpdateGanttView } from '@Stores/hooks/useGanttView';
+import { useMemo } from 'react';
+import { withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnUI } from 'react-native-worklets';
+
+import { getRowExtent } from '../model/barExtent';
+import { BAR_MARGIN, TODAY_MARGIN } from '../model/metrics';
+import { type DayExtent, MAX_DAY_WIDTH, MIN_DAY_WIDTH } from '../model/timeScale';
+import {
+  type ChartBounds,
+  clampToLimits,
+  getScrollXLimits,
+  type Viewport,
+  zoomViewport,
+} from '../model/viewport';
+
+export interface ViewportCommands {
+  /** The day width at which the whole project is in view. */
+  fitDayWidth: number;
+  zoomToFit: () => void;
+  /** Keeps today in place when it is in view, and otherwise the middle of the timeline. */
+  zoomTo: (dayWidth: number) => void;
+  scrollToToday: () => void;
+  /** Scrolls sideways, unless a part of the bar is in view. */
+  revealBar: (row: ScheduleRow) => void;
+  /** Scrolls up or down by the least distance that shows the whole row. */
+  revealPosition: (position: number) => void;
+}
+
+const FIT_MARGIN = 20;
+
+export function useViewportCommands(
+  viewport: Viewport,
+  bounds: ChartBounds,
+  { startDay, endDay }: DayExtent,
+  updateView: UpdateGanttView,
+): ViewportCommands {
+  const today = toDayNumber(useToday());
+  const safeWidth = bounds.timelineWidth - useSafeAreaInsets().right;
+
+  return useMemo(() => {
+    const fitDayWidth = clampToLimits((safeWidth - FIT_MARGIN * 2) / (endDay - startDay), [
+      MIN_DAY_WIDTH,
+      MAX_DAY_WIDTH,
+    ]);
+
+    function getTimelineX(day: number): number {
+      return day * viewport.dayWidth.get() - viewport.scrollX.get();
+    }
+
+    function applyZoom(dayWidth: number, day: number, x: number): void {
+      scheduleOnUI(() => {
+        'worklet';
+        zoomViewport(viewport, bounds, { dayWidth, day, x });
+        viewport.layoutDayWidth.set(dayWidth);
+      });
+      updateView({ dayWidth });
+    }
+
+    function scrollToDay(day: number, x: number): void {
+      const dayWidth = viewport.dayWidth.get();
+      const limits = getScrollXLimits(bounds, dayWidth);
+      viewport.scrollX.set(withTiming(clampToLimits(day * dayWidth - x, limits)));
+    }
+
+    return {
+      fitDayWidth,
+      zoomToFit: () => applyZoom(fitDayWidth, startDay, FIT_MARGIN),
+      zoomTo: (dayWidth) => {
+        const todayX = getTimelineX(today);
+        const x = todayX >= 0 && todayX <= safeWidth ? todayX : safeWidth / 2;
+        applyZoom(dayWidth, (viewport.scrollX.get() + x) / viewport.dayWidth.get(), x);
+      },
+      scrollToToday: () => scrollToDay(today, Math.min(TODAY_MARGIN, safeWidth / 2)),
+      revealBar: (row) => {
+        const extent = getRowExtent(row);
+        if (getTimelineX(extent.endDay) <= 0 || getTimelineX(extent.startDay) >= safeWidth) {
+          scrollToDay(extent.startDay, BAR_MARGIN);
+        }
+      },
+      revealPosition: (position) => {
+        const top = position * bounds.rowHeight;
+        const minScrollY = top + bounds.rowHeight - bounds.bodyHeight;
+        const scrollY = viewport.scrollY.get();
+        const nextScrollY = clampToLimits(scrollY, [minScrollY, top]);
+        if (nextScrollY !== scrollY) viewport.scrollY.set(withTiming(nextScrollY));
+      },
+    };
+  }, [bounds, endDay, updateView, safeWidth, startDay, today, viewport]);
+}

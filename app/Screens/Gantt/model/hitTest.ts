@@ -1,0 +1,44 @@
+import type { DragMode } from '@Scheduling/index';
+
+import { SHORT_BAR_WIDTH } from './metrics';
+import type { DayExtent } from './timeScale';
+
+/** What the UI thread knows of a mounted bar that the user may edit. */
+export interface HitTarget extends DayExtent {
+  taskId: string;
+  position: number;
+  isSummary: boolean;
+  isSelected: boolean;
+}
+
+const TOUCH_WIDTH = 44;
+const INNER_HANDLE_WIDTH = 18;
+/** A narrower bar is resized only when selected, since its handles would hide its body. */
+const MIN_BODY_WIDTH = 24;
+
+/** Returns the part of the bar at `x`, which is measured from day 0; null beside the bar. */
+export function findBarPart(target: HitTarget, x: number, dayWidth: number): DragMode | null {
+  'worklet';
+  const width = (target.endDay - target.startDay) * dayWidth;
+  const centerOffset = x - target.startDay * dayWidth - width / 2;
+  const distance = Math.abs(centerOffset);
+  const hasHandles =
+    !target.isSummary && width > 0 && (target.isSelected || width >= MIN_BODY_WIDTH);
+  if (!hasHandles) return distance <= Math.max(width, TOUCH_WIDTH) / 2 ? 'move' : null;
+
+  const edgeDistance = Math.max(width, MIN_BODY_WIDTH) / 2;
+  const bodyDistance = edgeDistance - (width < SHORT_BAR_WIDTH ? 0 : INNER_HANDLE_WIDTH);
+  if (distance <= bodyDistance) return 'move';
+  const handleDistance = target.isSelected
+    ? bodyDistance + TOUCH_WIDTH
+    : edgeDistance + TOUCH_WIDTH / 2;
+  if (distance > handleDistance) return null;
+  return centerOffset < 0 ? 'resizeStart' : 'resizeEnd';
+}
+
+/** A summary, or a bar wider than the timeline, would otherwise leave no room to scroll. */
+export function isDraggable(target: HitTarget, dayWidth: number, timelineWidth: number): boolean {
+  'worklet';
+  const width = (target.endDay - target.startDay) * dayWidth;
+  return target.isSelected || (!target.isSummary && width <= timelineWidth);
+}

@@ -1,0 +1,92 @@
+// Every function here is a worklet, and is declared before the worklets that call it.
+import type { SharedValue } from 'react-native-reanimated';
+
+import { HEADER_HEIGHT, TILE_ROW_COUNT, TILE_WIDTH } from './metrics';
+import type { DayExtent } from './timeScale';
+
+/** The scroll and zoom state, which lives on the UI thread. */
+export interface Viewport {
+  /** The distance from day 0 to the timeline's left edge, at `dayWidth`. */
+  scrollX: SharedValue<number>;
+  scrollY: SharedValue<number>;
+  dayWidth: SharedValue<number>;
+  /** The day width that React lays out. During a pinch it follows `dayWidth` in steps. */
+  layoutDayWidth: SharedValue<number>;
+}
+
+/** The sizes of the chart, and the days that it can scroll to. */
+export interface ChartBounds extends DayExtent {
+  /** Includes the left safe area. */
+  paneWidth: number;
+  timelineWidth: number;
+  /** The height below the header that neither the keyboard nor the home bar covers. */
+  bodyHeight: number;
+  contentHeight: number;
+  rowHeight: number;
+}
+
+/** The tiles that are mounted. The last column and band are included. */
+export interface MountedRange {
+  dayWidth: number;
+  firstColumn: number;
+  lastColumn: number;
+  /** A band is `TILE_ROW_COUNT` rows. */
+  firstBand: number;
+  lastBand: number;
+}
+
+export type Limits = [min: number, max: number];
+
+/** The part of a tile that is mounted beyond each edge of the viewport. */
+const OVERSCAN = 0.75;
+
+export function clampToLimits(value: number, limits: Limits): number {
+  'worklet';
+  return Math.min(Math.max(value, limits[0]), limits[1]);
+}
+
+export function getScrollXLimits(bounds: ChartBounds, dayWidth: number): Limits {
+  'worklet';
+  const { startDay, endDay, timelineWidth } = bounds;
+  return [startDay * dayWidth - timelineWidth / 2, endDay * dayWidth - timelineWidth / 4];
+}
+
+export function getScrollYLimits(bounds: ChartBounds): Limits {
+  'worklet';
+  return [0, Math.max(bounds.contentHeight - bounds.bodyHeight, 0)];
+}
+
+/** Returns the row position at `y` in the chart; -1 above the rows. */
+export function getPositionAt(viewport: Viewport, bounds: ChartBounds, y: number): number {
+  'worklet';
+  if (y < HEADER_HEIGHT) return -1;
+  return Math.floor((y - HEADER_HEIGHT + viewport.scrollY.get()) / bounds.rowHeight);
+}
+
+/** Zooms to `dayWidth`, with `day` at `x` in the timeline. */
+export function zoomViewport(
+  viewport: Viewport,
+  bounds: ChartBounds,
+  zoom: { dayWidth: number; day: number; x: number },
+): void {
+  'worklet';
+  const { dayWidth, day, x } = zoom;
+  viewport.dayWidth.set(dayWidth);
+  viewport.scrollX.set(clampToLimits(day * dayWidth - x, getScrollXLimits(bounds, dayWidth)));
+}
+
+export function getMountedRange(viewport: Viewport, bounds: ChartBounds): MountedRange {
+  'worklet';
+  const dayWidth = viewport.layoutDayWidth.get();
+  const columnWidth = (TILE_WIDTH * viewport.dayWidth.get()) / dayWidth;
+  const bandHeight = TILE_ROW_COUNT * bounds.rowHeight;
+  const scrollX = viewport.scrollX.get();
+  const scrollY = viewport.scrollY.get();
+  return {
+    dayWidth,
+    firstColumn: Math.floor(scrollX / columnWidth - OVERSCAN),
+    lastColumn: Math.floor((scrollX + bounds.timelineWidth) / columnWidth + OVERSCAN),
+    firstBand: Math.max(Math.floor(scrollY / bandHeight - OVERSCAN), 0),
+    lastBand: Math.floor((scrollY + bounds.bodyHeight) / bandHeight + OVERSCAN),
+  };
+}

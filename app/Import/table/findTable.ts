@@ -1,0 +1,106 @@
+import { toSingleLine } from '../text';
+import type { ColumnMapping, ImportOptions, TableLayout } from '../types';
+import { parseDateText } from './dateText';
+import { recognizeColumns } from './headers';
+import { hasContent, type Sheet, type SheetRow, type Table } from './sheet';
+
+/** How far down a sheet the header, and each column's example, is searched. */
+export const HEADER_SEARCH_ROW_COUNT = 30;
+
+interface Header {
+  /** The index in `Sheet.rows`; -1 for a table without a header. */
+  rowIndex: number;
+  headers: string[];
+  mapping: ColumnMapping;
+  /** The number of recognised columns. */
+  score: number;
+}
+
+const NO_HEADER: Header = { rowIndex: -1, headers: [], mapping: {}, score: 0 };
+
+/** An empty cell takes the one above it, because a header may span two rows. */
+function readHeaders(rows: readonly SheetRow[], rowIndex: number): string[] {
+  const { rowNumber, cells } = rows[rowIndex];
+  const previousRow: SheetRow | undefined = rows[rowIndex - 1];
+  const upperCells = previousRow?.rowNumber === rowNumber - 1 ? previousRow.cells : [];
+  return Array.from({ length: Math.max(cells.length, upperCells.length) }, (_, index) =>
+    toSingleLine(cells[index]?.trim() || upperCells[index]?.trim() || ''),
+  );
+}
+
+/** Returns the first of the top rows that has the most recognised headers. */
+export function findHeader(rows: readonly SheetRow[]): Header {
+  let bestHeader = NO_HEADER;
+  for (let rowIndex = 0; rowIndex < Math.min(rows.length, HEADER_SEARCH_ROW_COUNT); rowIndex++) {
+    const headers = readHeaders(rows, rowIndex);
+    const mapping = recognizeColumns(headers);
+    const score = Object.keys(mapping).length;
+    // One match alone may be a task that is called "Start".
+    const isHeader = score > 1 || mapping.name !== undefined;
+    if (isHeader && score > bestHeader.score) bestHeader = { rowIndex, headers, mapping, score };
+  }
+  return bestHeader;
+}
+
+function isDateCell(cell: string | undefined): boolean {
+  return hasContent(cell) && /\D/.test(cell.trim()) && parseDateText(cell) !== null;
+}
+
+/** Reads the first row that has a date as a name, a start and an end. */
+function guessHeader(rows: readonly SheetRow[]): Header {
+  const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  const datedRowIndex = topRows.findIndex(({ cells }) => cells.some(isDateCell));
+  if (datedRowIndex === -1) return NO_HEADER;
+  const { cells } = rows[datedRowIndex];
+  const [start, end] = cells.flatMap((cell, index) => (isDateCell(cell) ? index : []));
+  const name = cells.findIndex((cell) => /[^\d\s.,%="-]{2}/.test(cell ?? '') && !isDateCell(cell));
+  const rowIndex = topRows
+    .slice(0, datedRowIndex)
+    .map((row) => hasContent(row.cells[start]))
+    .lastIndexOf(true);
+  return {
+    rowIndex,
+    headers: rowIndex === -1 ? [] : readHeaders(rows, rowIndex),
+    mapping: { name: name === -1 ? null : name, start, end },
+    score: 0,
+  };
+}
+
+function findTitle(rowsAboveHeader: readonly SheetRow[]): string {
+  const cells = rowsAboveHeader.at(0)?.cells.filter(hasContent) ?? [];
+  return cells.length === 1 ? toSingleLine(cells[0].trim()) : '';
+}
+
+/** Selects the sheet, its header row and its columns. `sheets` must not be empty. */
+export function findTable(sheets: readonly Sheet[], options: ImportOptions): Table {
+  const namedSheet = sheets.find(({ name }) => name === options.sheetName);
+  const { sheet, header } = (namedSheet ? [namedSheet] : sheets)
+    .map((candidate) => ({ sheet: candidate, header: findHeader(candidate.rows) }))
+    .reduce((best, next) => (next.header.score > best.header.score ? next : best));
+  const { rowIndex, headers, mapping } = header.score > 0 ? header : guessHeader(sheet.rows);
+  return {
+    sheetName: sheet.name,
+    title: findTitle(sheet.rows.slice(0, Math.max(rowIndex, 0))),
+    headers,
+    headerRowNumber: rowIndex === -1 ? 0 : sheet.rows[rowIndex].rowNumber,
+    rows: sheet.rows.slice(rowIndex + 1),
+    mapping: { ...mapping, ...options.columns },
+    isGuessed: header.score === 0 && !options.columns,
+  };
+}
+
+export function describeTable(sheets: readonly Sheet[], options: ImportOptions): TableLayout {
+  const { sheetName, headers, rows, mapping } = findTable(sheets, options);
+  const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  const columnCount = Math.max(headers.length, ...topRows.map(({ cells }) => cells.length));
+  const columns = Array.from({ length: columnCount }, (_, index) => {
+    const example = topRows.map(({ cells }) => cells[index]).find(hasContent) ?? '';
+    return { index, header: headers[index] ?? '', example: toSingleLine(example.trim()) };
+  });
+  return {
+    sheetNames: sheets.map(({ name }) => name),
+    sheetName,
+    columns: columns.filter(({ header, example }) => header !== '' || example !== ''),
+    mapping,
+  };
+}

@@ -1,0 +1,78 @@
+import { MAX_OUTLINE_DEPTH } from '@Constants/limits';
+
+import { createWarning, findParentsByLevel } from '../draft';
+import type { ImportWarning, RowReference } from '../types';
+import { parseCellNumber } from './numberColumns';
+import { getRawCell, getValueCell, type SheetRow, type Table } from './sheet';
+
+type ParentIndexes = (number | null)[];
+
+function hasHierarchy(parentIndexes: ParentIndexes): boolean {
+  return parentIndexes.some((parentIndex) => parentIndex !== null);
+}
+
+/** A row's parent has the longest prefix of its code: the nearest such row above, else the first. */
+function findParentsByWbs(codes: readonly string[]): ParentIndexes {
+  const indexesByCode = new Map<string, number>();
+  for (let index = codes.length - 1; index >= 0; index--) indexesByCode.set(codes[index], index);
+  return codes.map((code, index) => {
+    indexesByCode.set(code, index);
+    let prefixLength = code.lastIndexOf('.');
+    for (let count = 0; prefixLength > 0 && count < MAX_OUTLINE_DEPTH; count++) {
+      const parentIndex = indexesByCode.get(code.slice(0, prefixLength));
+      if (parentIndex !== undefined) return parentIndex;
+      prefixLength = code.lastIndexOf('.', prefixLength - 1);
+    }
+    return null;
+  });
+}
+
+/** A row without a valid level stays at the level of the row above it. */
+function readLevels(
+  table: Table,
+  rows: readonly SheetRow[],
+  references: readonly RowReference[],
+  warnings: ImportWarning[],
+): number[] {
+  let previousLevel = Infinity;
+  return rows.map((row, index) => {
+    const value = getValueCell(table, row, 'level');
+    if (value === '') return previousLevel;
+    const level = parseCellNumber(value);
+    if (level !== null && Number.isInteger(level)) previousLevel = level;
+    else warnings.push(createWarning(references[index], { code: 'valueIgnored', value }));
+    return previousLevel;
+  });
+}
+
+/** Measures in spaces; a tab, a full-width space and a step of the cell's indent are two each. */
+function measureIndentation(table: Table, row: SheetRow): number {
+  const cell = getRawCell(table, row, 'name');
+  const whitespace = cell.slice(0, cell.length - cell.trimStart().length);
+  const cellIndent = row.indents?.[table.mapping.name ?? 0] ?? 0;
+  return whitespace.replace(/[\t\u3000]/g, '  ').length + cellIndent * 2;
+}
+
+/** A single space is a typing slip, unless at least a third of the rows are indented. */
+function readIndentationLevels(table: Table, rows: readonly SheetRow[]): number[] {
+  const widths = rows.map((row) => measureIndentation(table, row));
+  const minWidth = widths.reduce((min, width) => Math.min(min, width), Infinity);
+  const indentedRowCount = widths.filter((width) => width > minWidth).length;
+  if (indentedRowCount > 1 && indentedRowCount >= rows.length / 3) return widths;
+  return widths.map((width) => Math.floor((width - minWidth) / 2));
+}
+
+/** Takes the outline from the first of WBS numbers, levels and indentation that has one. */
+export function readOutline(
+  table: Table,
+  rows: readonly SheetRow[],
+  wbsCodes: readonly string[],
+  references: readonly RowReference[],
+  warnings: ImportWarning[],
+): ParentIndexes {
+  const parentsByWbs = findParentsByWbs(wbsCodes);
+  if (hasHierarchy(parentsByWbs)) return parentsByWbs;
+  const parentsByLevel = findParentsByLevel(readLevels(table, rows, references, warnings));
+  if (hasHierarchy(parentsByLevel)) return parentsByLevel;
+  return findParentsByLevel(readIndentationLevels(table, rows));
+}

@@ -1,0 +1,91 @@
+import { MAX_TEXT_LENGTH } from '@Constants/limits';
+
+import { parseAssignees } from '../cellNotation';
+import { createWarning, type Draft, type DraftTask } from '../draft';
+import { ImportError } from '../ImportError';
+import { assertTaskCount } from '../limits';
+import { iterateInSteps, scaleSteps, type Steps } from '../steps';
+import { toSingleLine } from '../text';
+import { COLUMN_FIELDS, type DateOrder, type ImportWarning } from '../types';
+import { normalizeCode } from './codes';
+import { readDateColumns } from './dateColumns';
+import { createDurationReader, readProgressColumn } from './numberColumns';
+import { readDependencies } from './readDependencies';
+import { readOutline } from './readOutline';
+import { getCell, getValueCell, hasColumn, locateCell, type SheetRow, type Table } from './sheet';
+
+const TOTAL_LABEL = /^((grand |sub-?)?totals?|totales|[合小総]?計|[合小总]计|[합소총]계):?$/i;
+const SCHEDULE_FIELDS = ['start', 'end', 'duration', 'predecessors'] as const;
+
+function isRepeatedHeader(table: Table, row: SheetRow): boolean {
+  return row.cells.every((cell, index) => !cell || cell.trim() === table.headers[index]);
+}
+
+function isTotalRow(table: Table, row: SheetRow, name: string): boolean {
+  return TOTAL_LABEL.test(name) && getValueCell(table, row, 'start') === '';
+}
+
+function assertCellLengths(table: Table, row: SheetRow): void {
+  if (row.cells.every((cell = '') => cell.length <= MAX_TEXT_LENGTH)) return;
+  const field = COLUMN_FIELDS.find((name) => getCell(table, row, name).length > MAX_TEXT_LENGTH);
+  if (field) throw new ImportError('textTooLong', locateCell(table, row, field));
+}
+
+/** A row without a name is spacing; it is reported when it has schedule values all the same. */
+function* selectTaskRows(table: Table, warnings: ImportWarning[]): Steps<SheetRow[]> {
+  const taskRows: SheetRow[] = [];
+  yield* iterateInSteps(table.rows, (row) => {
+    const reference = { rowNumber: row.rowNumber, name: getCell(table, row, 'name') };
+    if (reference.name === '') {
+      const hasValues = SCHEDULE_FIELDS.some((field) => getValueCell(table, row, field) !== '');
+      if (hasValues) warnings.push(createWarning(reference, { code: 'unnamedRow' }));
+    } else if (isRepeatedHeader(table, row) || isTotalRow(table, row, reference.name)) {
+      warnings.push(createWarning(reference, { code: 'nonTaskRow' }));
+    } else {
+      assertCellLengths(table, row);
+      taskRows.push(row);
+      assertTaskCount(taskRows.length);
+    }
+  });
+  return taskRows;
+}
+
+/** A work type or group is often one merged cell beside all of its rows. */
+function readCategory(table: Table, row: SheetRow, field: 'workType' | 'group'): string {
+  const mergedCell = row.mergedCells?.[table.mapping[field] ?? -1] ?? '';
+  return toSingleLine(getCell(table, row, field) || mergedCell.trim());
+}
+
+export function* readTable(table: Table, dateOrder: DateOrder | undefined): Steps<Draft> {
+  if (!hasColumn(table, 'name')) throw new ImportError('nameColumnMissing');
+  const warnings: ImportWarning[] = table.isGuessed ? [{ code: 'columnsGuessed' }] : [];
+  const rows = yield* scaleSteps(selectTaskRows(table, warnings), 0, 0.1);
+  const datesByText = yield* scaleSteps(readDateColumns(table, rows, dateOrder), 0.1, 0.3);
+  const progressValues = readProgressColumn(table, rows, warnings);
+  const readDuration = createDurationReader(table);
+
+  const tasks: DraftTask[] = [];
+  const taskSteps = iterateInSteps(rows, (row, index) => {
+    tasks.push({
+      rowNumber: row.rowNumber,
+      name: toSingleLine(getCell(table, row, 'name')),
+      start: datesByText.get(getValueCell(table, row, 'start')) ?? null,
+      end: datesByText.get(getValueCell(table, row, 'end')) ?? null,
+      duration: readDuration(row),
+      progress: progressValues[index],
+      assignees: parseAssignees(getValueCell(table, row, 'assignees')),
+      workType: readCategory(table, row, 'workType'),
+      group: readCategory(table, row, 'group'),
+      memo: getCell(table, row, 'memo'),
+    });
+  });
+  yield* scaleSteps(taskSteps, 0.3, 0.7);
+
+  // A table without a WBS column may number its rows 1, 1.1, 1.2 under "No.".
+  const wbsField = hasColumn(table, 'wbs') ? 'wbs' : 'id';
+  const wbsCodes = rows.map((row) => normalizeCode(getValueCell(table, row, wbsField)));
+  const parentIndexes = readOutline(table, rows, wbsCodes, tasks, warnings);
+  const dependencySteps = readDependencies(table, rows, wbsCodes, tasks, warnings);
+  const dependencies = yield* scaleSteps(dependencySteps, 0.7, 1);
+  return { title: table.title, tasks, parentIndexes, dependencies, warnings };
+}

@@ -1,4 +1,4 @@
-import { fromDayNumber, toDayNumber } from '@Scheduling/index';
+import { fromDayNumber } from '@Scheduling/index';
 import type { IsoDate, IsoWeekday } from '@Types/dates';
 import { normalizeText } from '@Utils/text';
 

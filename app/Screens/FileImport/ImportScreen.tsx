@@ -9,10 +9,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ImportFailure } from './Components/ImportFailure';
 import { ImportPreview } from './Components/ImportPreview';
-import type { AppendTarget } from './hooks/useDestination';
 import { ReadingProgress } from './Components/ReadingProgress';
 import { SourceButtons } from './Components/SourceButtons';
 import { SupportedFormats } from './Components/SupportedFormats';
+import type { AppendTarget } from './hooks/useDestination';
 import { useImportSource } from './hooks/useImportSource';
 
 export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {

@@ -6,7 +6,7 @@ import { createElement } from 'react';
 import { App } from './App';
 
 const services = withCrashReports(
-  createPhoneServices(process.env.EXPO_PUBLIC_API_URL),
+  createPhoneServices(process.env.EXPO_PUBLIC_API_URL, process.env.EXPO_PUBLIC_SALES_EMAIL),
   process.env.EXPO_PUBLIC_SENTRY_DSN,
 );
 

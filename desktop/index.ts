@@ -6,7 +6,7 @@ import { App } from '../App';
 import { createDesktopServices } from './services/createDesktopServices';
 
 const services = withCrashReports(
-  createDesktopServices(process.env.EXPO_PUBLIC_API_URL),
+  createDesktopServices(process.env.EXPO_PUBLIC_API_URL, process.env.EXPO_PUBLIC_SALES_EMAIL),
   process.env.EXPO_PUBLIC_SENTRY_DSN,
 );
 

@@ -1,2 +1,5 @@
 /** End-to-end tests store their own server's address in the browser under this key. */
 export const API_URL_KEY = 'dev.apiUrl';
+
+/** Holds the `BillingMode` of the fake billing. */
+export const BILLING_MODE_KEY = 'dev.billingMode';

@@ -8,10 +8,15 @@ import type { WorkspaceState } from './workspaceState';
 export const FREE_PROJECT_LIMIT = 3;
 export const FREE_ROW_LIMIT = 50;
 
-export type PaidFeature = 'criticalPath' | 'pdf' | 'overviewSort';
+const PAID_FEATURES = ['criticalPath', 'pdf', 'overviewSort'] as const;
+export type PaidFeature = (typeof PAID_FEATURES)[number];
 
-/** What led the user to the Plan screen. */
-export type PlanReason = PaidFeature | 'projectLimit' | 'rowLimit';
+const PLAN_LIMITS = ['projectLimit', 'rowLimit'] as const;
+export type PlanLimit = (typeof PLAN_LIMITS)[number];
+
+/** What can lead the user to the Plan screen. */
+export const PLAN_REASONS = [...PAID_FEATURES, ...PLAN_LIMITS];
+export type PlanReason = PaidFeature | PlanLimit;
 
 export interface ProjectAccess {
   role: Role;

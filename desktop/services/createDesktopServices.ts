@@ -1,3 +1,4 @@
+import { createServerBilling } from '@Services/createServerBilling';
 import type { Services } from '@Services/Services';
 import { openDatabaseAsync } from 'expo-sqlite';
 
@@ -8,10 +9,15 @@ import { getCurrentLocation } from './getCurrentLocation';
 import { linking } from './linking';
 import { pickFile } from './pickFile';
 
-export function createDesktopServices(apiUrl: string | undefined): Services {
+export function createDesktopServices(
+  apiUrl: string | undefined,
+  salesEmail: string | undefined,
+): Services {
   return {
     ...createDesktopAccountServices(apiUrl),
     ...createDesktopExportServices(),
+    createBilling: createServerBilling,
+    salesEmail,
     openDatabase: (fileName) => openDatabaseAsync(fileName),
     preferenceStorage: localStorage,
     DatePicker: DesktopDatePicker,

@@ -1,3 +1,4 @@
+import { createServerBilling } from '@Services/createServerBilling';
 import { PhoneDatePicker } from '@Services/Phone/PhoneDatePicker';
 import type { Services } from '@Services/Services';
 
@@ -11,6 +12,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     ...createTestStorage(),
     ...createTestAccountServices(),
     ...createTestExportServices(),
+    createBilling: createServerBilling,
+    salesEmail: 'sales@example.com',
     DatePicker: PhoneDatePicker,
     lockOrientation: jest.fn(async () => undefined),
     playHapticTick: jest.fn(),

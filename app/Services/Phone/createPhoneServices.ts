@@ -3,6 +3,7 @@ import { selectionAsync } from 'expo-haptics';
 import { openDatabaseAsync } from 'expo-sqlite';
 import Storage from 'expo-sqlite/kv-store';
 
+import { createServerBilling } from '../createServerBilling';
 import type { Services } from '../Services';
 import { createPhoneAccountServices } from './createPhoneAccountServices';
 import { createPhoneExportServices } from './createPhoneExportServices';
@@ -12,11 +13,16 @@ import { lockOrientation } from './lockOrientation';
 import { PhoneDatePicker } from './PhoneDatePicker';
 import { pickFile } from './pickFile';
 
-export function createPhoneServices(apiUrl: string | undefined): Services {
+export function createPhoneServices(
+  apiUrl: string | undefined,
+  salesEmail: string | undefined,
+): Services {
   installRandomValues();
   return {
     ...createPhoneAccountServices(apiUrl),
     ...createPhoneExportServices(),
+    createBilling: createServerBilling,
+    salesEmail,
     openDatabase: (fileName) => openDatabaseAsync(fileName),
     preferenceStorage: {
       getItem: (key) => Storage.getItemSync(key),

@@ -1,0 +1,90 @@
+import { AppText } from '@Components/AppText';
+import { RowGroup } from '@Components/RowGroup';
+import { SIZE } from '@Constants/theme';
+import { useTheme } from '@Hooks/useTheme';
+import { FREE_PROJECT_LIMIT, FREE_ROW_LIMIT, type PlanReason } from '@Stores/access';
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+/** A limit, or whether the plan includes the feature. */
+type Allowance = number | boolean;
+
+const ROWS = [
+  { feature: 'projectLimit', free: FREE_PROJECT_LIMIT, paid: Infinity },
+  { feature: 'rowLimit', free: FREE_ROW_LIMIT, paid: Infinity },
+  { feature: 'criticalPath', free: false, paid: true },
+  { feature: 'pdf', free: false, paid: true },
+  { feature: 'overviewSort', free: false, paid: true },
+  { feature: 'basics', free: true, paid: true },
+] as const;
+
+interface AllowanceCellProps {
+  allowance: Allowance;
+  tone: 'secondaryText' | 'primaryText';
+}
+
+function AllowanceCell({ allowance, tone }: AllowanceCellProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (typeof allowance === 'number') {
+    return (
+      <AppText variant="caption" weight="semibold" tone={tone} style={styles.textCell}>
+        {allowance === Infinity ? t('plan.comparison.unlimited') : allowance}
+      </AppText>
+    );
+  }
+  const Icon = allowance ? Check : Minus;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t(allowance ? 'plan.comparison.included' : 'plan.comparison.excluded')}
+      style={styles.iconCell}
+    >
+      <Icon size={SIZE.icon} color={colors[tone]} />
+    </View>
+  );
+}
+
+/** The row of `reason` is emphasized. */
+export function ComparisonTable({ reason }: { reason?: PlanReason }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <View style={styles.row}>
+        <AppText role="heading" variant="heading" style={styles.feature}>
+          {t('plan.comparison.title')}
+        </AppText>
+        <AppText weight="semibold" tone="secondaryText" style={styles.textCell}>
+          {t('account.plan.free')}
+        </AppText>
+        <AppText weight="semibold" tone="primaryText" style={styles.textCell}>
+          {t('account.plan.paid')}
+        </AppText>
+      </View>
+      {ROWS.map(({ feature, free, paid }) => (
+        <View key={feature} style={styles.row}>
+          <AppText
+            weight={feature === reason ? 'semibold' : 'medium'}
+            tone={feature === reason ? 'primaryText' : 'text'}
+            style={styles.feature}
+          >
+            {t(`plan.features.${feature}`)}
+          </AppText>
+          <AllowanceCell allowance={free} tone="secondaryText" />
+          <AllowanceCell allowance={paid} tone="primaryText" />
+        </View>
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 42, flexDirection: 'row', alignItems: 'center', paddingVertical: 7 },
+  feature: { flex: 5 },
+  textCell: { flex: 2, textAlign: 'center' },
+  iconCell: { flex: 2, alignItems: 'center' },
+});

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { TabParamList } from '../types';
+import { InstructionsBadge } from './InstructionsBadge';
 
 interface TabButtonProps {
   name: keyof TabParamList;
@@ -42,6 +43,7 @@ export function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactE
       >
         {t(`navigation.tabs.${name}`)}
       </AppText>
+      {name === 'Today' && <InstructionsBadge />}
     </Touchable>
   );
 }

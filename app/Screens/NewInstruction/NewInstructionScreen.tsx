@@ -1,6 +1,91 @@
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { FormScrollView } from '@Components/FormScrollView';
+import { FormTextField } from '@Components/FormTextField';
+import { ReadOnlyBanner } from '@Components/ReadOnlyBanner';
 import { Screen } from '@Components/Screen';
+import { useRouteProject } from '@Contexts/RouteProjectContext';
+import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RecipientSuggestions } from './Components/RecipientSuggestions';
+import { useInstructionForm } from './hooks/useInstructionForm';
+
+const NAME_RULES = { isRequired: true, maxLength: 80 };
+const SUBJECT_RULES = { isRequired: true, maxLength: 200 };
 
 export function NewInstructionScreen(): ReactElement {
-  return <Screen title="NewInstruction" />;
+  const { t } = useTranslation();
+  const project = useRouteProject();
+  const access = useProjectAccess(project);
+  const form = useInstructionForm(project.id);
+  const { control, recipient } = form;
+  return (
+    <Screen
+      title={t('instructions.new')}
+      subtitle={project.name}
+      footer={
+        access.canEdit && (
+          <Button
+            label={t('instructions.form.submit')}
+            isBusy={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        )
+      }
+    >
+      <FormScrollView>
+        <ReadOnlyBanner access={access} />
+        {form.isSenderNameMissing && (
+          <FormTextField
+            control={control}
+            name="fromName"
+            label={t('instructions.form.fromName')}
+            rules={NAME_RULES}
+            autoCapitalize="words"
+            autoComplete="name"
+          />
+        )}
+        <View style={styles.recipient}>
+          <FormTextField
+            control={control}
+            name="toName"
+            label={t('instructions.form.toName')}
+            placeholder={t('instructions.form.toPlaceholder')}
+            rules={NAME_RULES}
+            autoCorrect={false}
+          />
+          <RecipientSuggestions
+            recipients={form.recipients}
+            value={recipient}
+            onSelect={form.selectRecipient}
+          />
+          {recipient.name !== '' && (
+            <AppText variant="caption" tone="secondaryText">
+              {t(`instructions.form.${recipient.userId ? 'memberHint' : 'freeTextHint'}`)}
+            </AppText>
+          )}
+        </View>
+        <FormTextField
+          control={control}
+          name="subject"
+          label={t('instructions.form.subject')}
+          rules={SUBJECT_RULES}
+        />
+        <FormTextField
+          multiline
+          control={control}
+          name="body"
+          label={t('instructions.form.body')}
+        />
+        <AppText variant="caption" tone="secondaryText">
+          {t('instructions.form.notice')}
+        </AppText>
+      </FormScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ recipient: { gap: 4 } });

@@ -1,0 +1,118 @@
+import { Banner } from '@Components/Banner';
+import { Button } from '@Components/Button';
+import { ListRow } from '@Components/ListRow';
+import { useConfirm } from '@Contexts/ConfirmProvider';
+import type { FlashListRef } from '@shopify/flash-list';
+import { findUnseenNotes, isDraftEmpty } from '@Stores/dailyReports/drafts';
+import type { ReportFormValues } from '@Types/dailyReports';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useRef, useState } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useReportActions } from '../hooks/useReportActions';
+import { useReportDraft } from '../hooks/useReportDraft';
+import type { ListItem } from '../listItems';
+import type { ReportProps } from '../types';
+import { ConditionFields } from './ConditionFields';
+import { NotesField } from './NotesField';
+import { ReportFrame } from './ReportFrame';
+import { ReportTaskList } from './ReportTaskList';
+
+export function ReportForm(props: ReportProps): ReactElement {
+  const { source, today } = props;
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirm();
+  const { form, draft, setProgress, addTask, markNotesSeen, discardDraft, stopStoring } =
+    useReportDraft(source);
+  const { saveReport, confirmDelete } = useReportActions(source, stopStoring);
+  const unseenNotes = findUnseenNotes(draft, source.report);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const [isDraftRestored, setIsDraftRestored] = useState(source.draft !== null);
+
+  function scrollToError({ weather, tempC, headcount }: FieldErrors<ReportFormValues>): void {
+    if (weather || tempC || headcount) listRef.current?.scrollToTop({ animated: true });
+    else listRef.current?.scrollToEnd({ animated: true });
+  }
+
+  async function submitForm(): Promise<void> {
+    Keyboard.dismiss();
+    if (unseenNotes !== null) listRef.current?.scrollToEnd({ animated: true });
+    else await form.handleSubmit(() => saveReport(draft), scrollToError)();
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    discardDraft();
+    setIsDraftRestored(false);
+  }
+
+  const header = (
+    <View style={styles.group}>
+      {isDraftRestored && (
+        <Banner icon={PencilLine} tone="warning" message={t('dailyReports.draft.restored')} />
+      )}
+      <ConditionFields form={form} previousReport={source.previousReport} />
+    </View>
+  );
+  const footer = (
+    <View style={[styles.group, styles.footer]}>
+      <NotesField form={form} unseenNotes={unseenNotes} onNotesSeen={markNotesSeen} />
+      {!isDraftEmpty(draft) && (
+        <ListRow
+          icon={RotateCcw}
+          tone="secondaryText"
+          title={t('dailyReports.draft.discard')}
+          trailing={null}
+          onPress={confirmDiscard}
+        />
+      )}
+      {source.report && (
+        <ListRow
+          icon={Trash}
+          tone="danger"
+          title={t('dailyReports.delete.action')}
+          trailing={null}
+          onPress={confirmDelete}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <ReportFrame
+      source={source}
+      today={today}
+      footer={
+        <Button
+          label={t('dailyReports.save')}
+          isBusy={form.formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ReportTaskList
+        {...props}
+        draft={draft}
+        header={header}
+        footer={footer}
+        editing={{ listRef, onChangeProgress: setProgress, onAddTask: addTask }}
+      />
+    </ReportFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 8 },
+  // Leaves room for the message of the notes field, which appears after the scroll has started.
+  footer: { paddingBottom: 16 },
+});

@@ -1,0 +1,255 @@
+import { applyChanges } from '@Database/applyChanges';
+import { Database } from '@Database/Database';
+import { navigationRef } from '@Routes/navigationRef';
+import { buildDailyReport, buildReportEntry } from '@test/dailyRecords';
+import { enterText, moveSlider, pickDate, pressControl } from '@test/phone/actions';
+import { flushUpdates, openScreen, renderApp } from '@test/phone/renderApp';
+import { buildMembership, buildProject, buildTask, buildUser, MONDAY, TODAY } from '@test/records';
+import { act, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+const project = buildProject();
+const rebar = buildTask(project, { name: 'Rebar', progress: 40 });
+
+async function openEditor(records = [project, rebar], user = undefined) {
+  const app = await renderApp({ records, user });
+  await openScreen('DailyReportEditor', { projectId: records[0].id, date: TODAY });
+  return app;
+}
+
+async function openToday(records = [project, rebar]) {
+  const app = await renderApp({ records });
+  await pressControl('Today', 'tab');
+  return app;
+}
+
+function buildTasks(count) {
+  return Array.from({ length: count }, (_, index) => buildTask(project, { name: `Bay ${index}` }));
+}
+
+describe('the report editor', () => {
+  test('a missing required field is named, and nothing is saved', async () => {
+    const app = await openEditor([buildProject({ requiredReportFields: ['weather'] })]);
+
+    await pressControl('Save report');
+
+    expect(screen.getByText('Choose the weather.')).toBeOnTheScreen();
+    expect(await app.readRecords('dailyReport')).toEqual([]);
+  });
+
+  test('a temperature out of range is named, and stays as typed', async () => {
+    await openEditor();
+    await enterText('Temperature (°C)', '85');
+
+    await pressControl('Save report');
+
+    expect(screen.getByText('Enter a number from -60 to 60.')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('85')).toBeOnTheScreen();
+  });
+
+  test('a half-written report survives a restart', async () => {
+    const app = await openEditor();
+    await pressControl('Rain', 'radio');
+    await moveSlider('Progress: Rebar', 55);
+    await enterText('Notes', 'Pump delayed');
+
+    await app.restartApp();
+    await pressControl('Today', 'tab');
+    await pressControl('Finish report: Riverside Clinic');
+
+    expect(screen.getByRole('radio', { name: 'Rain' })).toBeChecked();
+    expect(screen.getByText('55%')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Pump delayed')).toBeOnTheScreen();
+  });
+
+  test('discarding the draft returns to the saved values', async () => {
+    await openEditor([project, buildDailyReport(project, { notes: 'Crane at 8' })]);
+    await enterText('Notes', 'Wrong site');
+
+    await pressControl('Discard draft');
+    await pressControl('Discard');
+
+    expect(screen.getByDisplayValue('Crane at 8')).toBeOnTheScreen();
+    expect(screen.queryByText('Discard draft')).toBeNull();
+  });
+
+  test('one tap takes over the numbers of the previous report', async () => {
+    const numbers = { tempC: 6, headcount: 14 };
+    const app = await openEditor([
+      project,
+      buildDailyReport(project, { date: MONDAY, ...numbers }),
+    ]);
+
+    await pressControl('Same as 18 Jan: 6 °C · 14 people');
+    await pressControl('Save report');
+
+    expect(await app.readRecords('dailyReport')).toMatchObject([numbers, numbers]);
+  });
+
+  test('a task that is not active is found by search', async () => {
+    await openEditor([project, buildTask(project, { name: 'Roof sheets', start: '2027-03-01' })]);
+
+    await pressControl('Add a task');
+    await enterText('Search by name or number', 'roof');
+    await pressControl(/Roof sheets/);
+
+    expect(screen.getByLabelText('Progress: Roof sheets')).toBeOnTheScreen();
+  });
+
+  test('only the cards near the viewport are rendered for hundreds of tasks', async () => {
+    await openEditor([project, ...buildTasks(300)]);
+
+    await pressControl('Show all 300');
+
+    expect(screen.getByText('Bay 10')).toBeOnTheScreen();
+    expect(screen.getAllByText(/^Bay /).length).toBeLessThan(50);
+  });
+
+  test('tomorrow cannot be chosen', async () => {
+    await openEditor();
+
+    expect(screen.getByRole('button', { name: 'Thursday, 21 January' })).toBeDisabled();
+  });
+
+  test('a report is deleted after a question', async () => {
+    const app = await openEditor([project, buildDailyReport(project)]);
+
+    await pressControl('Delete report');
+    await pressControl('Delete');
+
+    expect(await app.readRecords('dailyReport')).toEqual([]);
+  });
+
+  test('a viewer reads the report without edit controls', async () => {
+    const user = buildUser();
+    const sharedProject = buildProject({ ownerId: buildUser().id });
+    const task = buildTask(sharedProject);
+    const report = buildDailyReport(sharedProject);
+    const entry = buildReportEntry(report, task, { progress: 25 });
+    const membership = buildMembership(sharedProject, user, { role: 'viewer' });
+
+    await openEditor([sharedProject, membership, task, report, entry], user);
+
+    expect(screen.getByText('25%')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/Progress: |Save report|Add a task|Notes/)).toBeNull();
+  });
+});
+
+describe('notes that a colleague saves while a draft has its own', () => {
+  async function openWithColleagueNotes() {
+    const app = await openEditor();
+    await enterText('Notes', 'Pump delayed');
+    const database = await Database.open(app.connection);
+    const report = buildDailyReport(project, { notes: 'Crane at 8' });
+    await database.write((transaction) => applyChanges(transaction, [report]));
+    await app.restartApp();
+    await openScreen('DailyReportEditor', { projectId: project.id, date: TODAY });
+    return app;
+  }
+
+  test('are not overwritten without a choice', async () => {
+    const app = await openWithColleagueNotes();
+
+    await pressControl('Save report');
+
+    expect(await app.readRecords('dailyReport')).toMatchObject([{ notes: 'Crane at 8' }]);
+  });
+
+  test("can be kept together with the draft's", async () => {
+    const app = await openWithColleagueNotes();
+
+    await pressControl('Keep both');
+    await pressControl('Save report');
+
+    expect(await app.readRecords('dailyReport')).toMatchObject([
+      { notes: 'Crane at 8\nPump delayed' },
+    ]);
+  });
+});
+
+describe('the report list', () => {
+  test('a day without a report is written from its row, which then shows the report', async () => {
+    await renderApp({ records: [project, rebar] });
+    await openScreen('DailyReports', { projectId: project.id });
+
+    await pressControl(/Mon/);
+    await pressControl('Snow', 'radio');
+    await moveSlider('Progress: Rebar', 45);
+    await pressControl('Save report');
+
+    expect(screen.getByRole('button', { name: /Mon/ })).toHaveTextContent(/Snow.*Rebar 45%/);
+  });
+
+  test('the picker opens any earlier date', async () => {
+    await renderApp({ records: [project] });
+    await openScreen('DailyReports', { projectId: project.id });
+
+    await pressControl('Choose a date');
+    await pickDate('2026-11-02');
+
+    expect(await screen.findByText(/2 Nov 2026/)).toBeOnTheScreen();
+  });
+});
+
+describe('Today', () => {
+  test('a saved report shows as reported, with its progress', async () => {
+    await openToday();
+
+    await pressControl('Write report: Riverside Clinic');
+    await moveSlider('Progress: Rebar', 60);
+    await pressControl('Save report');
+
+    expect(screen.getByText('Reported')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Rebar/ })).toHaveTextContent(/60%/);
+  });
+
+  test('a task opens the Gantt at it', async () => {
+    await openToday();
+
+    await pressControl(/Rebar/);
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Gantt',
+      params: { taskId: rebar.id },
+    });
+  });
+
+  test('a swipe on the date strip selects the next week', async () => {
+    await openToday();
+
+    act(() => fireGestureHandler(getByGestureTestId('dateStrip'), [{ translationX: -120 }]));
+    await flushUpdates();
+
+    expect(screen.getByRole('heading', { name: 'Wed 27 Jan' })).toBeOnTheScreen();
+  });
+
+  test('a future date offers no report until the user returns to today', async () => {
+    await openToday();
+    await pressControl('Thursday, 21 January');
+    expect(screen.queryByText('Write report')).toBeNull();
+
+    await pressControl('Today');
+
+    expect(screen.getByText('Write report')).toBeOnTheScreen();
+  });
+
+  test('a long list shows all its tasks on request', async () => {
+    await openToday([project, ...buildTasks(7)]);
+    expect(screen.queryByText('Bay 6')).toBeNull();
+
+    await pressControl('Show all 7');
+
+    expect(screen.getByText('Bay 6')).toBeOnTheScreen();
+  });
+
+  test('switched-off daily reports are absent while their data stays', async () => {
+    const featureToggles = { ...project.fields.featureToggles, dailyReports: false };
+    const site = buildProject({ featureToggles });
+
+    const app = await openToday([site, buildTask(site), buildDailyReport(site)]);
+
+    expect(screen.getByText('Formwork')).toBeOnTheScreen();
+    expect(screen.queryByText(/Reported|Write report/)).toBeNull();
+    expect(await app.readRecords('dailyReport')).toHaveLength(1);
+  });
+});

@@ -1,0 +1,81 @@
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { Card } from '@Components/Card';
+import { FormScrollView } from '@Components/FormScrollView';
+import { Screen } from '@Components/Screen';
+import { Section } from '@Components/Section';
+import { SPACING } from '@Constants/theme';
+import { useRouteProject } from '@Contexts/RouteProjectContext';
+import { createStyles } from '@Hooks/useTheme';
+import { InstructionParties } from '@Screens/Instructions/Components/InstructionParties';
+import { InstructionStatusChip } from '@Screens/Instructions/Components/InstructionStatusChip';
+import { useInstructionActions } from '@Screens/Instructions/hooks/useInstructionActions';
+import { getInstructionStatus } from '@Stores/instructions';
+import type { Instruction } from '@Types/records';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { InstructionLog } from './InstructionLog';
+
+export function InstructionView({ instruction }: { instruction: Instruction }): ReactElement {
+  const { t } = useTranslation();
+  const project = useRouteProject();
+  const styles = useStyles();
+  const { access, markReceived, confirmReceipt, confirmWithdrawal } =
+    useInstructionActions(instruction);
+  const { canReceive, canWithdraw, isRecipient } = access;
+
+  const footer = (canReceive || canWithdraw) && (
+    <>
+      {canWithdraw && (
+        <Button
+          variant="secondary"
+          label={t('instructions.withdraw.action')}
+          onPress={confirmWithdrawal}
+        />
+      )}
+      {canReceive && (
+        <Button
+          label={t(isRecipient ? 'instructions.receive' : 'instructions.record.action')}
+          onPress={isRecipient ? markReceived : confirmReceipt}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title={t('instructions.title')} subtitle={project.name} footer={footer}>
+      <FormScrollView>
+        <Card style={styles.card}>
+          <View style={styles.status}>
+            <InstructionStatusChip status={getInstructionStatus(instruction)} />
+          </View>
+          <AppText selectable role="heading" variant="figure">
+            {instruction.subject}
+          </AppText>
+          <InstructionParties instruction={instruction} access={access} />
+          {instruction.body !== '' && (
+            <View style={styles.body}>
+              <AppText selectable>{instruction.body}</AppText>
+            </View>
+          )}
+        </Card>
+        <Section title={t('instructions.log.title')}>
+          <InstructionLog instruction={instruction} />
+        </Section>
+      </FormScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ colors, getTint }) => ({
+  card: { gap: 8 },
+  status: { alignItems: 'flex-start' },
+  body: {
+    marginTop: 4,
+    paddingTop: SPACING.gap,
+    borderTopWidth: 1,
+    borderTopColor: getTint(colors.secondaryText, 0.25),
+  },
+}));

@@ -1,0 +1,93 @@
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { Touchable } from '@Components/Touchable';
+import { RADIUS, SPACING } from '@Constants/theme';
+import { createStyles } from '@Hooks/useTheme';
+import { useNavigation } from '@react-navigation/native';
+import { getInstructionStatus, type InstructionStatus } from '@Stores/instructions';
+import type { IsoDateTime } from '@Types/dates';
+import type { Instruction } from '@Types/records';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormatInstant } from '../hooks/useFormatInstant';
+import { useInstructionActions } from '../hooks/useInstructionActions';
+import { InstructionParties } from './InstructionParties';
+import { InstructionStatusChip } from './InstructionStatusChip';
+
+export function InstructionCard({ instruction }: { instruction: Instruction }): ReactElement {
+  const { id, projectId, subject, issuedAt, receivedAt, withdrawnAt } = instruction;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatInstant = useFormatInstant();
+  const styles = useStyles();
+  const { access, markReceived } = useInstructionActions(instruction);
+  const status = getInstructionStatus(instruction);
+
+  function renderEvent(event: InstructionStatus, instant: IsoDateTime | null): ReactElement {
+    return (
+      <View style={styles.column}>
+        <AppText variant="caption" tone="secondaryText">
+          {t(`instructions.events.${event}`)}
+        </AppText>
+        <AppText variant="caption">{instant ? formatInstant(instant) : '–'}</AppText>
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.card, status === 'issued' && styles.highlighted]}>
+      <Touchable
+        onPress={() => navigation.navigate('InstructionDetail', { projectId, instructionId: id })}
+        style={styles.content}
+      >
+        <View style={styles.row}>
+          <AppText
+            variant="heading"
+            tone={withdrawnAt ? 'secondaryText' : 'text'}
+            numberOfLines={3}
+            style={[styles.subject, status === 'withdrawn' && styles.withdrawn]}
+          >
+            {subject}
+          </AppText>
+          <View style={styles.status}>
+            <InstructionStatusChip status={status} />
+          </View>
+        </View>
+        <InstructionParties instruction={instruction} access={access} />
+        <View style={styles.row}>
+          {renderEvent('issued', issuedAt)}
+          {(receivedAt !== null || withdrawnAt === null) && renderEvent('received', receivedAt)}
+          {withdrawnAt !== null && renderEvent('withdrawn', withdrawnAt)}
+        </View>
+      </Touchable>
+      {access.isRecipient && access.canReceive && (
+        <Button
+          isCompact
+          label={t('instructions.receive')}
+          onPress={markReceived}
+          style={styles.button}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, getTint }) => ({
+  card: {
+    marginBottom: SPACING.gap,
+    borderRadius: RADIUS.card,
+    borderWidth: 1.5,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+  },
+  highlighted: { borderColor: colors.warning, backgroundColor: getTint(colors.warning, 0.07) },
+  content: { gap: 8, padding: 13 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  column: { flex: 1 },
+  subject: { flex: 1, paddingTop: 2 },
+  withdrawn: { textDecorationLine: 'line-through' },
+  status: { maxWidth: '50%' },
+  button: { margin: 13, marginTop: 0 },
+}));

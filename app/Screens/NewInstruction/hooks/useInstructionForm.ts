@@ -1,0 +1,78 @@
+import { showToast } from '@Components/Toast';
+import { useDiscardGuard } from '@Hooks/useDiscardGuard';
+import { useRunEdit } from '@Hooks/useRunEdit';
+import { useNavigation } from '@react-navigation/native';
+import { usePreference } from '@Stores/hooks/usePreference';
+import { useUser, useUserName } from '@Stores/hooks/useWorkspaceState';
+import { issueInstruction } from '@Stores/instructions';
+import { useState } from 'react';
+import { type Control, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { findMember, type Recipient, useRecipients } from './useRecipients';
+
+interface InstructionValues {
+  fromName: string;
+  toName: string;
+  subject: string;
+  body: string;
+}
+
+interface InstructionForm {
+  control: Control<InstructionValues>;
+  isSenderNameMissing: boolean;
+  isSubmitting: boolean;
+  recipients: Recipient[];
+  /** The member that the typed name denotes, or else that name as free text. */
+  recipient: Recipient;
+  selectRecipient: (recipient: Recipient) => void;
+  submitForm: () => Promise<void>;
+}
+
+export function useInstructionForm(projectId: string): InstructionForm {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runEdit = useRunEdit();
+  const isGuest = useUser() === null;
+  const userName = useUserName();
+  const [, setGuestName] = usePreference('guestName');
+  const { control, handleSubmit, setValue, formState } = useForm<InstructionValues>({
+    defaultValues: { fromName: userName, toName: '', subject: '', body: '' },
+  });
+  const { disableGuard } = useDiscardGuard(formState.isDirty);
+  const recipients = useRecipients(projectId);
+  const [pickedUserId, setPickedUserId] = useState<string | null>(null);
+  const toName = useWatch({ control, name: 'toName' }).trim();
+  const recipient = findMember(recipients, toName, pickedUserId) ?? { name: toName, userId: null };
+
+  function selectRecipient({ name, userId }: Recipient): void {
+    setPickedUserId(userId);
+    setValue('toName', name, { shouldDirty: true, shouldValidate: true });
+  }
+
+  async function saveInstruction(values: InstructionValues): Promise<void> {
+    const instruction = {
+      projectId,
+      fromName: values.fromName.trim(),
+      toName: recipient.name,
+      toId: recipient.userId,
+      subject: values.subject.trim(),
+      body: values.body.trim(),
+    };
+    if (!(await runEdit((workspace) => issueInstruction(workspace, instruction)))) return;
+    if (isGuest) setGuestName(instruction.fromName);
+    showToast({ message: t('instructions.form.issued') });
+    disableGuard();
+    navigation.goBack();
+  }
+
+  return {
+    control,
+    isSenderNameMissing: formState.defaultValues?.fromName === '',
+    isSubmitting: formState.isSubmitting,
+    recipients,
+    recipient,
+    selectRecipient,
+    submitForm: handleSubmit(saveInstruction),
+  };
+}

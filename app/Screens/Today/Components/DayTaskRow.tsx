@@ -1,0 +1,70 @@
+import { AppText } from '@Components/AppText';
+import { ProgressBar } from '@Components/ProgressBar';
+import { Touchable } from '@Components/Touchable';
+import { SIZE } from '@Constants/theme';
+import { useDateFormatter } from '@Hooks/useDateFormatter';
+import { useTheme } from '@Hooks/useTheme';
+import { useNavigation } from '@react-navigation/native';
+import type { DayTask, SiteDay } from '@Stores/siteDays';
+import { addDays } from '@Utils/dates';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+export function DayTaskRow({ site, task }: { site: SiteDay; task: DayTask }): ReactElement {
+  const { project, date, calendar } = site;
+  const { taskId, name, end, progress, color, assigneeNames } = task;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useDateFormatter();
+  const { getAccent } = useTheme();
+  const isOverdue = end < date;
+
+  function describeDelay(): string {
+    const count = calendar.countWorkingDays({ start: addDays(end, 1), end: date });
+    if (count === 0) return t('today.task.due', { date: formatDate(end) });
+    return t('today.task.overdue', { count });
+  }
+
+  function describeEnd(): string {
+    if (task.isMilestone) return t('today.task.milestone');
+    return end === date
+      ? t('today.task.lastDay')
+      : t('today.task.until', { date: formatDate(end) });
+  }
+
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Gantt', { projectId: project.id, taskId })}
+      style={styles.row}
+    >
+      <View style={styles.titles}>
+        <AppText numberOfLines={2}>{name || t('common.untitledTask')}</AppText>
+        <AppText variant="caption" tone={isOverdue ? 'danger' : 'secondaryText'} numberOfLines={2}>
+          {isOverdue
+            ? describeDelay()
+            : [assigneeNames.join(', '), describeEnd()].filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+      <ProgressBar
+        percent={progress}
+        color={getAccent(color ?? project.color)}
+        style={styles.bar}
+      />
+      <AppText variant="caption" style={styles.percent}>{`${progress}%`}</AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 5,
+  },
+  titles: { flex: 1 },
+  bar: { width: 64 },
+  percent: { minWidth: 34, textAlign: 'right' },
+});

@@ -1,0 +1,55 @@
+import { AppText } from '@Components/AppText';
+import { Touchable } from '@Components/Touchable';
+import { SIZE } from '@Constants/theme';
+import { useNavigation } from '@react-navigation/native';
+import { isFeatureAvailable } from '@Stores/access';
+import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
+import type { SiteDay } from '@Stores/siteDays';
+import type { IsoDate } from '@Types/dates';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { countTasks } from '../listItems';
+import { ReportButton } from './ReportButton';
+
+export function SiteDayHeader({ site, today }: { site: SiteDay; today: IsoDate }): ReactElement {
+  const { project, date, calendar, holidayReason, reportStatus } = site;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role, canEdit } = useProjectAccess(project);
+  const hasReportButton =
+    isFeatureAvailable(project, role, 'dailyReports') &&
+    date <= today &&
+    (canEdit || reportStatus === 'saved');
+
+  function getCaption(): string | null {
+    if (calendar.isWorkingDay(date)) return countTasks(site) === 0 ? t('today.noWork') : null;
+    return holidayReason ? `${t('today.dayOff')} · ${holidayReason}` : t('today.dayOff');
+  }
+  const caption = getCaption();
+
+  return (
+    <View style={styles.header}>
+      <Touchable
+        onPress={() => navigation.navigate('Gantt', { projectId: project.id })}
+        style={styles.titles}
+      >
+        <AppText variant="heading" numberOfLines={2}>
+          {project.name}
+        </AppText>
+        {caption !== null && (
+          <AppText variant="caption" tone="secondaryText" numberOfLines={2}>
+            {caption}
+          </AppText>
+        )}
+      </Touchable>
+      {hasReportButton && <ReportButton site={site} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  titles: { flex: 1, minHeight: SIZE.touchTarget, justifyContent: 'center', paddingVertical: 6 },
+});

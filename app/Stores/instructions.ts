@@ -1,0 +1,103 @@
+import { applyChanges } from '@Database/applyChanges';
+import { selectInstruction } from '@Database/instructions';
+import type { RecordFields } from '@Types/changes';
+import { EditError } from '@Types/EditError';
+import type { Instruction } from '@Types/records';
+import { createId } from '@Utils/ids';
+
+import { getProjectAccess } from './access';
+import { commitChanges } from './edits';
+import { requireEditAccess } from './requireEditAccess';
+import type { Workspace } from './workspace';
+import type { WorkspaceState } from './workspaceState';
+
+export type InstructionStatus = 'issued' | 'received' | 'withdrawn';
+
+/** The user's part in an instruction, and what the user can still do with it. */
+export interface InstructionAccess {
+  isSender: boolean;
+  isRecipient: boolean;
+  /** As the member addressed, or on behalf of a free-text recipient. */
+  canReceive: boolean;
+  canWithdraw: boolean;
+}
+
+type NewInstruction = Pick<
+  Instruction,
+  'projectId' | 'fromName' | 'toName' | 'toId' | 'subject' | 'body'
+>;
+type InstructionKey = Pick<Instruction, 'id' | 'projectId'>;
+
+export function getInstructionStatus({ receivedAt, withdrawnAt }: Instruction): InstructionStatus {
+  if (withdrawnAt !== null) return 'withdrawn';
+  return receivedAt === null ? 'issued' : 'received';
+}
+
+export function getInstructionAccess(
+  state: WorkspaceState,
+  instruction: Instruction,
+): InstructionAccess {
+  const { projectId, fromId, toId } = instruction;
+  const project = state.projects.get(projectId);
+  const canEdit = project !== undefined && getProjectAccess(state, project).canEdit;
+  const status = getInstructionStatus(instruction);
+  // A guest's instruction has no `fromId` until its project has been uploaded.
+  const isSender = fromId === null ? project?.ownerId === null : fromId === state.user?.id;
+  const isRecipient = toId === state.user?.id;
+  return {
+    isSender,
+    isRecipient,
+    canReceive: status === 'issued' && (toId === null ? canEdit : isRecipient),
+    canWithdraw: status !== 'withdrawn' && isSender && canEdit,
+  };
+}
+
+export async function issueInstruction(
+  workspace: Workspace,
+  instruction: NewInstruction,
+): Promise<void> {
+  requireEditAccess(workspace, instruction.projectId);
+  const fromId = workspace.store.getState().user?.id ?? null;
+  const fields = { ...instruction, fromId, issuedAt: new Date().toISOString(), deleted: false };
+  await commitChanges(workspace, [{ type: 'instruction', id: createId(), fields }]);
+}
+
+/** Writes the fields that `getFields` derives from the instruction as it is in the transaction. */
+function updateInstruction(
+  { database, store }: Workspace,
+  { id, projectId }: InstructionKey,
+  getFields: (instruction: Instruction, access: InstructionAccess) => RecordFields<'instruction'>,
+): Promise<void> {
+  return database.write(async (transaction) => {
+    const instruction = await selectInstruction(transaction.sql, projectId, id);
+    if (!instruction) throw new EditError('recordMissing', `No instruction has id ${id}.`);
+    const fields = getFields(instruction, getInstructionAccess(store.getState(), instruction));
+    await applyChanges(transaction, [{ type: 'instruction', id, fields }]);
+  });
+}
+
+/** Sets the receipt, once. `userName` is logged when it is set for a free-text recipient. */
+export function receiveInstruction(
+  workspace: Workspace,
+  key: InstructionKey,
+  userName: string,
+): Promise<void> {
+  const receivedAt = new Date().toISOString();
+  return updateInstruction(workspace, key, (instruction, { canReceive }) => {
+    if (instruction.receivedAt !== null) return {};
+    if (!canReceive) {
+      throw new EditError('readOnlyRole', `The user cannot receive instruction ${key.id}.`);
+    }
+    return instruction.toId === null ? { receivedAt, receiptRecordedBy: userName } : { receivedAt };
+  });
+}
+
+export function withdrawInstruction(workspace: Workspace, key: InstructionKey): Promise<void> {
+  return updateInstruction(workspace, key, (instruction, { canWithdraw }) => {
+    if (instruction.withdrawnAt !== null) return {};
+    if (!canWithdraw) {
+      throw new EditError('readOnlyRole', `The user cannot withdraw instruction ${key.id}.`);
+    }
+    return { withdrawnAt: new Date().toISOString() };
+  });
+}

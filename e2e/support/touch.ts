@@ -40,8 +40,8 @@ export async function startTouch(page: Page, ...startPoints: Point[]) {
       currentPoints = endPoints;
     },
     waitForLongPress: () => page.waitForTimeout(LONG_PRESS_MILLIS),
-    async endTouch({ isFling = false } = {}) {
-      if (!isFling) await page.waitForTimeout(REST_MILLIS);
+    async endTouch() {
+      await page.waitForTimeout(REST_MILLIS);
       await dispatchTouch('touchEnd', []);
       await session.detach();
       await page.waitForTimeout(REST_MILLIS);
@@ -49,8 +49,8 @@ export async function startTouch(page: Page, ...startPoints: Point[]) {
   };
 }
 
-export async function dragFinger(page: Page, from: Point, to: Point, { isFling = false } = {}) {
+export async function dragFinger(page: Page, from: Point, to: Point) {
   const touch = await startTouch(page, from);
   await touch.moveTo(to);
-  await touch.endTouch({ isFling });
+  await touch.endTouch();
 }

@@ -12,6 +12,7 @@ import { EdgeChip } from './Bars/EdgeChip';
 import { TaskBar } from './Bars/TaskBar';
 import { ChartFooter } from './Rows/ChartFooter';
 import { NameRow } from './Rows/NameRow';
+import { ScrollIndicator } from './ScrollIndicator';
 import { RowLayer, TimeLayer } from './ScrollLayer';
 import { GridColumn, TodayLine } from './Timeline/GridColumn';
 import { HeaderColumn, TodayPill } from './Timeline/HeaderColumn';
@@ -60,6 +61,7 @@ export function ChartLayers({ range }: { range: MountedRange }): ReactElement {
   const timelineStyle = { left: bounds.paneWidth };
   return (
     <>
+      <View style={[styles.paneBorder, { left: bounds.paneWidth - 1 }]} />
       <View aria-hidden style={[styles.body, timelineStyle]}>
         <TimeLayer scale={scale} lastColumn={lastColumn}>
           {columns.map((column) => (
@@ -111,7 +113,7 @@ export function ChartLayers({ range }: { range: MountedRange }): ReactElement {
         </TimeLayer>
       </View>
       <View style={styles.headerBorder} />
-      <View style={[styles.paneBorder, { left: bounds.paneWidth - 1 }]} />
+      <ScrollIndicator />
     </>
   );
 }

@@ -47,7 +47,7 @@ export function useRowNaming(
   const naming = useMemo((): RowNaming => {
     const projectId = data.project.id;
 
-    /** Moves on to `nextState` at once, so that no keystroke waits. A failed save reopens the field. */
+    /** Sets `nextState` at once, so that no keystroke waits. A failed save reopens the field. */
     async function saveName(nextState: NamingState, newTaskId = createId()): Promise<void> {
       const { target, text } = store.getState();
       const name = text.trim();
@@ -64,8 +64,12 @@ export function useRowNaming(
               groupId: filterGroup?.id ?? null,
             }),
       );
-      if (!isSaved) store.setState({ target, text });
-      else if (target.type === 'draft' && target.aboveTaskIds.length > 0) onInsert(newTaskId);
+      if (!isSaved) {
+        // What was typed during the write is kept too.
+        store.setState((state) => ({ target, text: `${name} ${state.text}`.trim() }));
+      } else if (target.type === 'draft' && target.aboveTaskIds.length > 0) {
+        onInsert(newTaskId);
+      }
     }
 
     function openDraft(aboveTaskIds: string[], rowCount: number, newTaskId?: string): void {

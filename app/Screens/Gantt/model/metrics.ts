@@ -2,12 +2,12 @@
 export const TOUCH_ROW_HEIGHT = 44;
 export const TOOLBAR_HEIGHT = 54;
 export const HEADER_HEIGHT = 46;
-export const WIDE_PANE_WIDTH = 212;
+export const WIDE_PANE_WIDTH = 208;
 export const NARROW_PANE_WIDTH = 64;
 export const PANE_PADDING = 14;
 
 /** The space below the last row, which holds the legend and lets that row scroll above a toast. */
-export const FOOTER_HEIGHT = 64;
+export const FOOTER_HEIGHT = 96;
 
 /** The chart is mounted in tiles of this size. No Svg is larger than one tile. */
 export const TILE_WIDTH = 384;

@@ -10,6 +10,8 @@ import { TILE_ROW_COUNT, TILE_WIDTH } from './metrics';
 export const LINE_KINDS = ['normal', 'critical', 'ignored'] as const;
 export type LineKind = (typeof LINE_KINDS)[number];
 
+export const IGNORED_LINE_DASHES = '4 3';
+
 /** SVG path data, relative to the tile. All lines of one kind share a path. */
 export type TilePaths = Partial<Record<`${LineKind}${'Lines' | 'Arrows'}`, string>>;
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useChart } from '../../ChartContext';
 import { BAR_RADIUS, getBarHeight, SHORT_BAR_WIDTH } from '../../model/metrics';
-import { ChartText } from '../ChartText';
+import { ProgressTrack } from './ProgressTrack';
 
 interface BarShapeProps {
   row: ScheduleRow;
@@ -14,26 +14,13 @@ interface BarShapeProps {
   hasHandles: boolean;
 }
 
-/** The width that a percentage needs inside a bar. */
-const LABEL_WIDTH = 44;
 const HANDLE_WIDTH = 7;
 const BRACKET_SIZE = 7;
-
-/** Returns the part of a bar that has room for its percentage. */
-export function getLabelPlacement(
-  row: ScheduleRow,
-  width: number,
-): 'done' | 'remaining' | 'outside' | null {
-  if (row.isSummary || row.progress === 0) return null;
-  const doneWidth = (width * row.progress) / 100;
-  if (doneWidth >= LABEL_WIDTH) return 'done';
-  return width - doneWidth >= LABEL_WIDTH ? 'remaining' : 'outside';
-}
 
 /** A bar, bracket or diamond. It is made of plain views, which need no bitmap however long. */
 export function BarShape({ row, width, hasHandles }: BarShapeProps): ReactElement {
   const styles = useStyles();
-  const { colors, getAccent, getTint } = useTheme();
+  const { colors, getAccent } = useTheme();
   const { model, bounds } = useChart();
   const isCritical = model.showsCriticalPath && row.isCritical;
 
@@ -49,24 +36,11 @@ export function BarShape({ row, width, hasHandles }: BarShapeProps): ReactElemen
     return <View style={[styles.diamond, isCritical && styles.criticalDiamond]} />;
 
   const color = isCritical ? colors.danger : getAccent(model.getColor(row.taskId));
-  const placement = getLabelPlacement(row, width);
   const handleOffset = width < SHORT_BAR_WIDTH ? -HANDLE_WIDTH - 4 : -HANDLE_WIDTH / 2;
   return (
-    <View style={[styles.task, { height: getBarHeight(bounds.rowHeight) }]}>
-      <View style={[styles.fill, styles.track, { backgroundColor: getTint(color, 0.28) }]}>
-        <View style={[styles.done, { width: `${row.progress}%`, backgroundColor: color }]} />
-      </View>
-      <View style={[styles.fill, { borderColor: color, borderWidth: isCritical ? 2.5 : 1 }]} />
-      {(placement === 'done' || placement === 'remaining') && (
-        <ChartText
-          variant="small"
-          weight="semibold"
-          color={placement === 'done' ? colors.background : colors.text}
-          style={placement === 'done' ? styles.doneLabel : styles.remainingLabel}
-        >
-          {`${row.progress}%`}
-        </ChartText>
-      )}
+    <View style={{ height: getBarHeight(bounds.rowHeight) }}>
+      <ProgressTrack row={row} width={width} color={color} />
+      <View style={[styles.border, { borderColor: color, borderWidth: isCritical ? 2.5 : 1 }]} />
       {hasHandles && (
         <>
           <View style={[styles.handle, { left: handleOffset, borderColor: color }]} />
@@ -78,12 +52,7 @@ export function BarShape({ row, width, hasHandles }: BarShapeProps): ReactElemen
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  task: { justifyContent: 'center' },
-  fill: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 0, borderRadius: BAR_RADIUS },
-  track: { overflow: 'hidden' },
-  done: { height: '100%' },
-  doneLabel: { marginLeft: 9 },
-  remainingLabel: { marginRight: 9, textAlign: 'right' },
+  border: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 0, borderRadius: BAR_RADIUS },
   handle: {
     position: 'absolute',
     top: 4,

@@ -8,7 +8,12 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useChart } from '../../ChartContext';
 import { TILE_ROW_COUNT, TILE_WIDTH } from '../../model/metrics';
-import { buildTilePaths, LINE_KINDS, type LineKind } from '../../model/tilePaths';
+import {
+  buildTilePaths,
+  IGNORED_LINE_DASHES,
+  LINE_KINDS,
+  type LineKind,
+} from '../../model/tilePaths';
 import type { ColumnProps } from '../Timeline/GridColumn';
 
 const LINE_TONES: Record<LineKind, Tone> = {
@@ -45,7 +50,7 @@ export const DependencyTile = memo(function DependencyTile({
               fill="none"
               stroke={colors[LINE_TONES[kind]]}
               strokeWidth={1.5}
-              strokeDasharray={kind === 'ignored' ? '4 3' : undefined}
+              strokeDasharray={kind === 'ignored' ? IGNORED_LINE_DASHES : undefined}
             />
             <Path d={paths[`${kind}Arrows`]} fill={colors[LINE_TONES[kind]]} />
           </Fragment>

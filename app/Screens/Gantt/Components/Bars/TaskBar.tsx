@@ -14,7 +14,8 @@ import type { TimeScale } from '../../model/timeScale';
 import { ChartText } from '../ChartText';
 import type { RowProps } from '../Rows/NameRow';
 import { RowFrame } from '../Rows/RowFrame';
-import { BarShape, getLabelPlacement } from './BarShape';
+import { BarShape } from './BarShape';
+import { PROGRESS_LABEL_WIDTH } from './ProgressTrack';
 
 interface TaskBarProps extends RowProps {
   scale: TimeScale;
@@ -22,7 +23,7 @@ interface TaskBarProps extends RowProps {
 
 const RING_GAP = 4;
 /** Leaves room for an outside handle, and for the elbow of a dependency line. */
-const CAPTION_GAP = 20;
+const CAPTION_GAP = 17;
 
 export const TaskBar = memo(function TaskBar({ row, position, scale }: TaskBarProps): ReactElement {
   const styles = useStyles();
@@ -40,9 +41,11 @@ export const TaskBar = memo(function TaskBar({ row, position, scale }: TaskBarPr
   );
 
   const padding = Math.max((SIZE.touchTarget - width) / 2, 0);
-  const hasHandles = row === selectedRow && model.canEditRow(row) && !isLocked && !isDragged;
+  const isSelected = row === selectedRow;
+  const hasHandles = isSelected && model.canEditRow(row) && !isLocked && !isDragged;
+  const hasOutsideLabel = !row.isSummary && row.progress > 0 && width < PROGRESS_LABEL_WIDTH;
   const caption = [
-    getLabelPlacement(row, width) === 'outside' && `${row.progress}%`,
+    hasOutsideLabel && `${row.progress}%`,
     isPaneNarrow && model.getName(taskId),
   ].filter(Boolean);
   const ringBox = {
@@ -55,14 +58,11 @@ export const TaskBar = memo(function TaskBar({ row, position, scale }: TaskBarPr
     <RowFrame position={position} style={isDragged && styles.dropTarget}>
       {isDependencyEnd && <View style={[styles.ring, ringBox]} />}
       {caption.length > 0 && (
-        <ChartText
-          aria-hidden
-          variant="small"
-          weight="semibold"
-          style={[styles.caption, { left: left + width + CAPTION_GAP }]}
-        >
-          {caption.join(' · ')}
-        </ChartText>
+        <View aria-hidden style={[styles.caption, { left: left + width + CAPTION_GAP }]}>
+          <ChartText variant="small" weight="semibold" style={styles.captionText}>
+            {caption.join(' · ')}
+          </ChartText>
+        </View>
       )}
       <Touchable
         {...accessibilityProps}
@@ -81,7 +81,13 @@ export const TaskBar = memo(function TaskBar({ row, position, scale }: TaskBarPr
 const useStyles = createStyles(({ colors }) => ({
   target: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
   dropTarget: { opacity: 0.35 },
-  caption: { position: 'absolute', width: 240, pointerEvents: 'none' },
+  caption: { position: 'absolute', width: 240, alignItems: 'flex-start', pointerEvents: 'none' },
+  captionText: {
+    maxWidth: '100%',
+    paddingHorizontal: 3,
+    borderRadius: 4,
+    backgroundColor: colors.background,
+  },
   ring: {
     position: 'absolute',
     borderWidth: 2,

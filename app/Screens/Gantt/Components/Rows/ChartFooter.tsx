@@ -1,21 +1,56 @@
 import { SPACING } from '@Constants/theme';
+import { createStyles } from '@Hooks/useTheme';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useChart } from '../../ChartContext';
 import { FOOTER_HEIGHT } from '../../model/metrics';
-import { Legend } from '../Legend';
+import { ChartText } from '../ChartText';
+import { hasLegend, Legend } from '../Legend';
 
-export const ChartFooter = memo(function ChartFooter(): ReactElement {
-  const { model, bounds } = useChart();
-  const { right } = useSafeAreaInsets();
-  const top = bounds.contentHeight - FOOTER_HEIGHT;
+const MARGIN = 8;
+
+/** Below the last row: the legend and, until the first dependency exists, the gestures. */
+export const ChartFooter = memo(function ChartFooter(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { left, right } = useSafeAreaInsets();
+  const { model, bounds, isLocked } = useChart();
+  const { data, access } = model;
+  const hasHint =
+    access.canEdit && !isLocked && data.tasks.length > 1 && data.dependencies.length === 0;
+  if (!hasHint && !hasLegend(model)) return null;
   return (
-    <View style={[styles.footer, { top, left: bounds.paneWidth, right }]}>
-      <Legend model={model} />
+    <View style={[styles.footer, { top: bounds.contentHeight - FOOTER_HEIGHT, left, right }]}>
+      <View style={styles.card}>
+        {hasHint && (
+          <ChartText variant="caption" tone="secondaryText" numberOfLines={2}>
+            {t('gantt.gestureHint')}
+          </ChartText>
+        )}
+        <Legend model={model} />
+      </View>
     </View>
   );
 });
 
-const styles = StyleSheet.create({ footer: { position: 'absolute', padding: SPACING.gap } });
+const useStyles = createStyles(({ colors }) => ({
+  footer: {
+    position: 'absolute',
+    alignItems: 'flex-start',
+    padding: MARGIN,
+    pointerEvents: 'none',
+  },
+  card: {
+    maxWidth: '100%',
+    gap: 4,
+    paddingHorizontal: SPACING.gap,
+    paddingVertical: MARGIN,
+    borderWidth: 1,
+    borderRadius: 12,
+    borderColor: colors.line,
+    backgroundColor: colors.background,
+  },
+}));

@@ -8,6 +8,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LinearTransition } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useChart } from '../../ChartContext';
@@ -19,6 +20,9 @@ export interface RowProps {
   row: ScheduleRow;
   position: number;
 }
+
+/** Only the selected row springs to a new position, so that rows never pile up. */
+const REORDER_TRANSITION = LinearTransition.springify(200);
 
 const WBS_WIDTH = 18;
 const INDENT_WIDTH = 12;
@@ -38,7 +42,11 @@ export const NameRow = memo(function NameRow({ row, position }: RowProps): React
   const wbsWidth = Math.min(WBS_WIDTH + row.depth * INDENT_WIDTH, MAX_WBS_WIDTH);
 
   return (
-    <RowFrame position={position} style={styles.row}>
+    <RowFrame
+      position={position}
+      layout={isSelected ? REORDER_TRANSITION : undefined}
+      style={styles.row}
+    >
       {isSelected && <View style={styles.selection} />}
       <View style={[styles.cell, { width: bounds.paneWidth, paddingLeft: insets.left }]}>
         <Touchable

@@ -1,33 +1,21 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { useChart } from '../../ChartContext';
 
-interface RowFrameProps extends PropsWithChildren {
-  position: number;
-  style?: StyleProp<ViewStyle>;
-}
+type RowFrameProps = ComponentProps<typeof Animated.View> & { position: number };
 
-const SPRING = { duration: 180, dampingRatio: 0.9 };
-
-/** Places a row in its layer, and springs to a new position after a reorder. */
-export function RowFrame({ position, style, children }: RowFrameProps): ReactElement {
+/** Places a row in its layer. */
+export function RowFrame({ position, style, ...viewProps }: RowFrameProps): ReactElement {
   const { rowHeight } = useChart().bounds;
-  const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: withSpring(position * rowHeight, SPRING) }],
-  }));
-  return (
-    <Animated.View style={[styles.row, { height: rowHeight }, style, positionStyle]}>
-      {children}
-    </Animated.View>
-  );
+  const rowBox = { top: position * rowHeight, height: rowHeight };
+  return <Animated.View {...viewProps} style={[styles.row, rowBox, style]} />;
 }
 
 const styles = StyleSheet.create({
   row: {
     position: 'absolute',
-    top: 0,
     left: 0,
     right: 0,
     justifyContent: 'center',

@@ -31,7 +31,10 @@ export const GridColumn = memo(function GridColumn({ column, scale }: ColumnProp
   return (
     <>
       {dayOffExtents.map((extent) => (
-        <View key={extent.startDay} style={[styles.dayOff, getBarBox(scale, extent)]} />
+        <View
+          key={extent.startDay}
+          style={[styles.dayOff, unit === 'week' && styles.faint, getBarBox(scale, extent)]}
+        />
       ))}
       {days
         .filter((day) => isUnitStart(day, lineUnit))
@@ -50,6 +53,8 @@ export const TodayLine = memo(function TodayLine({ scale }: { scale: TimeScale }
 
 const useStyles = createStyles(({ colors }) => ({
   dayOff: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.dayOff },
+  // Many narrow stripes at full strength would compete with the bars.
+  faint: { opacity: 0.5 },
   line: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.line },
   today: { width: 2, backgroundColor: colors.primaryText },
 }));

@@ -28,8 +28,8 @@ interface GanttToolbarProps {
 
 /** Below this width the tools take a second line. */
 const ONE_LINE_MIN_WIDTH = 560;
-/** Below this width the lock and the critical path are only in the menu. */
-const ALL_TOOLS_MIN_WIDTH = 720;
+/** Below this width the zoom options fold into one button. */
+const FULL_ZOOM_MIN_WIDTH = 720;
 
 /** The tools in the middle are for the view or, while a row is selected, for that row. */
 export function GanttToolbar({ gantt, view, updateView }: GanttToolbarProps): ReactElement {
@@ -60,7 +60,7 @@ export function GanttToolbar({ gantt, view, updateView }: GanttToolbarProps): Re
           view={view}
           updateView={updateView}
           viewportCommands={viewportCommands}
-          hasAllTools={width >= ALL_TOOLS_MIN_WIDTH}
+          isCompact={width < FULL_ZOOM_MIN_WIDTH}
         />
       )}
     </ScrollView>
@@ -96,12 +96,7 @@ export function GanttToolbar({ gantt, view, updateView }: GanttToolbarProps): Re
       {!isOneLine && tools}
       {isMenuOpen && (
         <ProjectMenu project={model.data.project} onClose={() => setIsMenuOpen(false)}>
-          <ViewOptions
-            model={model}
-            view={view}
-            updateView={updateView}
-            onClose={() => setIsMenuOpen(false)}
-          />
+          <ViewOptions model={model} view={view} updateView={updateView} />
         </ProjectMenu>
       )}
     </View>

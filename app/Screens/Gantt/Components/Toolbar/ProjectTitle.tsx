@@ -31,7 +31,7 @@ export function ProjectTitle(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  title: { flexGrow: 1, flexBasis: 108, minWidth: 108, marginRight: 6 },
+  title: { flexGrow: 1, flexBasis: 96, minWidth: 96, marginRight: 4 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   delay: { flexShrink: 1 },
 });

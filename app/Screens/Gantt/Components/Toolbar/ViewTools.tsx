@@ -1,5 +1,4 @@
 import { IconButton } from '@Components/IconButton';
-import { SegmentedControl } from '@Components/SegmentedControl';
 import type { Tone } from '@Constants/theme';
 import { usePlanGate } from '@Hooks/usePlanGate';
 import { useTheme } from '@Hooks/useTheme';
@@ -16,28 +15,19 @@ import { useTranslation } from 'react-i18next';
 
 import { useChart } from '../../ChartContext';
 import type { ViewportCommands } from '../../hooks/useViewportCommands';
-import { getTimeUnit, ZOOM_DAY_WIDTHS } from '../../model/timeScale';
+import { ZOOM_DAY_WIDTHS } from '../../model/timeScale';
 import { GroupFilterSheet } from './GroupFilterSheet';
+import { ZoomControl } from './ZoomControl';
 
 interface ViewToolsProps {
   view: GanttView;
   updateView: UpdateGanttView;
   viewportCommands: ViewportCommands;
-  hasAllTools: boolean;
-}
-
-const ZOOM_OPTIONS = ['day', 'week', 'month', 'fit'] as const;
-type ZoomOption = (typeof ZOOM_OPTIONS)[number];
-
-function getZoomOption(dayWidth: number, fitDayWidth: number): ZoomOption | null {
-  if (dayWidth === fitDayWidth) return 'fit';
-  const unit = getTimeUnit(dayWidth);
-  return unit === 'year' ? null : unit;
+  isCompact: boolean;
 }
 
 export function ViewTools(props: ViewToolsProps): ReactElement {
-  const { view, updateView, viewportCommands, hasAllTools } = props;
-  const { fitDayWidth, zoomTo, zoomToFit, scrollToToday } = viewportCommands;
+  const { view, updateView, viewportCommands, isCompact } = props;
   const { t } = useTranslation();
   const { requireFeature } = usePlanGate();
   const { access, filterGroup, showsCriticalPath } = useChart().model;
@@ -49,13 +39,16 @@ export function ViewTools(props: ViewToolsProps): ReactElement {
 
   return (
     <>
-      <SegmentedControl
-        label={t('gantt.zoom.label')}
-        options={ZOOM_OPTIONS.map((value) => ({ value, label: t(`gantt.zoom.${value}`) }))}
-        value={getZoomOption(view.dayWidth ?? ZOOM_DAY_WIDTHS.day, fitDayWidth)}
-        onChange={(value) => (value === 'fit' ? zoomToFit() : zoomTo(ZOOM_DAY_WIDTHS[value]))}
+      <ZoomControl
+        dayWidth={view.dayWidth ?? ZOOM_DAY_WIDTHS.day}
+        viewportCommands={viewportCommands}
+        isCompact={isCompact}
       />
-      <IconButton icon={CalendarCheck} label={t('gantt.toolbar.today')} onPress={scrollToToday} />
+      <IconButton
+        icon={CalendarCheck}
+        label={t('gantt.toolbar.today')}
+        onPress={viewportCommands.scrollToToday}
+      />
       <ToggleButton
         role="button"
         icon={Funnel}
@@ -63,16 +56,14 @@ export function ViewTools(props: ViewToolsProps): ReactElement {
         isOn={filterGroup !== null}
         onPress={() => setIsFilterOpen(true)}
       />
-      {(hasAllTools || !access.canEdit) && (
-        <ToggleButton
-          icon={Route}
-          label={t('gantt.criticalPath')}
-          tone="danger"
-          isOn={showsCriticalPath}
-          onPress={toggleCriticalPath}
-        />
-      )}
-      {hasAllTools && access.canEdit && (
+      <ToggleButton
+        icon={Route}
+        label={t('gantt.criticalPath')}
+        tone="danger"
+        isOn={showsCriticalPath}
+        onPress={toggleCriticalPath}
+      />
+      {access.canEdit && (
         <ToggleButton
           icon={view.isLocked ? Lock : LockOpen}
           label={t('gantt.lock')}

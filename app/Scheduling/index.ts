@@ -1,4 +1,5 @@
 export { applyChangesToData } from './applyChangesToData';
+export { type DayExtent, getRowExtent, toDayExtent } from './dayExtent';
 export { fromDayNumber, toDayNumber } from './dayNumbers';
 export { type CalendarEdit, changeCalendar } from './edits/changeCalendar';
 export { addDependency, changeDependency, deleteDependency } from './edits/dependencyEdits';

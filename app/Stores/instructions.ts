@@ -4,14 +4,13 @@ import type { RecordFields } from '@Types/changes';
 import { EditError } from '@Types/EditError';
 import type { Instruction } from '@Types/records';
 import { createId } from '@Utils/ids';
+import { getInstructionStatus } from '@Utils/instructionStatus';
 
 import { getProjectAccess } from './access';
 import { commitChanges } from './edits';
 import { requireEditAccess } from './requireEditAccess';
 import type { Workspace } from './workspace';
 import type { WorkspaceState } from './workspaceState';
-
-export type InstructionStatus = 'issued' | 'received' | 'withdrawn';
 
 /** The user's part in an instruction, and what the user can still do with it. */
 export interface InstructionAccess {
@@ -27,11 +26,6 @@ type NewInstruction = Pick<
   'projectId' | 'fromName' | 'toName' | 'toId' | 'subject' | 'body'
 >;
 type InstructionKey = Pick<Instruction, 'id' | 'projectId'>;
-
-export function getInstructionStatus({ receivedAt, withdrawnAt }: Instruction): InstructionStatus {
-  if (withdrawnAt !== null) return 'withdrawn';
-  return receivedAt === null ? 'issued' : 'received';
-}
 
 export function getInstructionAccess(
   state: WorkspaceState,

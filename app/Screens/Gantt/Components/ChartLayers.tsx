@@ -1,9 +1,9 @@
 import { createStyles } from '@Hooks/useTheme';
+import { getRowExtent } from '@Scheduling/index';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { useChart } from '../ChartContext';
-import { getRowExtent } from '../model/barExtent';
 import { HEADER_HEIGHT, TILE_ROW_COUNT, TILE_WIDTH } from '../model/metrics';
 import type { MountedRange } from '../model/viewport';
 import { DependencyTile } from './Bars/DependencyTile';

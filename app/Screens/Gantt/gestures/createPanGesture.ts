@@ -1,10 +1,10 @@
 // The helpers are worklets, and each is declared before the worklets that call it.
 import type { DragMode } from '@Scheduling/index';
+import type { Point } from '@Utils/dependencyPath';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { cancelAnimation, ReduceMotion, withDecay } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Point } from '../model/dependencyPath';
 import { findBarPart, type HitTarget, isDraggable } from '../model/hitTest';
 import {
   clampToLimits,

@@ -1,7 +1,7 @@
+import type { Point } from '@Utils/dependencyPath';
 import { useState } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-import type { Point } from '../model/dependencyPath';
 import type { HitTarget } from '../model/hitTest';
 import type { Limits } from '../model/viewport';
 

@@ -1,5 +1,11 @@
 import { usePlanGate } from '@Hooks/usePlanGate';
-import { getSchedule, type Schedule, type ScheduleRow } from '@Scheduling/index';
+import {
+  type DayExtent,
+  getSchedule,
+  type Schedule,
+  type ScheduleRow,
+  toDayExtent,
+} from '@Scheduling/index';
 import type { ProjectAccess } from '@Stores/access';
 import { findRowAbove } from '@Stores/ganttEdits';
 import type { GanttView } from '@Stores/ganttView';
@@ -9,10 +15,8 @@ import { groupBy, indexById, sortByOrder } from '@Utils/collections';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toDayExtent } from '../model/barExtent';
 import { createDependencyQuery, type DependencyQuery } from '../model/dependencyIndex';
 import { buildRowLayout, type RowLayout } from '../model/rowLayout';
-import type { DayExtent } from '../model/timeScale';
 import type { NamingTarget } from './useRowNaming';
 
 /** What the chart draws. It is built once per edit or setting, never per scroll or drag step. */

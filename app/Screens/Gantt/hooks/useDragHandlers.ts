@@ -1,10 +1,15 @@
 import { useServices } from '@Contexts/RuntimeContext';
-import { createDragPreview, type DragMode, type DragPreview } from '@Scheduling/index';
+import {
+  createDragPreview,
+  type DragMode,
+  type DragPreview,
+  getRowExtent,
+} from '@Scheduling/index';
 import { useLayoutEffect, useMemo, useRef } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { getMovedDates, getRowExtent, toWorkingDayOffset } from '../model/barExtent';
+import { getMovedDates, toWorkingDayOffset } from '../model/barExtent';
 import type { DragState } from '../model/dragState';
 import type { Limits } from '../model/viewport';
 import type { ChartModel } from './useChartModel';

@@ -1,10 +1,9 @@
-import type { ScheduleRow } from '@Scheduling/index';
+import type { DayExtent, ScheduleRow } from '@Scheduling/index';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useChart } from '../ChartContext';
 import { getPreviewExtent } from '../model/dragState';
-import type { DayExtent } from '../model/timeScale';
 
 /** Returns the days of `row`, and renders again only when a drag moves this row. */
 export function usePreviewExtent(row: ScheduleRow): DayExtent {

@@ -1,11 +1,11 @@
 import { useToday } from '@Hooks/useToday';
 import { toDayNumber } from '@Scheduling/index';
 import type { IsoDate } from '@Types/dates';
+import type { Point } from '@Utils/dependencyPath';
 import { useEffect, useMemo, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import type { Point } from '../model/dependencyPath';
 import { BAR_MARGIN, TODAY_MARGIN } from '../model/metrics';
 import {
   type ChartBounds,

@@ -1,14 +1,13 @@
 import { useToday } from '@Hooks/useToday';
-import { type ScheduleRow, toDayNumber } from '@Scheduling/index';
+import { type DayExtent, getRowExtent, type ScheduleRow, toDayNumber } from '@Scheduling/index';
 import type { UpdateGanttView } from '@Stores/hooks/useGanttView';
 import { useMemo } from 'react';
 import { withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import { getRowExtent } from '../model/barExtent';
 import { BAR_MARGIN, TODAY_MARGIN } from '../model/metrics';
-import { type DayExtent, MAX_DAY_WIDTH, MIN_DAY_WIDTH } from '../model/timeScale';
+import { MAX_DAY_WIDTH, MIN_DAY_WIDTH } from '../model/timeScale';
 import {
   type ChartBounds,
   clampToLimits,

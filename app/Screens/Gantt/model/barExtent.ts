@@ -1,31 +1,15 @@
 import {
+  type DayExtent,
   fromDayNumber,
   type MovedRow,
   type ScheduleRow,
-  toDayNumber,
   type WorkingCalendar,
 } from '@Scheduling/index';
 import type { DateRange } from '@Types/dates';
+import type { BarBox } from '@Utils/dependencyPath';
 
 import { MILESTONE_RADIUS, MIN_BAR_WIDTH } from './metrics';
-import { type DayExtent, getDayX, type TimeScale } from './timeScale';
-
-export interface BarBox {
-  left: number;
-  width: number;
-}
-
-export function toDayExtent({ start, end }: DateRange): DayExtent {
-  return { startDay: toDayNumber(start), endDay: toDayNumber(end) + 1 };
-}
-
-/** Returns the extent of `row` on its own dates, or on `dates` during a drag. */
-export function getRowExtent(row: ScheduleRow, dates: DateRange = row): DayExtent {
-  const extent = toDayExtent(dates);
-  if (!row.isMilestone) return extent;
-  const day = row.isEndOfDay ? extent.endDay : extent.startDay;
-  return { startDay: day, endDay: day };
-}
+import { getDayX, type TimeScale } from './timeScale';
 
 export function getMovedDates(
   row: ScheduleRow,

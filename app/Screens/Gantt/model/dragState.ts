@@ -1,7 +1,14 @@
-import type { DragMode, DragStep, MovedRow, ScheduleRow, WorkingCalendar } from '@Scheduling/index';
+import {
+  type DayExtent,
+  type DragMode,
+  type DragStep,
+  getRowExtent,
+  type MovedRow,
+  type ScheduleRow,
+  type WorkingCalendar,
+} from '@Scheduling/index';
 
-import { getMovedDates, getRowExtent } from './barExtent';
-import type { DayExtent } from './timeScale';
+import { getMovedDates } from './barExtent';
 
 export interface BarDrag {
   /** The row as it was when the drag began. */

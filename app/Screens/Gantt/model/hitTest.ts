@@ -1,7 +1,6 @@
-import type { DragMode } from '@Scheduling/index';
+import type { DayExtent, DragMode } from '@Scheduling/index';
 
 import { SHORT_BAR_WIDTH } from './metrics';
-import type { DayExtent } from './timeScale';
 
 /** What the UI thread knows of a mounted bar that the user may edit. */
 export interface HitTarget extends DayExtent {

@@ -26,7 +26,3 @@ export const SHORT_BAR_WIDTH = 66;
 
 /** Rows and header tiers have fixed heights, which hold text up to this scale. */
 export const MAX_CHART_FONT_SCALE = 1.25;
-
-export function getBarHeight(rowHeight: number): number {
-  return Math.round(rowHeight * 0.3) * 2;
-}

@@ -1,8 +1,8 @@
 import type { ScheduleRow } from '@Scheduling/index';
+import { type BarAnchor, formatArrow, formatLine, routeDependency } from '@Utils/dependencyPath';
 
 import type { ChartModel } from '../hooks/useChartModel';
 import { getBarBox } from './barExtent';
-import { type BarAnchor, formatArrow, formatLine, routeDependency } from './dependencyPath';
 import { type BarDrag, getPreviewExtent } from './dragState';
 import { TILE_ROW_COUNT, TILE_WIDTH } from './metrics';
 

@@ -1,12 +1,6 @@
-import { fromDayNumber, type WorkingCalendar } from '@Scheduling/index';
+import { type DayExtent, fromDayNumber, type WorkingCalendar } from '@Scheduling/index';
 
 import { TILE_WIDTH } from './metrics';
-
-/** A range of day numbers. `endDay` is exclusive, and equals `startDay` for a milestone. */
-export interface DayExtent {
-  startDay: number;
-  endDay: number;
-}
 
 /** Maps day numbers to x inside a scrolled layer, whose left edge is at `originX`. */
 export interface TimeScale {

@@ -1,8 +1,8 @@
 // Every function here is a worklet, and is declared before the worklets that call it.
+import type { DayExtent } from '@Scheduling/index';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { HEADER_HEIGHT, TILE_ROW_COUNT, TILE_WIDTH } from './metrics';
-import type { DayExtent } from './timeScale';
 
 /** The scroll and zoom state, which lives on the UI thread. */
 export interface Viewport {

@@ -1,5 +1,5 @@
 import { StatusChip } from '@Components/StatusChip';
-import type { InstructionStatus } from '@Stores/instructions';
+import type { InstructionStatus } from '@Utils/instructionStatus';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Undo from 'lucide-react-native/icons/undo-2';

@@ -1,10 +1,11 @@
 import { createStyles, useTheme } from '@Hooks/useTheme';
 import type { ScheduleRow } from '@Scheduling/index';
+import { getBarHeight } from '@Utils/dependencyPath';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useChart } from '../../ChartContext';
-import { BAR_RADIUS, getBarHeight, SHORT_BAR_WIDTH } from '../../model/metrics';
+import { BAR_RADIUS, SHORT_BAR_WIDTH } from '../../model/metrics';
 import { ProgressTrack } from './ProgressTrack';
 
 interface BarShapeProps {

@@ -1,4 +1,6 @@
 import { createStyles } from '@Hooks/useTheme';
+import { getRowExtent } from '@Scheduling/index';
+import { getBarHeight } from '@Utils/dependencyPath';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -6,9 +8,9 @@ import { useStore } from 'zustand';
 
 import { useChart } from '../../ChartContext';
 import { usePreviewExtent } from '../../hooks/usePreviewExtent';
-import { getBarBox, getRowExtent } from '../../model/barExtent';
+import { getBarBox } from '../../model/barExtent';
 import type { BarDrag } from '../../model/dragState';
-import { BAR_RADIUS, getBarHeight, TILE_WIDTH } from '../../model/metrics';
+import { BAR_RADIUS, TILE_WIDTH } from '../../model/metrics';
 import type { TimeScale } from '../../model/timeScale';
 import { clampToLimits, type MountedRange } from '../../model/viewport';
 import { RowFrame } from '../Rows/RowFrame';

@@ -1,6 +1,7 @@
 import { Touchable } from '@Components/Touchable';
 import { SIZE } from '@Constants/theme';
 import { createStyles } from '@Hooks/useTheme';
+import { getBarHeight } from '@Utils/dependencyPath';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,7 +10,7 @@ import { useChart } from '../../ChartContext';
 import { useBarAccessibility } from '../../hooks/useBarAccessibility';
 import { usePreviewExtent } from '../../hooks/usePreviewExtent';
 import { getBarBox } from '../../model/barExtent';
-import { BAR_RADIUS, getBarHeight } from '../../model/metrics';
+import { BAR_RADIUS } from '../../model/metrics';
 import type { TimeScale } from '../../model/timeScale';
 import { ChartText } from '../ChartText';
 import type { RowProps } from '../Rows/NameRow';

@@ -1,11 +1,13 @@
 import type { DependencyType } from '@Types/records';
 
-import type { BarBox } from './barExtent';
-import { getBarHeight } from './metrics';
-
 export interface Point {
   x: number;
   y: number;
+}
+
+export interface BarBox {
+  left: number;
+  width: number;
 }
 
 export interface BarAnchor extends BarBox {
@@ -19,6 +21,10 @@ const ENTRY_INSET = 14;
 const CORNER_RADIUS = 6;
 const ARROW_LENGTH = 6;
 const ARROW_HALF_WIDTH = 4;
+
+export function getBarHeight(rowHeight: number): number {
+  return Math.round(rowHeight * 0.3) * 2;
+}
 
 /** Returns the corners of a line, from the predecessor to the tip of the arrow. */
 export function routeDependency(

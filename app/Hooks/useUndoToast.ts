@@ -24,7 +24,7 @@ export function useUndoToast(projectId: string): (message: string) => void {
       function undoStep(): void {
         if (getLastStep() === step)
           void runEdit((workspace) => revertLastStep(workspace, projectId, 'undo'));
-        else showToast({ message: t('taskEditor.undoOutdated') });
+        else showToast({ message: t('gantt.toast.undoOutdated') });
       }
 
       showToast({ message, action: { label: t('common.undo'), onPress: undoStep } });

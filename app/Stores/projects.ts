@@ -9,6 +9,7 @@ import type { TFunction } from 'i18next';
 
 import { canAddProject, FREE_PROJECT_LIMIT, getRole } from './access';
 import { commitChanges } from './edits';
+import { requireEditAccess } from './requireEditAccess';
 import type { Workspace } from './workspace';
 
 /** What the user chooses for a new project. */
@@ -64,6 +65,7 @@ export async function updateProject(
   projectId: string,
   fields: Partial<Pick<Project, 'name' | 'color'>>,
 ): Promise<void> {
+  requireEditAccess(workspace, projectId);
   await commitChanges(workspace, [{ type: 'project', id: projectId, fields }]);
 }
 

@@ -1,7 +1,6 @@
 import {
   addTask,
   applyChangesToData,
-  deleteTask,
   getSchedule,
   type ListEdit,
   saveTask,
@@ -12,8 +11,8 @@ import { EditError, type EditErrorCode } from '@Types/EditError';
 import type { ProjectData } from '@Types/projectData';
 import { createId } from '@Utils/ids';
 
-import { getProjectAccess } from './access';
 import { editSchedule } from './edits';
+import { requireEditAccess } from './requireEditAccess';
 import type { Workspace } from './workspace';
 
 export interface TaskPreview {
@@ -41,15 +40,10 @@ export async function commitTaskEdit(
   projectId: string,
   edit: TaskEdit,
 ): Promise<void> {
-  await editSchedule(workspace, projectId, (data) => saveTask(data, edit));
-}
-
-export async function commitTaskDeletion(
-  workspace: Workspace,
-  projectId: string,
-  taskId: string,
-): Promise<void> {
-  await editSchedule(workspace, projectId, (data) => deleteTask(data, taskId));
+  await editSchedule(workspace, projectId, (data) => {
+    requireEditAccess(workspace, projectId);
+    return saveTask(data, edit);
+  });
 }
 
 function toNewList<Item extends { id: string }>(items: readonly Item[] = []): ListEdit<Item> {
@@ -63,7 +57,7 @@ export async function commitAsNewTask(
   edit: TaskEdit,
 ): Promise<void> {
   await editSchedule(workspace, projectId, (data) => {
-    const { rowLimit } = getProjectAccess(workspace.store.getState(), data.project);
+    const { rowLimit } = requireEditAccess(workspace, projectId);
     if (data.tasks.length >= rowLimit) {
       throw new EditError('planRowLimit', `Project ${projectId} has reached rowLimit ${rowLimit}.`);
     }

@@ -58,6 +58,12 @@ describe('Site Overview', () => {
     expect(getRouteName()).toBe('Import');
   });
 
+  test('an account that has never synced is not shown as empty', async () => {
+    await renderApp({ user: buildUser() });
+
+    expect(await screen.findByText('Your sites are not here yet')).toBeOnTheScreen();
+  });
+
   test('a card shows the end date, delay, progress and overdue tasks', async () => {
     const project = buildProject();
     await renderApp({

@@ -346,6 +346,33 @@ describe('changes that arrive while the form is open', () => {
     expect(getLastWrittenFields()).toEqual([{ memo: 'Crane booked' }]);
   });
 
+  test('a memo that a colleague overwrote can be put back', async () => {
+    const { readTask } = await openEditor(rebar);
+    const fields = {
+      projectId: project.id,
+      recordType: 'task',
+      recordId: rebar.id,
+      text: 'Crane booked',
+      createdAt: new Date().toISOString(),
+    };
+    await receiveChanges([{ type: 'textConflict', id: createId(), fields }]);
+
+    await pressControl('Use this text');
+    await pressControl('Save');
+
+    expect(await readTask(rebar)).toMatchObject({ memo: 'Crane booked' });
+  });
+
+  test('a user who becomes a viewer keeps the typed text but cannot save it', async () => {
+    await openEditor(rebar, [], buildUser());
+    await enterText('Memo', 'Crane booked');
+
+    await receiveChanges([{ type: 'project', id: project.id, fields: { ownerId: createId() } }]);
+
+    expect(screen.getByLabelText('Memo')).toHaveDisplayValue('Crane booked');
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  });
+
   test('a deleted task can be saved as a new one with what was typed', async () => {
     const { readRecords } = await openEditor(rebar, [dependency]);
     await enterText('Memo', 'Crane booked');

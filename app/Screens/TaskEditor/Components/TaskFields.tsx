@@ -1,4 +1,5 @@
 import { FormTextField } from '@Components/FormTextField';
+import { TextConflictNotice } from '@Components/TextConflictNotice';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -60,6 +61,10 @@ export function TaskFields({ task, form, onOpenPicker }: TaskFieldsProps): React
         onAdd={() => onOpenPicker('predecessor')}
       />
       <FormTextField multiline control={control} name="memo" label={t('taskEditor.memo')} />
+      <TextConflictNotice
+        recordId={row.taskId}
+        onUseText={(text) => form.setValue('memo', text, { shouldDirty: true })}
+      />
     </PanelBody>
   );
 }

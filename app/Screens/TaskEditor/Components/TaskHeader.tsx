@@ -3,7 +3,7 @@ import { IconButton } from '@Components/IconButton';
 import { useRunEdit } from '@Hooks/useRunEdit';
 import { useTheme } from '@Hooks/useTheme';
 import { useUndoToast } from '@Hooks/useUndoToast';
-import { commitTaskDeletion } from '@Stores/taskEditor';
+import { deleteRow } from '@Stores/ganttEdits';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -38,8 +38,8 @@ export function TaskHeader({
   async function handleDelete(): Promise<void> {
     // Closing first keeps a second tap from replacing the Undo toast with an error.
     onClose();
-    if (await runEdit((workspace) => commitTaskDeletion(workspace, projectId, row.taskId))) {
-      showUndoToast(t('taskEditor.deleted', { count: row.descendantCount + 1 }));
+    if (await runEdit((workspace) => deleteRow(workspace, projectId, row.taskId))) {
+      showUndoToast(t('gantt.toast.deleted', { count: row.descendantCount + 1 }));
     }
   }
 

@@ -123,3 +123,8 @@ export function isDateWithoutYear(cell: string): boolean {
   const text = removeTimeOfDay(cell);
   return WITHOUT_YEAR.test(text) || WITHOUT_YEAR.test(splitWeekday(text).dateText);
 }
+
+/** True for a cell that is evidently a date, which a bare serial number is not. */
+export function isDateCell(cell = ''): boolean {
+  return /\D/.test(cell.trim()) && parseDateText(cell) !== null;
+}

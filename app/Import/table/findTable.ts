@@ -1,6 +1,6 @@
 import { toSingleLine } from '../text';
 import type { ColumnMapping, ImportOptions, TableLayout } from '../types';
-import { parseDateText } from './dateText';
+import { isDateCell } from './dateText';
 import { recognizeColumns } from './headers';
 import { hasContent, type Sheet, type SheetRow, type Table } from './sheet';
 
@@ -35,15 +35,12 @@ export function findHeader(rows: readonly SheetRow[]): Header {
     const headers = readHeaders(rows, rowIndex);
     const mapping = recognizeColumns(headers);
     const score = Object.keys(mapping).length;
-    // One match alone may be a task that is called "Start".
-    const isHeader = score > 1 || mapping.name !== undefined;
+    // One match alone may be a task that is called "Start" or "Work".
+    const isHeader =
+      score > 1 || (mapping.name !== undefined && !rows[rowIndex].cells.some(isDateCell));
     if (isHeader && score > bestHeader.score) bestHeader = { rowIndex, headers, mapping, score };
   }
   return bestHeader;
-}
-
-function isDateCell(cell: string | undefined): boolean {
-  return hasContent(cell) && /\D/.test(cell.trim()) && parseDateText(cell) !== null;
 }
 
 /** Reads the first row that has a date as a name, a start and an end. */
@@ -78,9 +75,11 @@ export function findTable(sheets: readonly Sheet[], options: ImportOptions): Tab
     .map((candidate) => ({ sheet: candidate, header: findHeader(candidate.rows) }))
     .reduce((best, next) => (next.header.score > best.header.score ? next : best));
   const { rowIndex, headers, mapping } = header.score > 0 ? header : guessHeader(sheet.rows);
+  const rowsAboveHeader = sheet.rows.slice(0, Math.max(rowIndex, 0));
   return {
     sheetName: sheet.name,
-    title: findTitle(sheet.rows.slice(0, Math.max(rowIndex, 0))),
+    title: findTitle(rowsAboveHeader),
+    rowsAboveHeader,
     headers,
     headerRowNumber: rowIndex === -1 ? 0 : sheet.rows[rowIndex].rowNumber,
     rows: sheet.rows.slice(rowIndex + 1),

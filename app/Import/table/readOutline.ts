@@ -3,7 +3,7 @@ import { MAX_OUTLINE_DEPTH } from '@Constants/limits';
 import { createWarning, findParentsByLevel } from '../draft';
 import type { ImportWarning, RowReference } from '../types';
 import { parseCellNumber } from './numberColumns';
-import { getRawCell, getValueCell, type SheetRow, type Table } from './sheet';
+import { getRawCell, getValueCell, hasColumn, type SheetRow, type Table } from './sheet';
 
 type ParentIndexes = (number | null)[];
 
@@ -24,6 +24,21 @@ function findParentsByWbs(codes: readonly string[]): ParentIndexes {
       prefixLength = code.lastIndexOf('.', prefixLength - 1);
     }
     return null;
+  });
+}
+
+/** Reports the first child of each WBS number that no row has. */
+function reportMissingParents(
+  codes: readonly string[],
+  references: readonly RowReference[],
+  warnings: ImportWarning[],
+): void {
+  const knownCodes = new Set(['', ...codes]);
+  codes.forEach((code, index) => {
+    const parentCode = code.slice(0, Math.max(code.lastIndexOf('.'), 0));
+    if (knownCodes.has(parentCode)) return;
+    knownCodes.add(parentCode);
+    warnings.push(createWarning(references[index], { code: 'parentMissing', value: parentCode }));
   });
 }
 
@@ -70,6 +85,7 @@ export function readOutline(
   references: readonly RowReference[],
   warnings: ImportWarning[],
 ): ParentIndexes {
+  if (hasColumn(table, 'wbs')) reportMissingParents(wbsCodes, references, warnings);
   const parentsByWbs = findParentsByWbs(wbsCodes);
   if (hasHierarchy(parentsByWbs)) return parentsByWbs;
   const parentsByLevel = findParentsByLevel(readLevels(table, rows, references, warnings));

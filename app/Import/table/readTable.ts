@@ -6,9 +6,10 @@ import { ImportError } from '../ImportError';
 import { assertTaskCount } from '../limits';
 import { iterateInSteps, scaleSteps, type Steps } from '../steps';
 import { toSingleLine } from '../text';
-import { COLUMN_FIELDS, type DateOrder, type ImportWarning } from '../types';
+import { COLUMN_FIELDS, type DateOrder, type ImportWarning, type RowReference } from '../types';
 import { normalizeCode } from './codes';
 import { readDateColumns } from './dateColumns';
+import { isDateCell } from './dateText';
 import { createDurationReader, readProgressColumn } from './numberColumns';
 import { readDependencies } from './readDependencies';
 import { readOutline } from './readOutline';
@@ -16,6 +17,10 @@ import { getCell, getValueCell, hasColumn, locateCell, type SheetRow, type Table
 
 const TOTAL_LABEL = /^((grand |sub-?)?totals?|totales|[合小総]?計|[合小总]计|[합소총]계):?$/i;
 const SCHEDULE_FIELDS = ['start', 'end', 'duration', 'predecessors'] as const;
+
+function getRowReference(table: Table, row: SheetRow): RowReference {
+  return { rowNumber: row.rowNumber, name: getCell(table, row, 'name') };
+}
 
 function isRepeatedHeader(table: Table, row: SheetRow): boolean {
   return row.cells.every((cell, index) => !cell || cell.trim() === table.headers[index]);
@@ -31,11 +36,15 @@ function assertCellLengths(table: Table, row: SheetRow): void {
   if (field) throw new ImportError('textTooLong', locateCell(table, row, field));
 }
 
-/** A row without a name is spacing; it is reported when it has schedule values all the same. */
+/** Skips titles and spacing, and reports a skipped row that has schedule values. */
 function* selectTaskRows(table: Table, warnings: ImportWarning[]): Steps<SheetRow[]> {
+  for (const row of table.rowsAboveHeader) {
+    if (!isDateCell(getCell(table, row, 'start'))) continue;
+    warnings.push(createWarning(getRowReference(table, row), { code: 'nonTaskRow' }));
+  }
   const taskRows: SheetRow[] = [];
   yield* iterateInSteps(table.rows, (row) => {
-    const reference = { rowNumber: row.rowNumber, name: getCell(table, row, 'name') };
+    const reference = getRowReference(table, row);
     if (reference.name === '') {
       const hasValues = SCHEDULE_FIELDS.some((field) => getValueCell(table, row, field) !== '');
       if (hasValues) warnings.push(createWarning(reference, { code: 'unnamedRow' }));

@@ -24,6 +24,7 @@ export interface Table {
   sheetName: string;
   /** A lone cell above the header; empty without one. */
   title: string;
+  rowsAboveHeader: SheetRow[];
   headers: string[];
   /** The number of the row above the first data row. */
   headerRowNumber: number;

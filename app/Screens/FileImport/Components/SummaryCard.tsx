@@ -8,20 +8,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TimelineBar } from './TimelineBar';
+import { type BarExtent, TimelineBar } from './TimelineBar';
 
 interface SummaryCardProps {
   schedule: ImportedSchedule;
   color: string;
 }
 
-const MAX_BAR_COUNT = 14;
+const MAX_BAR_COUNT = 9;
 
-/** Returns tasks spread evenly over the outline, which show the shape of the schedule. */
-function sampleRows(rows: readonly ScheduleRow[]): ScheduleRow[] {
+/** Merges runs of consecutive tasks into a few bars, which show the shape of the schedule. */
+function mergeRows(rows: readonly ScheduleRow[]): BarExtent[] {
   const barRows = rows.filter((row) => !row.isSummary && !row.isMilestone);
-  const interval = Math.ceil(barRows.length / MAX_BAR_COUNT);
-  return barRows.filter((_, index) => index % interval === 0);
+  const rowsPerBar = Math.ceil(barRows.length / MAX_BAR_COUNT);
+  const bars: BarExtent[] = [];
+  barRows.forEach(({ startIndex, endIndex }, index) => {
+    const bar = (bars[Math.floor(index / rowsPerBar)] ??= { startIndex, endIndex });
+    bar.startIndex = Math.min(bar.startIndex, startIndex);
+    bar.endIndex = Math.max(bar.endIndex, endIndex);
+  });
+  return bars;
 }
 
 export function SummaryCard({ schedule, color }: SummaryCardProps): ReactElement | null {
@@ -47,8 +53,8 @@ export function SummaryCard({ schedule, color }: SummaryCardProps): ReactElement
         ))}
       </View>
       <View aria-hidden style={styles.chart}>
-        {sampleRows(rows).map((row) => (
-          <TimelineBar key={row.taskId} row={row} span={span} color={color} height={5} />
+        {mergeRows(rows).map((bar, index) => (
+          <TimelineBar key={index} row={bar} span={span} color={color} height={7} />
         ))}
       </View>
       <View accessible style={styles.row}>
@@ -62,6 +68,6 @@ export function SummaryCard({ schedule, color }: SummaryCardProps): ReactElement
 const styles = StyleSheet.create({
   card: { gap: SPACING.gap },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
-  figure: { flex: 1 },
-  chart: { gap: 1 },
+  figure: { flexGrow: 1 },
+  chart: { gap: 2 },
 });

@@ -3,8 +3,10 @@ import type { ScheduleRow, Span } from '@Scheduling/index';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+export type BarExtent = Pick<Span, 'startIndex' | 'endIndex'>;
+
 interface TimelineBarProps {
-  row: ScheduleRow;
+  row: BarExtent & Partial<Pick<ScheduleRow, 'isSummary' | 'isMilestone'>>;
   /** The whole schedule, which takes the full width. */
   span: Span;
   color: string;
@@ -16,7 +18,7 @@ export function TimelineBar({ row, span, color, height }: TimelineBarProps): Rea
   const { colors } = useTheme();
   const dayCount = Math.max(span.endIndex - span.startIndex, 1);
   const left = `${((row.startIndex - span.startIndex) / dayCount) * 100}%` as const;
-  const width = `${(row.durationDays / dayCount) * 100}%` as const;
+  const width = `${((row.endIndex - row.startIndex) / dayCount) * 100}%` as const;
   const backgroundColor = row.isSummary || row.isMilestone ? colors.text : color;
   return (
     <View style={{ marginRight: height }}>

@@ -1,0 +1,125 @@
+import { parseScheduleFile } from '@Import/index';
+import iconv from 'iconv-lite';
+
+import { getFailure, getRows, parseLines, parseText } from './parsing';
+
+const CLEAN_CSV =
+  'name,start,end\n"Rebar, lower mat",2027-03-01,2027-03-03\nPour,2027-03-04,2027-03-04\n';
+
+function getWbsNumbers(lines) {
+  return getRows(parseLines(lines)).map(({ wbs, name }) => `${wbs} ${name}`);
+}
+
+describe('a file as it is saved', () => {
+  test.each([
+    ['semicolons', CLEAN_CSV.replace(/,(?! )/g, ';')],
+    ['tabs', CLEAN_CSV.replace(/,(?! )/g, '\t')],
+    ['a space after each comma', CLEAN_CSV.replace(/,(?! )/g, ', ')],
+    ['a delimiter line', `sep=,\n${CLEAN_CSV}`],
+    ['mixed line ends', CLEAN_CSV.replace('\n', '\r\n')],
+    ['a byte order mark', `\uFEFF${CLEAN_CSV}`],
+    ['title rows', `Riverside Clinic; phase 2\n\n${CLEAN_CSV}`],
+    ['blank rows', CLEAN_CSV.replace('\nPour', '\n,,\n \nPour')],
+    ['a total row', `${CLEAN_CSV}Total,,`],
+    ['a repeated header', CLEAN_CSV.replace('\nPour', '\nname,start,end\nPour')],
+    ['a header on two rows', CLEAN_CSV.replace('name,', 'Task,Planned,\n,')],
+    ['no header', CLEAN_CSV.replace('name,start,end\n', '')],
+    ['unknown headers', CLEAN_CSV.replace('name,start,end', 'Vorgang,Anfang,Ende')],
+  ])("with %s gives the clean file's tasks", (_, text) => {
+    expect(parseText(text).tasks).toEqual(parseText(CLEAN_CSV).tasks);
+  });
+
+  test.each([
+    ['Shift_JIS', '作業名,開始日,終了日', '配筋'],
+    ['cp949', '작업명,시작일,종료일', '터파기'],
+    ['windows-1252', 'Nombre de tarea,Comienzo,Fin', 'Inspección de la cimentación'],
+    ['utf-16', 'name,start,end', '基礎配筋'],
+  ])('in %s keeps its text', (encoding, header, name) => {
+    const bytes = iconv.encode(`${header}\n${name},2027-03-01,2027-03-02`, encoding);
+    expect(parseScheduleFile({ fileName: 'plan.csv', bytes }).tasks).toMatchObject([{ name }]);
+  });
+
+  test('whose first accent is far from the start keeps it', () => {
+    const { tasks } = parseLines(['name', ...Array(3000).fill('Rebar'), 'Façade']);
+    expect(tasks.at(-1).name).toBe('Façade');
+  });
+
+  test('with an unclosed quote is refused with its row', () => {
+    const failure = getFailure(() => parseText(CLEAN_CSV.replace('Pour', '"Pour')));
+    expect(failure).toMatchObject({ code: 'unbalancedQuote', rowNumber: 3 });
+  });
+});
+
+describe('columns', () => {
+  test.each([
+    'Task Name,Start date,Finish,% Complete,Resource Names,Work type,Group,Notes',
+    '作業名,開始予定日,終了日,進捗率（％）,担当者,工種,グループ,備考',
+    '任务名称,计划开始时间,计划完成时间,进度,负责人,工种,分组,备注',
+    '작업명,시작일,종료일,공정률,담당자,공종,그룹,메모',
+    'Tarea,Fecha de inicio,Fecha fin,Avance,Responsables,Tipo de trabajo,Grupo,Notas',
+  ])('are recognised in %s', (header) => {
+    const schedule = parseLines([header, 'A,2027-03-01,2027-03-03,60%,Ito,Rebar,North,Wet']);
+    expect(schedule).toMatchObject({
+      tasks: [{ name: 'A', start: '2027-03-01', durationDays: 3, progress: 60, memo: 'Wet' }],
+      assignments: [{ personName: 'Ito' }],
+      workTypes: [{ id: schedule.tasks[0].workTypeId, name: 'Rebar' }],
+      groups: [{ id: schedule.tasks[0].groupId, name: 'North' }],
+    });
+  });
+
+  test('of planned dates are preferred to actual ones', () => {
+    const { tasks } = parseLines(['Task,Start (actual),Planned Start', 'A,2027-03-08,2027-03-01']);
+    expect(tasks).toMatchObject([{ start: '2027-03-01' }]);
+  });
+
+  test('can be overridden one by one', () => {
+    const { tasks } = parseLines(['name,start,Code', 'A,2027-03-01,X1'], { columns: { name: 2 } });
+    expect(tasks).toMatchObject([{ name: 'X1', start: '2027-03-01' }]);
+  });
+
+  test('that are guessed from the values are reported', () => {
+    expect(parseText('Rebar\t2027-03-01').warnings).toEqual([{ code: 'columnsGuessed' }]);
+  });
+
+  test('without one for the name are refused', () => {
+    expect(getFailure(() => parseLines(['start,end', '2027-03-01,2027-03-02'])).code).toBe(
+      'nameColumnMissing',
+    );
+  });
+});
+
+describe('rows', () => {
+  test.each([
+    ['WBS numbers', ['WBS,name', '1,A', '1.1,B', '1.1.1,C', '2,D']],
+    ['numbers that end in .0', ['No.,name', '1.0,A', '1.1,B', '1.1.1,C', '2.0,D']],
+    ['levels', ['Level,name', '0,A', '1,B', '2,C', '0,D']],
+    ['spaces', ['name', 'A', '  B', '    C', 'D']],
+    ['full-width spaces', ['作業名', 'A', '\u3000B', '\u3000\u3000C', 'D']],
+  ])('are nested by %s', (_, lines) => {
+    expect(getWbsNumbers(lines)).toEqual(['1 A', '1.1 B', '1.1.1 C', '2 D']);
+  });
+
+  test('find a parent that is listed below them', () => {
+    expect(getWbsNumbers(['WBS,name', '1.1,B', '1,A'])).toEqual(['1 A', '1.1 B']);
+  });
+
+  test('are not nested by one stray space', () => {
+    expect(getWbsNumbers(['name', 'A', ' B', 'C'])).toEqual(['1 A', '2 B', '3 C']);
+  });
+
+  test('under a WBS number that no row has are listed', () => {
+    const { warnings } = parseLines(['WBS,name,start', '2.1,A,2027-03-01']);
+    expect(warnings).toMatchObject([{ code: 'parentMissing', rowNumber: 2, value: '2' }]);
+  });
+
+  test('with dates but no name are listed', () => {
+    expect(parseText(`${CLEAN_CSV},2027-03-05,`).warnings).toMatchObject([
+      { code: 'unnamedRow', rowNumber: 4 },
+    ]);
+  });
+
+  test('with dates above the header are listed', () => {
+    const { warnings } = parseText(`Survey,2027-02-01,2027-02-02\n${CLEAN_CSV}`);
+    expect(warnings).toMatchObject([{ code: 'nonTaskRow', name: 'Survey' }]);
+  });
+});

@@ -108,7 +108,7 @@ describe('findFirstOverload', () => {
       createProject([{ durationDays: 4 }], { calendarExceptions: [createException(TUESDAY)] }),
       createProject([{ start: TUESDAY, durationDays: 2 }]),
     ]);
-    expect(findFirstOverload(people, WEEK)).toBe(WEDNESDAY);
+    expect(findFirstOverload(people, MONDAY)).toBe(WEDNESDAY);
   });
 
   it('agrees with a scan of every date', () => {
@@ -127,12 +127,12 @@ describe('findFirstOverload', () => {
       .map(([entries, workWeek]) => createProject(entries, { workWeek }));
 
     const property = fc.property(fc.array(project, { maxLength: 3 }), date, (projects, start) => {
-      const range = { start, end: addDays(start, 30) };
+      const range = { start, end: addDays(MONDAY, 110) };
       const people = listPeople(projects);
       const expected = listWorkingDates(projects, range).find((workingDate) =>
         computeWorkload(people, [workingDate]).some((row) => row.isOverloaded),
       );
-      expect(findFirstOverload(people, range)).toBe(expected ?? null);
+      expect(findFirstOverload(people, start)).toBe(expected ?? null);
     });
     fc.assert(property, { seed: 1, numRuns: 300 });
   });

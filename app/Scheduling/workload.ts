@@ -7,12 +7,15 @@ import { fromDayNumber, toDayNumber } from './dayNumbers';
 import { getSchedule, type ScheduleRow } from './schedule';
 import type { WorkingCalendar } from './workingCalendar';
 
-export const MAX_DAILY_HOURS = 8;
+const MAX_DAILY_HOURS = 8;
 
 /** One assignment, placed on its project's calendar. */
 export interface Booking {
   data: ProjectData;
   row: ScheduleRow;
+  /** The day numbers of `row.start` and `row.end`, which compare faster than the dates. */
+  startDay: number;
+  endDay: number;
   calendar: WorkingCalendar;
   assignmentId: string;
   personName: string;
@@ -24,6 +27,8 @@ export interface Person {
   key: string;
   name: string;
   bookings: readonly Booking[];
+  /** Sorted. Every overload lies in one of them; a date in one can still be a project's day off. */
+  overloadRanges: readonly DateRange[];
 }
 
 export interface WorkloadRow {
@@ -40,9 +45,37 @@ function listBookings(data: ProjectData): Booking[] {
   for (const { id, taskId, personName, hoursPerDay } of data.assignments) {
     const row = rowsByTaskId.get(taskId);
     if (!row || row.isSummary || row.isMilestone || hoursPerDay === 0) continue;
-    bookings.push({ data, row, calendar, assignmentId: id, personName, hoursPerDay });
+    bookings.push({
+      data,
+      row,
+      startDay: toDayNumber(row.start),
+      endDay: toDayNumber(row.end),
+      calendar,
+      assignmentId: id,
+      personName,
+      hoursPerDay,
+    });
   }
   return bookings;
+}
+
+/** Returns the ranges in which overlapping `bookings` add up to an overload, ignoring calendars. */
+function findOverloadRanges(bookings: readonly Booking[]): DateRange[] {
+  const deltasByDay = new Map<number, number>();
+  for (const { startDay, endDay, hoursPerDay } of bookings) {
+    deltasByDay.set(startDay, (deltasByDay.get(startDay) ?? 0) + hoursPerDay);
+    deltasByDay.set(endDay + 1, (deltasByDay.get(endDay + 1) ?? 0) - hoursPerDay);
+  }
+
+  const days = Int32Array.from(deltasByDay.keys()).sort();
+  const ranges: DateRange[] = [];
+  let hours = 0;
+  days.forEach((day, index) => {
+    hours += deltasByDay.get(day) ?? 0;
+    if (!isOverload(roundHours(hours))) return;
+    ranges.push({ start: fromDayNumber(day), end: fromDayNumber(days[index + 1] - 1) });
+  });
+  return ranges;
 }
 
 /** Returns everyone who has hours in `projects`, sorted by name. */
@@ -51,11 +84,11 @@ export function listPeople(projects: readonly ProjectData[]): Person[] {
   const bookingsByName = groupBy(projects.flatMap(listBookings), (booking) => booking.personName);
   const collator = new Intl.Collator(undefined, { numeric: true });
   return [...groupBy(bookingsByName, ([name]) => normalizeText(name))]
-    .map(([key, spellings]) => ({
-      key,
-      name: spellings[0][0],
-      bookings: spellings.flatMap(([, bookings]) => bookings),
-    }))
+    .map(([key, spellings]) => {
+      const [[name]] = spellings;
+      const bookings = spellings.flatMap(([, spellingBookings]) => spellingBookings);
+      return { key, name, bookings, overloadRanges: findOverloadRanges(bookings) };
+    })
     .sort((left, right) => collator.compare(left.key, right.key));
 }
 
@@ -71,8 +104,10 @@ export function listWorkingDates(projects: readonly ProjectData[], period: DateR
 }
 
 export function listBookingsOn(bookings: readonly Booking[], date: IsoDate): Booking[] {
+  const day = toDayNumber(date);
   return bookings.filter(
-    ({ row, calendar }) => row.start <= date && date <= row.end && calendar.isWorkingDay(date),
+    ({ startDay, endDay, calendar }) =>
+      startDay <= day && day <= endDay && calendar.isWorkingDay(date),
   );
 }
 
@@ -89,16 +124,17 @@ export function isOverload(hours: number): boolean {
   return hours > MAX_DAILY_HOURS;
 }
 
-/** Returns a row for each person, those with hours on the sorted `dates` first. */
+/** Returns a row for each person, those with hours on `dates` first. */
 export function computeWorkload(
   people: readonly Person[],
   dates: readonly IsoDate[],
 ): WorkloadRow[] {
-  const firstDate = dates[0];
-  const lastDate = dates[dates.length - 1];
+  const days = dates.map(toDayNumber);
+  const firstDay = Math.min(...days);
+  const lastDay = Math.max(...days);
   const rows = people.map((person) => {
     const bookings = person.bookings.filter(
-      ({ row }) => row.start <= lastDate && row.end >= firstDate,
+      ({ startDay, endDay }) => startDay <= lastDay && endDay >= firstDay,
     );
     const hours = dates.map((date) => sumHours(listBookingsOn(bookings, date)));
     const totalHours = roundHours(hours.reduce((sum, value) => sum + value, 0));
@@ -110,36 +146,24 @@ export function computeWorkload(
   ];
 }
 
-/** Checks single dates only while the overlapping bookings add up to an overload. */
-function findPersonOverload({ bookings }: Person, { start, end }: DateRange): IsoDate | null {
-  const firstDay = toDayNumber(start);
-  const pending = bookings
-    .filter(({ row }) => row.end >= start && row.start <= end)
-    .map((booking) => ({ booking, startDay: Math.max(toDayNumber(booking.row.start), firstDay) }))
-    .sort((left, right) => left.startDay - right.startDay);
-
-  let active: Booking[] = [];
-  for (const [index, { booking, startDay }] of pending.entries()) {
-    active.push(booking);
-    const nextStartDay = pending[index + 1]?.startDay ?? toDayNumber(end) + 1;
-    for (let day = startDay; day < nextStartDay; day++) {
+function findPersonOverload(
+  { bookings, overloadRanges }: Person,
+  fromDate: IsoDate,
+): IsoDate | null {
+  for (const { start, end } of overloadRanges) {
+    const firstDay = toDayNumber(start > fromDate ? start : fromDate);
+    for (let day = firstDay; day <= toDayNumber(end); day++) {
       const date = fromDayNumber(day);
-      active = active.filter(({ row }) => row.end >= date);
-      if (!isOverload(sumHours(active))) break;
-      if (isOverload(sumHours(listBookingsOn(active, date)))) return date;
+      if (isOverload(sumHours(listBookingsOn(bookings, date)))) return date;
     }
   }
   return null;
 }
 
-/** Returns the first date in `range` on which anyone has over `MAX_DAILY_HOURS`. */
-export function findFirstOverload(people: readonly Person[], range: DateRange): IsoDate | null {
-  let firstDate: IsoDate | null = null;
-  for (const person of people) {
-    const end: IsoDate = firstDate ?? range.end;
-    firstDate = findPersonOverload(person, { start: range.start, end }) ?? firstDate;
-  }
-  return firstDate;
+/** Returns the first date from `fromDate` on which anyone has over `MAX_DAILY_HOURS`. */
+export function findFirstOverload(people: readonly Person[], fromDate: IsoDate): IsoDate | null {
+  const dates = people.flatMap((person) => findPersonOverload(person, fromDate) ?? []);
+  return dates.sort().at(0) ?? null;
 }
 
 /** Returns the first booked date after `date` or, when all work ends by then, the last one. */

@@ -54,7 +54,7 @@ export function BookingSheet({
           <ListRow
             key={assignmentId}
             title={tasks.find(({ id }) => id === row.taskId)?.name || t('common.untitledTask')}
-            subtitle={`${project.name} · ${formatRange(row.start, row.end)}`}
+            subtitle={`${project.name}\n${formatRange(row.start, row.end)}`}
             leading={<ColorDot color={project.color} />}
             trailing={
               <>

@@ -3,7 +3,7 @@ import { Card } from '@Components/Card';
 import { IconButton } from '@Components/IconButton';
 import { Touchable } from '@Components/Touchable';
 import { MAX_DATE, MIN_DATE } from '@Constants/limits';
-import { SIZE, SPACING } from '@Constants/theme';
+import { SIZE } from '@Constants/theme';
 import { useServices } from '@Contexts/RuntimeContext';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useToday } from '@Hooks/useToday';
@@ -25,8 +25,11 @@ export function PeriodBar({ period, onShift, onDatePick }: PeriodBarProps): Reac
   const { start, end } = period;
   const { t } = useTranslation();
   const { DatePicker } = useServices();
-  const { formatDate, formatRange } = useDateFormatter();
-  const isCurrentYear = useToday().slice(0, 4) === start.slice(0, 4);
+  const { formatRange } = useDateFormatter();
+  const today = useToday();
+  const year = start.slice(0, 4);
+  // `formatRange` names the years itself when the period spans two.
+  const hasYearLine = !today.startsWith(year) && end.startsWith(year);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <Card style={styles.bar}>
@@ -36,11 +39,14 @@ export function PeriodBar({ period, onShift, onDatePick }: PeriodBarProps): Reac
         onPress={() => setIsPickerOpen(true)}
         style={styles.period}
       >
-        <AppText weight="semibold" style={styles.label}>
-          {isCurrentYear
-            ? formatRange(start, end)
-            : `${formatDate(start, 'dayMonthYear')} – ${formatDate(end, 'dayMonthYear')}`}
+        <AppText variant="caption" weight="semibold" style={styles.label}>
+          {formatRange(start, end)}
         </AppText>
+        {hasYearLine && (
+          <AppText variant="small" tone="secondaryText" style={styles.label}>
+            {year}
+          </AppText>
+        )}
       </Touchable>
       <IconButton icon={ChevronRight} label={t('workload.later')} onPress={() => onShift(1)} />
       {isPickerOpen && (
@@ -61,14 +67,7 @@ export function PeriodBar({ period, onShift, onDatePick }: PeriodBarProps): Reac
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    maxWidth: 448,
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: SPACING.page,
-    marginVertical: 4,
-    padding: 0,
-  },
+  bar: { flexGrow: 1, flexBasis: 180, flexDirection: 'row', alignItems: 'center', padding: 0 },
   period: { flex: 1, minHeight: SIZE.touchTarget, justifyContent: 'center' },
   label: { textAlign: 'center' },
 });

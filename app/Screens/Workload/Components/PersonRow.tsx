@@ -71,7 +71,7 @@ export function PersonRow({
       <View
         style={nameWidth === null ? styles.nameLine : [styles.nameColumn, { width: nameWidth }]}
       >
-        <AppText numberOfLines={2} style={styles.name}>
+        <AppText variant="caption" weight="semibold" numberOfLines={2} style={styles.name}>
           {row.person.name}
         </AppText>
         <AppText variant="caption" tone="secondaryText">

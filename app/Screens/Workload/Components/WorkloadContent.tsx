@@ -1,6 +1,6 @@
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
-import { Chip, ChipRow } from '@Components/Chip';
+import { Chip } from '@Components/Chip';
 import { EmptyState } from '@Components/EmptyState';
 import { SPACING } from '@Constants/theme';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
@@ -74,20 +74,15 @@ export function WorkloadContent({
   }
   return (
     <>
-      <PeriodBar period={period} onShift={shiftPeriod} onDatePick={onDateChange} />
-      <ChipRow>
-        <Chip
-          label={`${t('workload.everyone')} ${rows.length}`}
-          isSelected={!isOverloadsOnly}
-          onPress={() => setIsOverloadsOnly(false)}
-        />
+      <View style={styles.controls}>
+        <PeriodBar period={period} onShift={shiftPeriod} onDatePick={onDateChange} />
         <Chip
           icon={TriangleAlert}
           label={`${t('workload.overloaded')} · ${overloadedRows.length}`}
           isSelected={isOverloadsOnly}
-          onPress={() => setIsOverloadsOnly(true)}
+          onPress={() => setIsOverloadsOnly(!isOverloadsOnly)}
         />
-      </ChipRow>
+      </View>
       <WorkloadGrid
         dates={workload.dates}
         rows={isOverloadsOnly ? overloadedRows : rows}
@@ -104,7 +99,7 @@ export function WorkloadContent({
             onPress={() => onDateChange(nearestBookedDate)}
           />
         )}
-        {nextOverloadDate && (
+        {nextOverloadDate && !nearestBookedDate && (
           <Banner
             icon={TriangleAlert}
             tone="warning"
@@ -129,5 +124,13 @@ export function WorkloadContent({
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1 },
+  controls: {
+    maxWidth: 480,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+    paddingHorizontal: SPACING.page,
+    paddingVertical: 4,
+  },
   footer: { gap: 8, paddingHorizontal: SPACING.page, paddingVertical: 8 },
 });

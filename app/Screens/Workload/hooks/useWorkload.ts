@@ -1,4 +1,3 @@
-import { MAX_DATE } from '@Constants/limits';
 import { SIZE, SPACING } from '@Constants/theme';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import {
@@ -51,7 +50,7 @@ export function useWorkload(dataList: readonly ProjectData[], date: IsoDate): Wo
       period,
       dates,
       rows,
-      nextOverloadDate: findFirstOverload(people, { start: addDays(period.end, 1), end: MAX_DATE }),
+      nextOverloadDate: findFirstOverload(people, addDays(period.end, 1)),
       nearestBookedDate: hasHours ? null : findNearestBookedDate(people, period.end),
     };
   }, [dataList, people, start, weekCount]);

@@ -17,11 +17,11 @@ interface WorkWeekFieldProps {
   value: readonly IsoWeekday[];
   /** `workWeek` is sorted and never empty. */
   onChange: (workWeek: IsoWeekday[], toggledWeekday: IsoWeekday) => void;
-  isDisabled?: boolean;
+  isReadOnly?: boolean;
 }
 
 /** Seven toggles. Switching off the last working day shows a message instead. */
-export function WorkWeekField({ value, onChange, isDisabled }: WorkWeekFieldProps): ReactElement {
+export function WorkWeekField({ value, onChange, isReadOnly }: WorkWeekFieldProps): ReactElement {
   const { t } = useTranslation();
   const { weekdays, formatWeekday } = useDateFormatter();
   const { colors } = useTheme();
@@ -44,22 +44,27 @@ export function WorkWeekField({ value, onChange, isDisabled }: WorkWeekFieldProp
           const isWorking = value.includes(weekday);
           const color = isWorking ? colors.onPrimary : colors.secondaryText;
           const Icon = isWorking ? Check : Minus;
-          return (
-            <Touchable
-              key={weekday}
-              role="checkbox"
-              aria-label={formatWeekday(weekday, 'long')}
-              aria-checked={isWorking}
-              disabled={isDisabled}
-              onPress={() => toggleWeekday(weekday)}
-              style={styles.target}
-            >
-              <View style={[styles.day, isWorking && styles.workingDay]}>
-                <AppText variant="caption" color={color} maxFontSizeMultiplier={1.3}>
-                  {formatWeekday(weekday)}
-                </AppText>
-                <Icon size={14} strokeWidth={2.5} color={color} />
-              </View>
+          const cellProps = {
+            role: 'checkbox',
+            'aria-label': formatWeekday(weekday, 'long'),
+            'aria-checked': isWorking,
+            style: styles.target,
+          } as const;
+          const content = (
+            <View style={[styles.day, isWorking && styles.workingDay]}>
+              <AppText variant="caption" color={color} maxFontSizeMultiplier={1.3}>
+                {formatWeekday(weekday)}
+              </AppText>
+              <Icon size={14} strokeWidth={2.5} color={color} />
+            </View>
+          );
+          return isReadOnly ? (
+            <View key={weekday} accessible aria-disabled {...cellProps}>
+              {content}
+            </View>
+          ) : (
+            <Touchable key={weekday} {...cellProps} onPress={() => toggleWeekday(weekday)}>
+              {content}
             </Touchable>
           );
         })}

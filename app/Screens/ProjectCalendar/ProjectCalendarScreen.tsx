@@ -52,7 +52,7 @@ export function ProjectCalendarScreen(): ReactElement {
               <ReadOnlyBanner access={access} />
               <WorkWeekField
                 value={project.workWeek}
-                isDisabled={!access.canEdit}
+                isReadOnly={!access.canEdit}
                 onChange={(_workWeek, weekday) => edits.toggleWeekday(weekday)}
               />
               <ExceptionCalendar

@@ -1,5 +1,6 @@
-import { ColorDot } from '@Components/ColorDot';
+import { IconTile } from '@Components/IconTile';
 import { ListRow } from '@Components/ListRow';
+import { PRESET_ICONS } from '@Components/presetIcons';
 import { RowGroup } from '@Components/RowGroup';
 import { Section } from '@Components/Section';
 import { TAB_BAR_CLEARANCE, TabScreen } from '@Components/TabScreen';
@@ -43,11 +44,11 @@ export function SettingsScreen(): ReactElement {
         {projects.length > 0 && (
           <Section title={t('projectSettings.title')}>
             <RowGroup>
-              {projects.map(({ id, name, color }) => (
+              {projects.map(({ id, name, color, industryPreset }) => (
                 <ListRow
                   key={id}
                   title={name}
-                  leading={<ColorDot color={color} />}
+                  leading={<IconTile icon={PRESET_ICONS[industryPreset]} color={color} />}
                   onPress={() => navigation.navigate('ProjectSettings', { projectId: id })}
                 />
               ))}

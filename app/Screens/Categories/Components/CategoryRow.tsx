@@ -1,6 +1,6 @@
 import { Card } from '@Components/Card';
+import { IconTile } from '@Components/IconTile';
 import { ListRow } from '@Components/ListRow';
-import { SIZE } from '@Constants/theme';
 import { useTheme } from '@Hooks/useTheme';
 import type { CategoryType } from '@Stores/categories';
 import type { Category } from '@Types/records';
@@ -21,20 +21,14 @@ interface CategoryRowProps extends PropsWithChildren {
 export function CategoryRow(props: CategoryRowProps): ReactElement {
   const { type, category, taskCount, onPress, children } = props;
   const { t } = useTranslation();
-  const { colors, getAccent } = useTheme();
-  const accent = getAccent(category.color);
-  const Icon = CATEGORY_ICONS[type];
+  const { getAccent } = useTheme();
   return (
-    <Card tintColor={accent} style={styles.card}>
+    <Card tintColor={getAccent(category.color)} style={styles.card}>
       <View style={styles.content}>
         <ListRow
           title={category.name}
           subtitle={t('common.taskCount', { count: taskCount })}
-          leading={
-            <View style={[styles.tile, { backgroundColor: accent }]}>
-              <Icon size={SIZE.icon} color={colors.background} />
-            </View>
-          }
+          leading={<IconTile icon={CATEGORY_ICONS[type]} color={category.color} />}
           trailing={null}
           onPress={onPress}
         />
@@ -53,5 +47,4 @@ const styles = StyleSheet.create({
     paddingRight: 6,
   },
   content: { flex: 1 },
-  tile: { width: 38, height: 38, alignItems: 'center', justifyContent: 'center', borderRadius: 12 },
 });

@@ -4,9 +4,9 @@ import { Card } from '@Components/Card';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useTheme } from '@Hooks/useTheme';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import type { AppliedCalendarEdit } from '../hooks/useCalendarEdits';
 
@@ -35,15 +35,20 @@ export function LastEditCard({ edit, isUndoing, onUndo }: LastEditCardProps): Re
     });
   }
 
+  const title = t(`projectSettings.calendar.edits.${kind}`, { count: changedExceptionCount });
+  const finishText = finish && describeFinish(finish);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(finishText ?? title);
+  }, [edit, finishText, title]);
+
   return (
     <Card tintColor={isFinishLater ? colors.warning : colors.primaryText} style={styles.card}>
-      <View aria-live="polite" style={styles.text}>
-        <AppText weight="semibold">
-          {t(`projectSettings.calendar.edits.${kind}`, { count: changedExceptionCount })}
-        </AppText>
-        {finish && (
+      <View role="alert" style={styles.text}>
+        <AppText weight="semibold">{title}</AppText>
+        {finishText && (
           <AppText variant="caption" tone={isFinishLater ? 'warning' : 'secondaryText'}>
-            {describeFinish(finish)}
+            {finishText}
           </AppText>
         )}
       </View>

@@ -73,7 +73,7 @@ export function TodoForm({ initialValues, item }: TodoFormProps): ReactElement {
           name="text"
           label={t(`todos.${type}.textLabel`)}
           rules={{ isRequired: true }}
-          style={styles[type]}
+          style={type === 'memo' && styles.memo}
         />
         {type === 'todo' && canEdit && (
           <DueDateField value={dueDateField.value} onChange={dueDateField.onChange} />
@@ -84,4 +84,4 @@ export function TodoForm({ initialValues, item }: TodoFormProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ todo: { minHeight: 72 }, memo: { minHeight: 200 } });
+const styles = StyleSheet.create({ memo: { minHeight: 220 } });

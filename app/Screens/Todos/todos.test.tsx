@@ -3,13 +3,14 @@ import { openScreen, renderApp } from '@test/phone/renderApp';
 import { buildMembership, buildProject, buildUser } from '@test/records';
 import { buildMemo, buildTodo } from '@test/todoRecords';
 import { screen } from '@testing-library/react-native';
+import { createId } from '@Utils/ids';
 
 const TEXT_LABEL = 'What needs doing?';
 const project = buildProject();
 const projectTodo = buildTodo({ projectId: project.id, text: 'Book the pump' });
 
-async function openTodos(records = [], user) {
-  const app = await renderApp({ records, user });
+async function openTodos(records = [], options = {}) {
+  const app = await renderApp({ records, ...options });
   await pressControl('To-do', 'tab');
   return app;
 }
@@ -100,6 +101,35 @@ test('a deletion can be undone', async () => {
   expect(screen.getByText('Gate opens at 7')).toBeOnTheScreen();
 });
 
+test('an overwritten memo text can be restored', async () => {
+  const memo = buildMemo();
+  const fields = {
+    recordType: 'memo',
+    recordId: memo.id,
+    text: 'Gate opens at 6',
+    createdAt: memo.fields.updatedAt,
+  };
+  const { readRecords } = await openTodos([memo, { type: 'textConflict', id: createId(), fields }]);
+
+  await pressControl(/^Gate opens at 7/);
+  await pressControl('Use this text');
+  await pressControl('Save');
+
+  expect(await readRecords('memo')).toMatchObject([{ text: 'Gate opens at 6' }]);
+});
+
+test('a failed save is shown and keeps the typed text', async () => {
+  const { connection } = await openTodos([], { services: { reportError: jest.fn() } });
+  await pressControl('Add');
+  await enterText(TEXT_LABEL, 'Call');
+  jest.spyOn(connection, 'runAsync').mockRejectedValueOnce(new Error('Disk full'));
+
+  await pressControl('Save');
+
+  expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue('Call');
+});
+
 test("a site's screen lists only its own items", async () => {
   await renderApp({ records: [project, projectTodo, buildTodo()] });
 
@@ -116,7 +146,7 @@ test.each([
   const membership = buildMembership(project, user, { role: 'viewer' });
   const memo = buildMemo({ projectId: project.id });
 
-  await openTodos([project, { ...project, fields }, membership, projectTodo, memo], user);
+  await openTodos([project, { ...project, fields }, membership, projectTodo, memo], { user });
 
   expect(screen.getByText('Nothing to do yet')).toBeOnTheScreen();
 });

@@ -39,7 +39,7 @@ export function DeleteCategoryButton(props: DeleteCategoryButtonProps): ReactEle
       icon={Trash}
       color={colors.secondaryText}
       label={t('projectSettings.categories.delete', { name: category.name })}
-      onPress={() => void confirmDeletion()}
+      onPress={confirmDeletion}
     />
   );
 }

@@ -5,6 +5,7 @@ import { IconButton } from '@Components/IconButton';
 import { ReadOnlyBanner } from '@Components/ReadOnlyBanner';
 import { Screen } from '@Components/Screen';
 import { SegmentedControl } from '@Components/SegmentedControl';
+import { TextConflictNotice } from '@Components/TextConflictNotice';
 import { useTheme } from '@Hooks/useTheme';
 import { getProjectAccess } from '@Stores/access';
 import { useWorkspaceState } from '@Stores/hooks/useWorkspaceState';
@@ -30,7 +31,7 @@ interface TodoFormProps {
 export function TodoForm({ initialValues, item }: TodoFormProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { control, isBusy, saveItem, deleteItem } = useTodoForm(initialValues, item);
+  const { control, isBusy, replaceText, saveItem, deleteItem } = useTodoForm(initialValues, item);
   const { value: type, onChange: setType } = useController({ control, name: 'type' }).field;
   const { field: projectField } = useController({ control, name: 'projectId' });
   const { field: dueDateField } = useController({ control, name: 'dueDate' });
@@ -75,6 +76,9 @@ export function TodoForm({ initialValues, item }: TodoFormProps): ReactElement {
           rules={{ isRequired: true }}
           style={type === 'memo' && styles.memo}
         />
+        {item?.type === 'memo' && canEdit && (
+          <TextConflictNotice recordId={item.record.id} onUseText={replaceText} />
+        )}
         {type === 'todo' && canEdit && (
           <DueDateField value={dueDateField.value} onChange={dueDateField.onChange} />
         )}

@@ -18,6 +18,7 @@ interface TodoFormState {
   control: Control<TodoValues>;
   /** Stays true while the screen closes, so that a second tap repeats nothing. */
   isBusy: boolean;
+  replaceText: (text: string) => void;
   saveItem: () => Promise<void>;
   deleteItem: (item: TodoItem) => Promise<void>;
 }
@@ -28,7 +29,7 @@ export function useTodoForm(initialValues: TodoValues, item?: TodoItem): TodoFor
   const navigation = useNavigation();
   const runEdit = useRunEdit();
   const [isClosing, setIsClosing] = useState(false);
-  const { control, formState, handleSubmit } = useForm({ defaultValues: initialValues });
+  const { control, formState, handleSubmit, setValue } = useForm({ defaultValues: initialValues });
   const { dirtyFields, isDirty, isSubmitting } = formState;
   const { disableGuard } = useDiscardGuard(item ? isDirty : Boolean(dirtyFields.text));
 
@@ -63,5 +64,11 @@ export function useTodoForm(initialValues: TodoValues, item?: TodoItem): TodoFor
     });
   }
 
-  return { control, isBusy: isSubmitting || isClosing, saveItem, deleteItem };
+  return {
+    control,
+    isBusy: isSubmitting || isClosing,
+    replaceText: (text) => setValue('text', text, { shouldDirty: true }),
+    saveItem,
+    deleteItem,
+  };
 }

@@ -28,6 +28,16 @@ function buildTasks(count) {
 }
 
 describe('the report editor', () => {
+  test('a slider saved at 60 shows on the Gantt bar @acceptance-5', async () => {
+    await openEditor();
+
+    await moveSlider('Progress: Rebar', 60);
+    await pressControl('Save report');
+    await openScreen('Gantt', { projectId: project.id });
+
+    expect(await screen.findByLabelText('Rebar, 18 – 22 Jan, 60% done')).toBeOnTheScreen();
+  });
+
   test('a missing required field is named, and nothing is saved', async () => {
     const app = await openEditor([buildProject({ requiredReportFields: ['weather'] })]);
 
@@ -90,8 +100,8 @@ describe('the report editor', () => {
     await openEditor([project, buildTask(project, { name: 'Roof sheets', start: '2027-03-01' })]);
 
     await pressControl('Add a task');
-    await enterText('Search by name or number', 'roof');
-    await pressControl(/Roof sheets/);
+    await enterText('Find a task to add', 'roof');
+    await pressControl(/Roof sheets/, 'radio');
 
     expect(screen.getByLabelText('Progress: Roof sheets')).toBeOnTheScreen();
   });

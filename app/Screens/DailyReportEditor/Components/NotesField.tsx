@@ -2,6 +2,7 @@ import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { FormTextField } from '@Components/FormTextField';
+import { TextConflictNotice } from '@Components/TextConflictNotice';
 import { useTheme } from '@Hooks/useTheme';
 import type { ReportFormValues } from '@Types/dailyReports';
 import type { ReactElement } from 'react';
@@ -12,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFieldRules } from '../hooks/useFieldRules';
 
 interface NotesFieldProps {
+  reportId: string;
   form: UseFormReturn<ReportFormValues>;
   /** Saved notes that the typed ones would overwrite. */
   unseenNotes: string | null;
@@ -19,7 +21,7 @@ interface NotesFieldProps {
 }
 
 export function NotesField(props: NotesFieldProps): ReactElement {
-  const { form, unseenNotes, onNotesSeen } = props;
+  const { reportId, form, unseenNotes, onNotesSeen } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { label, isRequired } = useFieldRules('notes');
@@ -59,6 +61,7 @@ export function NotesField(props: NotesFieldProps): ReactElement {
           </View>
         </Card>
       )}
+      <TextConflictNotice recordId={reportId} onUseText={setNotes} />
     </>
   );
 }

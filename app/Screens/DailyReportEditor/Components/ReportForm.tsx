@@ -66,7 +66,12 @@ export function ReportForm(props: ReportProps): ReactElement {
   );
   const footer = (
     <View style={[styles.group, styles.footer]}>
-      <NotesField form={form} unseenNotes={unseenNotes} onNotesSeen={markNotesSeen} />
+      <NotesField
+        reportId={source.reportId}
+        form={form}
+        unseenNotes={unseenNotes}
+        onNotesSeen={markNotesSeen}
+      />
       {!isDraftEmpty(draft) && (
         <ListRow
           icon={RotateCcw}

@@ -1,21 +1,13 @@
-import { AppText } from '@Components/AppText';
-import { IconButton } from '@Components/IconButton';
-import { ListRow } from '@Components/ListRow';
-import { SearchField } from '@Components/SearchField';
-import { Section } from '@Components/Section';
-import { RADIUS, SIZE, SPACING } from '@Constants/theme';
+import { SIZE } from '@Constants/theme';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { createStyles } from '@Hooks/useTheme';
-import { getSchedule } from '@Scheduling/index';
-import { FlashList } from '@shopify/flash-list';
+import { getSchedule, type ScheduleRow } from '@Scheduling/index';
+import { PickerPage } from '@Screens/TaskEditor/Components/PickerPage';
+import { useTaskLabel } from '@Screens/TaskEditor/hooks/useTaskLabel';
 import type { ProjectData } from '@Types/projectData';
-import { indexById } from '@Utils/collections';
-import { matchesQuery } from '@Utils/text';
-import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 interface TaskPickerProps {
@@ -32,19 +24,15 @@ export function TaskPicker(props: TaskPickerProps): ReactElement {
   const { formatRange } = useDateFormatter();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
-  const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
+  const getTaskLabel = useTaskLabel(data);
+  const options = getSchedule(data)
+    .rows.filter((row) => !row.isSummary && !excludedTaskIds.has(row.taskId))
+    .map((row) => ({ value: row, label: getTaskLabel(row.taskId) }));
 
-  const options = useMemo(() => {
-    const tasksById = indexById(data.tasks);
-    return getSchedule(data)
-      .rows.filter((row) => !row.isSummary && !excludedTaskIds.has(row.taskId))
-      .map((row) => ({ row, name: tasksById.get(row.taskId)?.name || t('common.untitledTask') }));
-  }, [data, excludedTaskIds, t]);
-  const matches = useMemo(
-    () => options.filter(({ row, name }) => matchesQuery(`${row.wbs} ${name}`, deferredQuery)),
-    [options, deferredQuery],
-  );
+  function getDescription({ start, end, progress, parentId }: ScheduleRow): string {
+    const description = `${formatRange(start, end)} · ${progress}%`;
+    return parentId ? `${description} · ${getTaskLabel(parentId)}` : description;
+  }
 
   return (
     <Modal
@@ -55,62 +43,23 @@ export function TaskPicker(props: TaskPickerProps): ReactElement {
       animationType="fade"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <View style={[styles.panel, { marginTop: insets.top + SIZE.touchTarget }]}>
-          <Section
-            title={t('dailyReports.addTask')}
-            action={<IconButton icon={X} label={t('common.close')} onPress={onClose} />}
-          >
-            <SearchField
-              label={t('dailyReports.picker.search')}
-              value={query}
-              onChange={setQuery}
-            />
-          </Section>
-          <FlashList
-            data={matches}
-            keyExtractor={({ row }) => row.taskId}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.page }}
-            ListEmptyComponent={
-              <AppText tone="secondaryText" style={styles.empty}>
-                {t(`dailyReports.picker.${options.length === 0 ? 'empty' : 'noMatch'}`)}
-              </AppText>
-            }
-            renderItem={({ item: { row, name } }) => (
-              <ListRow
-                title={name}
-                subtitle={formatRange(row.start, row.end)}
-                leading={
-                  <AppText variant="caption" tone="secondaryText" style={styles.wbs}>
-                    {row.wbs}
-                  </AppText>
-                }
-                trailing={<AppText tone="secondaryText">{`${row.progress}%`}</AppText>}
-                onPress={() => onPick(row.taskId)}
-              />
-            )}
+      <View style={[styles.screen, { paddingTop: insets.top }]}>
+        <View style={styles.column}>
+          <PickerPage
+            searchLabel={t('dailyReports.picker.search')}
+            emptyMessage={t(`dailyReports.picker.${options.length === 0 ? 'empty' : 'noMatch'}`)}
+            options={options}
+            getDescription={getDescription}
+            onSelect={(row) => onPick(row.taskId)}
+            onClose={onClose}
           />
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  backdrop: { flex: 1, alignItems: 'center', backgroundColor: colors.backdrop },
-  panel: {
-    flex: 1,
-    width: '100%',
-    maxWidth: SIZE.contentMaxWidth,
-    gap: 8,
-    paddingTop: 8,
-    paddingHorizontal: SPACING.page,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.background,
-  },
-  wbs: { minWidth: 28, maxWidth: '30%' },
-  empty: { padding: 24, textAlign: 'center' },
+  screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
+  column: { flex: 1, width: '100%', maxWidth: SIZE.contentMaxWidth },
 }));

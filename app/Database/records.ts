@@ -112,9 +112,11 @@ export async function writeStoredRecords<Type extends RecordType>(
   const fields = Object.keys(getFieldDefinitions(type));
   const columns = fields.map(toColumnName).join(', ');
   const values = fields.map((field) => `value ->> '$.record.${field}'`).join(', ');
+  // Without MATERIALIZED, SQLite serializes each record again for every column.
   await transaction.sql.runAsync(
-    `INSERT OR REPLACE INTO ${RECORD_TABLES[type].name} (${columns}, field_timestamps)
-     SELECT ${values}, value ->> '$.timestamps' FROM json_each(?)`,
+    `WITH input AS MATERIALIZED (SELECT value FROM json_each(?))
+     INSERT OR REPLACE INTO ${RECORD_TABLES[type].name} (${columns}, field_timestamps)
+     SELECT ${values}, value ->> '$.timestamps' FROM input`,
     [JSON.stringify(storedRecords)],
   );
   await registerWrite(

@@ -51,10 +51,9 @@ export async function selectChangeCounts(
   sql: SqlConnection,
 ): Promise<Map<string | null, ChangeCounts>> {
   const rows = await sql.getAllAsync<ChangeCounts & { projectId: string | null }>(
-    `SELECT project_id AS projectId, sum(is_pending) AS pendingCount,
-       sum(NOT is_pending) AS rejectedCount
-     FROM (SELECT project_id, TRUE AS is_pending FROM pending_changes
-           UNION ALL SELECT project_id, FALSE FROM rejected_changes)
+    `SELECT project_id AS projectId, sum(pending) AS pendingCount, sum(rejected) AS rejectedCount
+     FROM (SELECT project_id, count(*) AS pending, 0 AS rejected FROM pending_changes GROUP BY 1
+           UNION ALL SELECT project_id, 0, count(*) FROM rejected_changes GROUP BY 1)
      GROUP BY project_id`,
     [],
   );

@@ -77,7 +77,7 @@ export class SyncEngine {
     return this.requestSync();
   }
 
-  /** Long polls and retries run only in the foreground. An edit is pushed in either state. */
+  /** Long polls run only in the foreground. Pushes and retries run in either state. */
   setIsForeground(isForeground: boolean): void {
     this.isForeground = isForeground;
     if (isForeground) void this.requestSync();
@@ -125,11 +125,11 @@ export class SyncEngine {
   private async waitForWork(): Promise<void> {
     this.waitController = new AbortController();
     const { signal } = this.waitController;
-    if (!this.isForeground || this.isSessionExpired()) {
-      await waitForAbort(signal);
-    } else if (this.failureCount > 0) {
+    if (this.failureCount > 0 && !this.isSessionExpired()) {
       await waitForAbort(signal, getRetryDelayMillis(this.failureCount));
       if (!signal.aborted) void this.requestSync();
+    } else if (!this.isForeground || this.isSessionExpired()) {
+      await waitForAbort(signal);
     } else {
       const hasMore = await pullPage({ ...this.context, signal }, POLL_WAIT_SECONDS);
       if (hasMore) void this.requestSync();

@@ -1,3 +1,5 @@
+import { createId } from '@Utils/ids';
+
 import { buildTask } from '../records';
 import { launchSyncedDevice } from './memoryServerSetUp';
 
@@ -96,6 +98,42 @@ describe('failures', () => {
     const times = server.requests.map(({ timeMillis }) => timeMillis);
     const delaySeconds = times.slice(1).map((time, index) => (time - times[index]) / 1000);
     expect(delaySeconds).toEqual([2, 4, 8, 16, 32, 64, 128, 256, 300, 300]);
+  });
+
+  test('a failed push is retried in the background too', async () => {
+    const { server, device, task } = await launchSyncedDevice();
+    server.isReachable = false;
+    await device.editRecord(task, { name: 'Rebar' });
+    await jest.advanceTimersByTimeAsync(1000);
+
+    server.isReachable = true;
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(await device.countPendingChanges()).toBe(0);
+  });
+
+  test('a refused receipt is taken back', async () => {
+    const { server, device, project } = await launchSyncedDevice();
+    const instruction = { type: 'instruction', id: createId() };
+    const issuedAt = new Date().toISOString();
+    const texts = { fromName: 'Site office', toName: 'Partner', subject: 'Keep gate B clear' };
+    await device.editRecord(instruction, {
+      ...texts,
+      projectId: project.id,
+      toId: server.user.id,
+      issuedAt,
+    });
+    await device.syncNow();
+    server.failures.set(`/instructions/${instruction.id}/receive`, {
+      status: 403,
+      code: 'forbidden',
+    });
+
+    await device.editRecord(instruction, { receivedAt: issuedAt });
+    await device.syncNow();
+
+    expect(await device.readRecord(instruction)).toMatchObject({ receivedAt: null });
+    expect(await device.readRejectedChanges()).toMatchObject([{ reason: 'forbidden' }]);
   });
 
   test('syncNow resets the backoff', async () => {

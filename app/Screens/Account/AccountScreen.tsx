@@ -1,7 +1,7 @@
 import { Banner } from '@Components/Banner';
-import { Card } from '@Components/Card';
 import { FormScrollView } from '@Components/FormScrollView';
 import { ListRow } from '@Components/ListRow';
+import { RowGroup } from '@Components/RowGroup';
 import { Screen } from '@Components/Screen';
 import { showToast } from '@Components/Toast';
 import { useConfirm } from '@Contexts/ConfirmProvider';
@@ -19,7 +19,6 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { DeleteAccountDialog } from './Components/DeleteAccountDialog';
 import { NameDialog } from './Components/NameDialog';
@@ -70,7 +69,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
             onPress={() => navigation.navigate('SignIn')}
           />
         )}
-        <Card style={styles.rows}>
+        <RowGroup>
           <ListRow
             icon={Pencil}
             title={t('account.changeName')}
@@ -88,8 +87,8 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
             subtitle={syncIndicator.label}
             onPress={() => navigation.navigate('Sync')}
           />
-        </Card>
-        <Card style={styles.rows}>
+        </RowGroup>
+        <RowGroup>
           <ListRow
             icon={LogOut}
             title={t('account.signOut.action')}
@@ -103,7 +102,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
             trailing={null}
             onPress={() => setDialog('deletion')}
           />
-        </Card>
+        </RowGroup>
       </FormScrollView>
       {dialog === 'name' && (
         <NameDialog displayName={user.displayName} onClose={() => setDialog(null)} />
@@ -118,5 +117,3 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ rows: { paddingVertical: 7 } });

@@ -89,16 +89,19 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
         {t('account.signIn.codeHint')}
       </AppText>
       <View style={styles.alternatives}>
-        <Button
-          isCompact
-          variant="secondary"
-          label={
-            seconds > 0 ? t('account.signIn.resendLater', { seconds }) : t('account.signIn.resend')
-          }
-          isDisabled={seconds > 0}
-          isBusy={resend.isBusy}
-          onPress={resendCode}
-        />
+        {seconds > 0 ? (
+          <AppText tone="secondaryText" style={styles.countdown}>
+            {t('account.signIn.resendLater', { seconds })}
+          </AppText>
+        ) : (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('account.signIn.resend')}
+            isBusy={resend.isBusy}
+            onPress={resendCode}
+          />
+        )}
         <Button variant="text" label={t('account.signIn.changeEmail')} onPress={onChangeEmail} />
       </View>
     </StepLayout>
@@ -107,5 +110,6 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
 
 const styles = StyleSheet.create({
   code: { minHeight: 64, fontSize: 28, letterSpacing: 10, textAlign: 'center' },
+  countdown: { paddingVertical: 12, textAlign: 'center' },
   alternatives: { gap: 4 },
 });

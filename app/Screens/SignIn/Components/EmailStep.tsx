@@ -1,6 +1,6 @@
-import { Card } from '@Components/Card';
 import { FormTextField } from '@Components/FormTextField';
 import { ListRow } from '@Components/ListRow';
+import { RowGroup } from '@Components/RowGroup';
 import { useLanguage } from '@Hooks/useLanguage';
 import { useRequest } from '@Hooks/useRequest';
 import { useUser, useWorkspaceState } from '@Stores/hooks/useWorkspaceState';
@@ -62,7 +62,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
         onSubmitEditing={() => sendCode()}
       />
       {isGuest && (
-        <Card>
+        <RowGroup>
           <ListRow icon={MonitorSmartphone} title={t('account.signIn.benefitDevices')} />
           <ListRow icon={Users} title={t('account.signIn.benefitTeam')} />
           {projectCount > 0 && (
@@ -71,7 +71,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
               title={t('account.signIn.benefitSites', { count: projectCount })}
             />
           )}
-        </Card>
+        </RowGroup>
       )}
     </StepLayout>
   );

@@ -5,10 +5,10 @@ import { createHttpClient } from '@Api/httpClient';
 import { requestCode, verifyCode } from '@Api/signInRequests';
 import { createMemoryTokenStorage } from '@Api/TokenStorage';
 import type { PushRecord } from '@Api/types';
+import { normalizeChanges } from '@Database/normalizeChanges';
 import { listSyncedFields } from '@Database/recordTables';
 import type { Change } from '@Types/changes';
 import { getToday } from '@Utils/dates';
-import { getFieldValue } from '@Utils/records';
 import { formatTimestamp } from '@Utils/timestamps';
 
 import { buildDemoSites } from './demoSites';
@@ -36,16 +36,17 @@ async function signIn(server: TestServer, role: keyof typeof DEMO_USERS): Promis
   return api;
 }
 
-function toPushRecord({ type, id, fields }: Change): PushRecord {
-  return {
-    type,
-    id,
-    projectId: 'projectId' in fields ? (fields.projectId ?? null) : id,
-    fields: Object.fromEntries(
-      listSyncedFields(type).map((field) => [field, getFieldValue(fields, field)]),
-    ),
-    timestamp: formatTimestamp({ millis: Date.now(), counter: 0, deviceId: '000000000000' }),
-  };
+function buildPushRecords(changes: readonly Change[]): PushRecord[] {
+  const timestamp = formatTimestamp({ millis: Date.now(), counter: 0, deviceId: '000000000000' });
+  return [...normalizeChanges(changes)].flatMap(([type, valuesById]) =>
+    [...valuesById].map(([id, values]) => ({
+      type,
+      id,
+      projectId: type === 'project' ? id : (values.projectId as string | null),
+      fields: Object.fromEntries(listSyncedFields(type).map((field) => [field, values[field]])),
+      timestamp,
+    })),
+  );
 }
 
 async function seedAccounts(server: TestServer): Promise<void> {
@@ -54,7 +55,7 @@ async function seedAccounts(server: TestServer): Promise<void> {
   if (records.some(({ type, record }) => type === 'project' && !record.deleted)) return;
 
   const changes = buildDemoSites(getToday());
-  const { results } = await ownerApi.pushRecords('push', { records: changes.map(toPushRecord) });
+  const { results } = await ownerApi.pushRecords('push', { records: buildPushRecords(changes) });
   const rejection = results.find(({ status }) => status === 'rejected');
   if (rejection) throw new Error(`A demo record was rejected: ${JSON.stringify(rejection)}.`);
   await ownerApi.purchasePlan({ planId: 'paid' });

@@ -6,11 +6,15 @@ import { dragBar, expectBarDates } from './support/gantt';
 import { createEmail, signIn, test } from './support/serverFixtures';
 import { getSiteCard } from './support/sites';
 
-/** Keeps the app's own files available offline, as an installed app's are. */
-async function installApp(page: Page, baseUrl: string) {
-  await page
-    .context()
-    .route(`${baseUrl}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+/** A browser must fetch the app's own files, so only the server stays unreachable meanwhile. */
+async function relaunchOffline(page: Page, apiUrl: string) {
+  const context = page.context();
+  await context.route(`${apiUrl}/**`, (route) => route.abort('internetdisconnected'));
+  await context.setOffline(false);
+  await page.reload();
+  await expect(page.getByTestId('gantt-chart')).toBeVisible();
+  await context.setOffline(true);
+  await context.unrouteAll();
 }
 
 async function openGantt(page: Page, projectId: string) {
@@ -21,19 +25,18 @@ async function openGantt(page: Page, projectId: string) {
 test(
   'an offline edit survives a relaunch, and syncs when the network returns',
   { tag: '@acceptance-4' },
-  async ({ page, secondPage, context, server, baseURL }) => {
+  async ({ page, secondPage, context, server }) => {
     const project = buildProject();
     const email = createEmail();
     await launchApp(page, { records: [project, buildTask(project)] });
     await signIn(page, server, { email, name: 'Sato' });
-    await installApp(page, baseURL);
     await openGantt(page, project.id);
     await expect(page.getByRole('img', { name: 'Synced' })).toBeVisible();
 
     await context.setOffline(true);
     await dragBar(page, 'Formwork', 2);
     await expect(page.getByRole('img', { name: '1 change waiting' })).toBeVisible();
-    await page.reload();
+    await relaunchOffline(page, server.apiUrl);
     await expectBarDates(page, 'Formwork', '20 – 26 Jan');
     await expect(page.getByRole('img', { name: '1 change waiting' })).toBeVisible();
     await context.setOffline(false);

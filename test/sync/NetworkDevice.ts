@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 
 import { createHttpClient } from '@Api/httpClient';
 import axios, { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from 'axios';
@@ -32,6 +33,8 @@ export class NetworkDevice extends TestDevice {
 
   constructor(private readonly server: TestServer) {
     super(createHttpClient(server.apiUrl));
+    // Reusing a socket that the server has just closed would fail a request at random.
+    this.services.httpClient.defaults.httpAgent = new Agent({ keepAlive: false });
     this.services.httpClient.defaults.adapter = (config) =>
       this.interceptor(config, axios.getAdapter('http'));
   }

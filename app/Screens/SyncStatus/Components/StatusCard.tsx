@@ -1,11 +1,10 @@
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { RADIUS, SPACING } from '@Constants/theme';
-import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useSyncIndicator } from '@Hooks/useSyncIndicator';
 import { useTheme } from '@Hooks/useTheme';
+import { useFormatInstant } from '@Screens/Instructions/hooks/useFormatInstant';
 import { useLastSyncedAt, useSyncSummary } from '@Stores/hooks/useSync';
-import { toLocalIsoDate } from '@Utils/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 export function StatusCard(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDate, formatTime } = useDateFormatter();
+  const formatInstant = useFormatInstant();
   const { state, label, icon: Icon, tone } = useSyncIndicator();
   const { failure } = useSyncSummary();
   const lastSyncedAt = useLastSyncedAt();
@@ -31,10 +30,7 @@ export function StatusCard(): ReactElement {
           </AppText>
           <AppText variant="caption" tone="secondaryText">
             {lastSyncedAt
-              ? t('sync.lastSynced', {
-                  date: formatDate(toLocalIsoDate(new Date(lastSyncedAt))),
-                  time: formatTime(lastSyncedAt),
-                })
+              ? t('sync.lastSynced', { time: formatInstant(lastSyncedAt) })
               : t('sync.neverSynced')}
           </AppText>
         </View>

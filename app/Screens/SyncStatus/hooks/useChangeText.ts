@@ -1,7 +1,7 @@
 import { useDateFormatter } from '@Hooks/useDateFormatter';
+import { useFormatInstant } from '@Screens/Instructions/hooks/useFormatInstant';
 import type { Weather } from '@Types/records';
 import type { ChangeSummary } from '@Types/sync';
-import { toLocalIsoDate } from '@Utils/dates';
 import { useTranslation } from 'react-i18next';
 
 interface ChangeText {
@@ -60,7 +60,8 @@ function isFieldShown({ action, title, fields }: ChangeSummary, field: ShownFiel
 /** Puts a change into the user's words. */
 export function useChangeText(summary: ChangeSummary): ChangeText {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useDateFormatter();
+  const { formatDate } = useDateFormatter();
+  const formatInstant = useFormatInstant();
   const { type, title, projectName, fields } = summary;
 
   function formatValue(field: ShownField): string {
@@ -73,7 +74,7 @@ export function useChangeText(summary: ChangeSummary): ChangeText {
       case 'date':
         return formatDate(text, 'weekdayDayMonthYear');
       case 'instant':
-        return `${formatDate(toLocalIsoDate(new Date(text)))} ${formatTime(text)}`;
+        return formatInstant(text);
       case 'days':
         return t('common.dayCount', { count: Number(value) });
       case 'percent':
@@ -81,7 +82,7 @@ export function useChangeText(summary: ChangeSummary): ChangeText {
       case 'celsius':
         return `${text} °C`;
       case 'weather':
-        return t(`dailyReports.weather.${value as Weather}`, text);
+        return t(`dailyReports.weather.${value as Weather}`);
       case 'boolean':
         return t(value ? 'sync.yes' : 'sync.no');
     }

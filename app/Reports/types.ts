@@ -34,8 +34,8 @@ export interface DailyReportDetail extends DailyReport {
   entries: readonly ReportEntry[];
 }
 
-/** A project's records within a date range, oldest first. */
-export interface PeriodRecords {
+/** A project's dated records, oldest first. */
+export interface DatedRecords {
   dailyReports: readonly DailyReportDetail[];
   instructions: readonly Instruction[];
 }
@@ -43,7 +43,7 @@ export interface PeriodRecords {
 export interface ReportInput {
   data: ProjectData;
   /** The records within `options.range`. */
-  records: PeriodRecords;
+  records: DatedRecords;
   options: ReportOptions;
   today: IsoDate;
   language: Language;
@@ -58,6 +58,14 @@ export interface PrintDocument {
   width: number;
   /** The paper's height in points. */
   height: number;
+}
+
+export interface CsvInput extends Pick<ReportInput, 'data' | 'today' | 't'> {
+  range: DateRange;
+  /** The records within `range`. */
+  records: DatedRecords;
+  /** That of the device's region, which a spreadsheet follows in any language. */
+  decimalSeparator: string;
 }
 
 export interface CsvFile {

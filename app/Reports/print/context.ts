@@ -1,0 +1,38 @@
+import { getSchedule, type Schedule } from '@Scheduling/index';
+import { createDateFormatter, type DateFormatter } from '@Utils/dateFormatter';
+
+import { type GetTaskDetail, indexTaskDetails } from '../taskDetails';
+import type { ReportInput } from '../types';
+
+export interface PrintContext extends ReportInput, DateFormatter {
+  schedule: Schedule;
+  getTaskDetail: GetTaskDetail;
+  /** The category that colours the bars; undefined when no task has one. */
+  colorSource?: 'workType' | 'group';
+}
+
+/** Returns the markup between a page's title block and its footer. */
+export type DrawPageBody = () => string;
+
+export function createPrintContext(input: ReportInput): PrintContext {
+  const schedule = getSchedule(input.data);
+  const getTaskDetail = indexTaskDetails(input.data);
+  const formatter = createDateFormatter(input.language);
+  // Thousands of rows share a few hundred dates, and formatting one costs more than its row.
+  const formattedDates = new Map<string, string>();
+  return {
+    ...input,
+    ...formatter,
+    schedule,
+    getTaskDetail,
+    colorSource: (['workType', 'group'] as const).find((type) =>
+      schedule.rows.some((row) => getTaskDetail(row)[type]),
+    ),
+    formatDate: (date, style) => {
+      const key = `${date} ${style}`;
+      const text = formattedDates.get(key) ?? formatter.formatDate(date, style);
+      formattedDates.set(key, text);
+      return text;
+    },
+  };
+}

@@ -16,6 +16,7 @@ import { NewProjectScreen } from '@Screens/NewProject/NewProjectScreen';
 import { PlanScreen } from '@Screens/Plan/PlanScreen';
 import { ProjectCalendarScreen } from '@Screens/ProjectCalendar/ProjectCalendarScreen';
 import { ProjectSettingsScreen } from '@Screens/ProjectSettings/ProjectSettingsScreen';
+import { ProjectStatusScreen } from '@Screens/ProjectStatus/ProjectStatusScreen';
 import { ProjectTodosScreen } from '@Screens/ProjectTodos/ProjectTodosScreen';
 import { ReportScreen } from '@Screens/Report/ReportScreen';
 import { SignInScreen } from '@Screens/SignIn/SignInScreen';
@@ -55,6 +56,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="NewInstruction" component={NewInstructionScreen} />
       <Stack.Screen name="ProjectTodos" component={ProjectTodosScreen} />
       <Stack.Screen name="TodoEditor" component={TodoEditorScreen} />
+      <Stack.Screen name="ProjectStatus" component={ProjectStatusScreen} />
       <Stack.Screen name="Workload" component={WorkloadScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />

@@ -30,6 +30,7 @@ export type StackParamList = {
   ProjectTodos: ProjectParams;
   /** Without `itemId`, a new item. */
   TodoEditor: (Partial<ProjectParams> & { type?: 'todo' | 'memo'; itemId?: string }) | undefined;
+  ProjectStatus: ProjectParams;
   Workload: ProjectParams;
   Report: ProjectParams;
   Members: ProjectParams;

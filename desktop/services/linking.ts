@@ -18,6 +18,7 @@ export const linking: LinkingOptions<StackParamList> = {
       NewInstruction: 'sites/:projectId/new-instruction',
       InstructionDetail: 'sites/:projectId/instructions/:instructionId',
       ProjectTodos: 'sites/:projectId/todos',
+      ProjectStatus: 'sites/:projectId/status',
       Workload: 'sites/:projectId/workload',
       Report: 'sites/:projectId/report',
       Members: 'sites/:projectId/members',

@@ -12,6 +12,7 @@ import projectSettings from './projectSettings.json';
 import report from './report.json';
 import settings from './settings.json';
 import sites from './sites.json';
+import status from './status.json';
 import sync from './sync.json';
 import taskEditor from './taskEditor.json';
 import today from './today.json';
@@ -33,6 +34,7 @@ export const ja = {
   report,
   settings,
   sites,
+  status,
   sync,
   taskEditor,
   today,

@@ -1,0 +1,6 @@
+import { Screen } from '@Components/Screen';
+import type { ReactElement } from 'react';
+
+export function ProjectStatusScreen(): ReactElement {
+  return <Screen title="ProjectStatus" />;
+}

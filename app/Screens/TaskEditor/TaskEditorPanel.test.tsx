@@ -152,6 +152,15 @@ describe('fields', () => {
   });
 });
 
+test('a save does not make the covered Sites screen recompute its summary', async () => {
+  const { connection } = await openEditor(formwork);
+
+  await enterText('Duration (working days)', '7');
+  await pressControl('Save');
+
+  expect(await connection.getAllAsync('SELECT key FROM schedule_cache', [])).toEqual([]);
+});
+
 describe('assignees', () => {
   test('a typed name is saved with its hours', async () => {
     const { readRecords } = await openEditor(formwork);

@@ -1,8 +1,8 @@
 import type { HttpClient } from '@Api/httpClient';
+import { applyChanges } from '@Database/applyChanges';
 import { selectStoredRecords } from '@Database/records';
 import { selectRejectedChanges } from '@Database/rejectedChanges';
 import type { SessionServices } from '@Stores/account';
-import { commitChanges } from '@Stores/edits';
 import { loadProjectData } from '@Stores/projectData';
 import { createSession, type Session } from '@Stores/session';
 import { selectStoredStatus, sumChangeCounts } from '@Sync/syncStatus';
@@ -71,7 +71,7 @@ export class TestDevice {
   }
 
   commitChanges(...changes: Change[]) {
-    return commitChanges(this.workspace, changes);
+    return this.workspace.database.write((transaction) => applyChanges(transaction, changes));
   }
 
   editRecord<Type extends RecordType>(

@@ -1,3 +1,5 @@
+import { applyChanges } from '@Database/applyChanges';
+import { preserveUnseenText } from '@Database/textConflicts';
 import { addDependency, computeSchedule, dragTask } from '@Scheduling/index';
 import { editSchedule, revertLastStep } from '@Stores/edits';
 import { dismissTextConflict } from '@Stores/syncActions';
@@ -128,6 +130,20 @@ describe('a memo', () => {
       'Crane at 8',
       'Crane at 9',
     ]);
+  });
+
+  test('that arrives while a form is open is kept when the form is saved', async () => {
+    const { owner, member, formwork } = await launchTeam();
+    await owner.editRecord(formwork, { memo: 'Crane at 8' });
+    await syncDevices(owner, member);
+
+    await member.workspace.database.write(async (transaction) => {
+      await preserveUnseenText(transaction, formwork, '');
+      await applyChanges(transaction, [{ ...formwork, fields: { memo: 'Crane at 9' } }]);
+    });
+    await member.syncNow();
+
+    expect(await member.readRecords('textConflict')).toMatchObject([{ text: 'Crane at 8' }]);
   });
 
   test('loses its overwritten text on every device once that is dismissed', async () => {

@@ -46,6 +46,7 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<Type> } = {
       ownerId: SERVER_OWNED,
       ownerPlan: SERVER_OWNED,
       ownerPlanExpiresAt: SERVER_OWNED,
+      isBeyondFreeLimit: { ...DEFAULT_FALSE, isServerOwned: true },
     },
   },
   membership: {

@@ -1,10 +1,9 @@
-import { showToast } from '@Components/Toast';
 import { useNavigation } from '@react-navigation/native';
 import { canAddProject, hasPaidPlan, type PaidFeature } from '@Stores/access';
 import { useWorkspaceState } from '@Stores/hooks/useWorkspaceState';
-import type { Role } from '@Types/records';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { type ExplainLimit, useExplainLimit } from './useExplainLimit';
 
 export interface PlanGate {
   isPaid: boolean;
@@ -12,12 +11,11 @@ export interface PlanGate {
   requireFeature: (feature: PaidFeature) => boolean;
   /** Returns true when another project may be added; otherwise opens the Plan screen. */
   requireProjectQuota: () => boolean;
-  /** Opens the Plan screen for an owner or guest, and tells a member to ask the owner. */
-  explainLimit: (limit: 'projectLimit' | 'rowLimit', role: Role) => void;
+  explainLimit: ExplainLimit;
 }
 
 export function usePlanGate(): PlanGate {
-  const { t } = useTranslation();
+  const explainLimit = useExplainLimit();
   const navigation = useNavigation();
   const isPaid = useWorkspaceState(hasPaidPlan);
   const hasProjectQuota = useWorkspaceState(canAddProject);
@@ -33,11 +31,8 @@ export function usePlanGate(): PlanGate {
         if (!hasProjectQuota) navigation.navigate('Plan', { reason: 'projectLimit' });
         return hasProjectQuota;
       },
-      explainLimit: (limit, role) => {
-        if (role === 'owner') navigation.navigate('Plan', { reason: limit });
-        else showToast({ message: t('common.askOwnerToUpgrade'), isError: true });
-      },
+      explainLimit,
     }),
-    [hasProjectQuota, isPaid, navigation, t],
+    [explainLimit, hasProjectQuota, isPaid, navigation],
   );
 }

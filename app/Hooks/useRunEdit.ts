@@ -1,10 +1,13 @@
 import { showToast } from '@Components/Toast';
 import { useServices } from '@Contexts/RuntimeContext';
 import { useWorkspace } from '@Contexts/WorkspaceContext';
+import { PlanLimitError } from '@Stores/editRules';
 import type { Workspace } from '@Stores/workspace';
 import { EditError } from '@Types/EditError';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { useExplainLimit } from './useExplainLimit';
 
 /** Resolves to true when `edit` was saved. Otherwise the user has been told why it was not. */
 export type RunEdit = (edit: (workspace: Workspace) => Promise<unknown>) => Promise<boolean>;
@@ -13,6 +16,7 @@ export function useRunEdit(): RunEdit {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const { reportError } = useServices();
+  const explainLimit = useExplainLimit();
 
   return useCallback(
     async (edit) => {
@@ -20,7 +24,9 @@ export function useRunEdit(): RunEdit {
         await edit(workspace);
         return true;
       } catch (error) {
-        if (error instanceof EditError) {
+        if (error instanceof PlanLimitError) {
+          explainLimit(error.limit, error.role);
+        } else if (error instanceof EditError) {
           showToast({ message: t(`common.editErrors.${error.code}`), isError: true });
         } else {
           reportError(error);
@@ -29,6 +35,6 @@ export function useRunEdit(): RunEdit {
         return false;
       }
     },
-    [reportError, t, workspace],
+    [explainLimit, reportError, t, workspace],
   );
 }

@@ -3,6 +3,7 @@ import { useServices } from '@Contexts/RuntimeContext';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useTheme } from '@Hooks/useTheme';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { usePlanExpiry } from '@Stores/hooks/usePlanExpiry';
 import { type ReactElement, useMemo } from 'react';
 
 import { navigationRef } from './navigationRef';
@@ -19,6 +20,7 @@ export function AppNavigation(): ReactElement {
     }),
     [colors, isDark],
   );
+  usePlanExpiry();
 
   function updateOrientation(): void {
     const isGantt = navigationRef.getCurrentRoute()?.name === 'Gantt';

@@ -1,4 +1,4 @@
-// Decides what roles and plans allow.
+// Decides what roles and plans allow. editRules.ts enforces it.
 import type { IsoDateTime } from '@Types/dates';
 import type { Feature, Plan, Project, Role } from '@Types/records';
 import { compareText } from '@Utils/collections';
@@ -37,6 +37,15 @@ export function hasPaidPlan({ user }: AccessState): boolean {
   return user !== null && isPlanActive(user.plan, user.planExpiresAt);
 }
 
+/** Returns the epoch milliseconds at which the next known plan expires, or Infinity. */
+export function getNextPlanExpiry({ user, projects }: AccessState): number {
+  const ownerExpiries = [...projects.values()].map((project) => project.ownerPlanExpiresAt);
+  const futureMillis = [user?.planExpiresAt, ...ownerExpiries]
+    .flatMap((expiresAt) => (expiresAt ? Date.parse(expiresAt) : []))
+    .filter((millis) => millis > Date.now());
+  return Math.min(...futureMillis);
+}
+
 function isOwnedByUser({ user }: AccessState, project: Project): boolean {
   return project.ownerId === null || project.ownerId === user?.id;
 }
@@ -65,18 +74,21 @@ export function getRole(state: AccessState, project: Project): Role {
   return membership?.role ?? 'viewer';
 }
 
+/** Only the owner's devices hold all of the owner's projects; a member relies on the server. */
+function isBeyondFreeLimit(state: AccessState, project: Project): boolean {
+  if (!isOwnedByUser(state, project)) return project.isBeyondFreeLimit;
+  return listOwnedProjects(state).findIndex(({ id }) => id === project.id) >= FREE_PROJECT_LIMIT;
+}
+
 export function getProjectAccess(state: AccessState, project: Project): ProjectAccess {
   const role = getRole(state, project);
   const isPaid = isOwnedByUser(state, project)
     ? hasPaidPlan(state)
     : isPlanActive(project.ownerPlan, project.ownerPlanExpiresAt);
-  const isOverLimit =
-    !isPaid &&
-    listOwnedProjects(state).findIndex(({ id }) => id === project.id) >= FREE_PROJECT_LIMIT;
 
   let readOnlyReason: ProjectAccess['readOnlyReason'] = null;
   if (role === 'viewer') readOnlyReason = 'viewer';
-  else if (isOverLimit) readOnlyReason = 'projectLimit';
+  else if (!isPaid && isBeyondFreeLimit(state, project)) readOnlyReason = 'projectLimit';
 
   const rowLimit = isPaid ? Infinity : FREE_ROW_LIMIT;
   return { role, readOnlyReason, canEdit: readOnlyReason === null, rowLimit };

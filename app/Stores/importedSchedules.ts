@@ -2,7 +2,6 @@ import { keepExistingDates } from '@Import/fit/keepExistingDates';
 import type { ImportedCategory, ImportedSchedule } from '@Import/types';
 import { getSchedule, ORDER_STEP, withPropagation } from '@Scheduling/index';
 import type { Change } from '@Types/changes';
-import { EditError } from '@Types/EditError';
 import type { ProjectData } from '@Types/projectData';
 import type { Category } from '@Types/records';
 import { createId, deriveCalendarExceptionId } from '@Utils/ids';
@@ -10,7 +9,6 @@ import { suggestAccent } from '@Utils/suggestAccent';
 import { normalizeText } from '@Utils/text';
 import type { TFunction } from 'i18next';
 
-import { getProjectAccess } from './access';
 import type { CategoryType } from './categories';
 import { editSchedule } from './edits';
 import { buildProjectChanges, type ProjectValues } from './projects';
@@ -132,22 +130,22 @@ export async function appendImportedSchedule(
   projectId: string,
   schedule: ImportedSchedule,
 ): Promise<string | undefined> {
-  const edit = await editSchedule(workspace, projectId, (data) => {
-    const { readOnlyReason } = getProjectAccess(workspace.store.getState(), data.project);
-    if (readOnlyReason) {
-      const code = readOnlyReason === 'viewer' ? 'readOnlyRole' : 'planProjectLimit';
-      throw new EditError(code, `Project ${projectId} is read-only: ${readOnlyReason}.`);
-    }
-    const calendarChanges = buildCalendarChanges(projectId, schedule);
-    const recordChanges = buildRecordChanges(projectId, schedule, data);
-    return {
-      firstTaskId: recordChanges.find(({ type }) => type === 'task')?.id,
-      changes: withPropagation(data, [
-        ...calendarChanges,
-        ...keepExistingDates(data, calendarChanges),
-        ...recordChanges,
-      ]),
-    };
-  });
+  const edit = await editSchedule(
+    workspace,
+    projectId,
+    (data) => {
+      const calendarChanges = buildCalendarChanges(projectId, schedule);
+      const recordChanges = buildRecordChanges(projectId, schedule, data);
+      return {
+        firstTaskId: recordChanges.find(({ type }) => type === 'task')?.id,
+        changes: withPropagation(data, [
+          ...calendarChanges,
+          ...keepExistingDates(data, calendarChanges),
+          ...recordChanges,
+        ]),
+      };
+    },
+    'import',
+  );
   return edit.firstTaskId;
 }

@@ -8,7 +8,6 @@ import { getInstructionStatus } from '@Utils/instructionStatus';
 
 import { getProjectAccess } from './access';
 import { commitChanges } from './edits';
-import { requireEditAccess } from './requireEditAccess';
 import type { Workspace } from './workspace';
 import type { WorkspaceState } from './workspaceState';
 
@@ -50,7 +49,6 @@ export async function issueInstruction(
   workspace: Workspace,
   instruction: NewInstruction,
 ): Promise<void> {
-  requireEditAccess(workspace, instruction.projectId);
   const fromId = workspace.store.getState().user?.id ?? null;
   const fields = { ...instruction, fromId, issuedAt: new Date().toISOString(), deleted: false };
   await commitChanges(workspace, [{ type: 'instruction', id: createId(), fields }]);

@@ -1,5 +1,4 @@
 import { PRESET_DEFINITIONS, WORK_TYPE_COLORS } from '@Constants/industryPresets';
-import { applyChanges } from '@Database/applyChanges';
 import { ORDER_STEP } from '@Scheduling/index';
 import type { Change } from '@Types/changes';
 import { EditError } from '@Types/EditError';
@@ -7,7 +6,7 @@ import type { Project } from '@Types/records';
 import { createId } from '@Utils/ids';
 import type { TFunction } from 'i18next';
 
-import { canAddProject, FREE_PROJECT_LIMIT, getRole } from './access';
+import { getRole } from './access';
 import { commitChanges } from './edits';
 import { requireEditAccess } from './requireEditAccess';
 import type { Workspace } from './workspace';
@@ -48,16 +47,11 @@ export function buildProjectChanges(
 }
 
 /** Commits the `changes` that make up one new project. Throws at the plan's project limit. */
-export function createProject(workspace: Workspace, changes: readonly Change[]): Promise<void> {
-  return workspace.database.write(async (transaction) => {
-    if (!canAddProject(workspace.store.getState())) {
-      throw new EditError(
-        'planProjectLimit',
-        `The user owns ${FREE_PROJECT_LIMIT} or more projects.`,
-      );
-    }
-    await applyChanges(transaction, changes);
-  });
+export async function createProject(
+  workspace: Workspace,
+  changes: readonly Change[],
+): Promise<void> {
+  await commitChanges(workspace, changes);
 }
 
 export async function updateProject(

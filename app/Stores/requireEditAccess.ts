@@ -1,6 +1,7 @@
 import { EditError } from '@Types/EditError';
 
 import { getProjectAccess, type ProjectAccess } from './access';
+import { createReadOnlyError } from './editRules';
 import type { Workspace } from './workspace';
 
 /** Returns the user's access to the project, or throws when it allows no edit. */
@@ -10,8 +11,5 @@ export function requireEditAccess({ store }: Workspace, projectId: string): Proj
   if (!project) throw new EditError('recordMissing', `No project has id ${projectId}.`);
   const access = getProjectAccess(state, project);
   if (access.canEdit) return access;
-  throw new EditError(
-    access.readOnlyReason === 'viewer' ? 'readOnlyRole' : 'planProjectLimit',
-    `Project ${projectId} is read-only: ${access.readOnlyReason}.`,
-  );
+  throw createReadOnlyError(projectId, access.role);
 }

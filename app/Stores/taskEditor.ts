@@ -12,7 +12,6 @@ import type { ProjectData } from '@Types/projectData';
 import { createId } from '@Utils/ids';
 
 import { editSchedule } from './edits';
-import { requireEditAccess } from './requireEditAccess';
 import type { Workspace } from './workspace';
 
 export interface TaskPreview {
@@ -41,7 +40,6 @@ export async function commitTaskEdit(
   edit: TaskEdit,
 ): Promise<void> {
   await editSchedule(workspace, projectId, (data) => {
-    requireEditAccess(workspace, projectId);
     return saveTask(data, edit);
   });
 }
@@ -57,10 +55,6 @@ export async function commitAsNewTask(
   edit: TaskEdit,
 ): Promise<void> {
   await editSchedule(workspace, projectId, (data) => {
-    const { rowLimit } = requireEditAccess(workspace, projectId);
-    if (data.tasks.length >= rowLimit) {
-      throw new EditError('planRowLimit', `Project ${projectId} has reached rowLimit ${rowLimit}.`);
-    }
     const { rowsByTaskId } = getSchedule(data);
     const predecessors = edit.predecessors?.edited.filter(({ fromTaskId }) =>
       rowsByTaskId.has(fromTaskId),

@@ -1,11 +1,10 @@
-import { applyChanges } from '@Database/applyChanges';
 import { selectTodoItem, type TodoItem } from '@Database/todos';
 import type { Change } from '@Types/changes';
 import { EditError } from '@Types/EditError';
 import type { Todo } from '@Types/records';
 import { createId } from '@Utils/ids';
 
-import { commitChanges } from './edits';
+import { applyEdit, commitChanges } from './edits';
 import type { Workspace } from './workspace';
 
 export type { TodoItem, TodoItems } from '@Database/todos';
@@ -47,7 +46,7 @@ export function updateTodoItem(
     if (!(await selectTodoItem(transaction.sql, item.type, item.record.id))) {
       throw new EditError('recordMissing', `No ${item.type} has id ${item.record.id}.`);
     }
-    await applyChanges(transaction, [buildUpdate(item, values)]);
+    await applyEdit(workspace, transaction, [buildUpdate(item, values)]);
   });
 }
 

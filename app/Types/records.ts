@@ -57,6 +57,8 @@ export interface Project extends BaseRecord {
   ownerPlan: Plan | null;
   /** Written by the server. */
   ownerPlanExpiresAt: IsoDateTime | null;
+  /** Written by the server, on any plan: the project is not among its owner's three oldest. */
+  isBeyondFreeLimit: boolean;
 }
 
 /** A holiday, or with `isWorking` an extra working date. Its id derives from project and date. */

@@ -25,6 +25,7 @@ function buildProject(plan: SitePlan, siteIndex: number, today: IsoDate): Projec
     ownerId: null,
     ownerPlan: null,
     ownerPlanExpiresAt: null,
+    isBeyondFreeLimit: false,
     deleted: false,
   };
 }

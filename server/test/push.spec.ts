@@ -44,6 +44,7 @@ describe('creation', () => {
       ownerId: owner.user.id,
       ownerPlan: 'free',
       ownerPlanExpiresAt: null,
+      isBeyondFreeLimit: false,
     };
     expect(results[0].current.record).toEqual(expected);
     expect(records).toMatchObject([
@@ -115,6 +116,7 @@ describe('bad records', () => {
     ['start', '2027-02-30'],
     ['start', '2100-01-01'],
     ['progress', 101],
+    ['order', 1.5],
     ['durationDays', 2 ** 40],
     ['name', null],
     ['name', 'a\0b'],

@@ -70,6 +70,7 @@ export class TestDevice {
     return events;
   }
 
+  /** Skips the app's role and plan checks, so that a test can reach the server's. */
   commitChanges(...changes: Change[]) {
     return this.workspace.database.write((transaction) => applyChanges(transaction, changes));
   }

@@ -1,4 +1,5 @@
 import { CREATE_RECORD_TABLES } from './001-create-record-tables';
+import { ADD_FREE_LIMIT_FLAG } from './002-add-free-limit-flag';
 
 /** Append only: a released migration is never edited. */
-export const MIGRATIONS: readonly string[] = [CREATE_RECORD_TABLES];
+export const MIGRATIONS: readonly string[] = [CREATE_RECORD_TABLES, ADD_FREE_LIMIT_FLAG];

@@ -12,7 +12,7 @@ import { getToday } from '@Utils/dates';
 import { deriveDailyReportId, deriveReportEntryId } from '@Utils/ids';
 import { parseNumber } from '@Utils/parseNumber';
 
-import { editSchedule } from '../edits';
+import { applyEdit, editSchedule } from '../edits';
 import { requireEditAccess } from '../requireEditAccess';
 import type { Workspace } from '../workspace';
 import { listDraftTaskIds, toFormValues } from './drafts';
@@ -113,11 +113,10 @@ export async function saveDailyReport(
 /** Deletes the report with its entries and draft. Tasks keep their progress. */
 export function deleteDailyReport(workspace: Workspace, key: ReportKey): Promise<void> {
   return workspace.database.write(async (transaction) => {
-    requireEditAccess(workspace, key.projectId);
     const reportId = deriveDailyReportId(key.projectId, key.date);
     const entries = await selectReportEntries(transaction.sql, [reportId]);
     const fields = { deleted: true };
-    await applyChanges(transaction, [
+    await applyEdit(workspace, transaction, [
       { type: 'dailyReport', id: reportId, fields },
       ...entries.map(({ id }): Change => ({ type: 'reportEntry', id, fields })),
     ]);

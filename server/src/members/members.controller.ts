@@ -46,7 +46,7 @@ export class MembersController {
     @Param({ schema: idParamsSchema }) { id }: IdParams,
     @Body({ schema: transferRequestSchema }) body: TransferRequest,
   ): Promise<void> {
-    return this.members.transferOwnership(user.id, id, body.memberId);
+    return this.members.transferOwnership(user, id, body.memberId);
   }
 
   @Post('projects/:id/leave')

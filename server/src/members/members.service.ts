@@ -6,6 +6,8 @@ import { RecordsRepository } from '../records/records.repository.js';
 import { assignValues, type Stored } from '../records/stored-record.js';
 import { getOwnerFields } from '../records/user-fields.js';
 import { UsersRepository } from '../users/users.repository.js';
+import type { User } from '../users/users.schemas.js';
+import { UsersService } from '../users/users.service.js';
 import type { MemberUpdate } from './members.schemas.js';
 import { ProjectAccessService } from './project-access.service.js';
 
@@ -13,6 +15,7 @@ import { ProjectAccessService } from './project-access.service.js';
 export class MembersService {
   constructor(
     private readonly access: ProjectAccessService,
+    private readonly accounts: UsersService,
     private readonly database: DatabaseService,
     private readonly records: RecordsRepository,
     private readonly users: UsersRepository,
@@ -43,12 +46,19 @@ export class MembersService {
     });
   }
 
-  transferOwnership(userId: string, projectId: string, memberId: string): Promise<void> {
+  async transferOwnership(owner: User, projectId: string, memberId: string): Promise<void> {
+    const newOwner = await this.replaceOwner(owner, projectId, memberId);
+    await this.accounts.markProjectsBeyondFreeLimit(newOwner);
+    await this.accounts.markProjectsBeyondFreeLimit(owner);
+  }
+
+  /** Returns the new owner. */
+  private replaceOwner(owner: User, projectId: string, memberId: string): Promise<User> {
     return this.database.runTransaction(async () => {
-      const { caller, memberships } = await this.access.lockAsOwner(userId, projectId);
+      const { caller, memberships } = await this.access.lockAsOwner(owner.id, projectId);
       const target = memberships.find(({ values }) => values.id === memberId);
       if (!target) throw new ApiError('not_found', `The project has no membership ${memberId}`);
-      if (target === caller) return;
+      if (target === caller) return owner;
       if (target.values.status !== 'active' || !target.values.userId) {
         throw new ApiError(
           'member_not_active',
@@ -64,6 +74,7 @@ export class MembersService {
         assignValues(caller, { role: 'editor' }),
         assignValues(target, { role: 'owner' }),
       ]);
+      return newOwner;
     });
   }
 

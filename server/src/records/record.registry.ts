@@ -34,8 +34,8 @@ const RECORD_OPTIONS: { [Type in RecordType]: RecordOptions<RecordMap[Type]> } =
   project: {
     table: 'projects',
     scopeColumn: 'id',
-    defaults: { location: null, requiredReportFields: [] },
-    serverFields: ['ownerId', 'ownerPlan', 'ownerPlanExpiresAt'],
+    defaults: { location: null, requiredReportFields: [], isBeyondFreeLimit: false },
+    serverFields: ['ownerId', 'ownerPlan', 'ownerPlanExpiresAt', 'isBeyondFreeLimit'],
   },
   membership: {
     table: 'memberships',

@@ -19,7 +19,7 @@ const progress = z.int().min(0).max(100);
 const base = { id: idSchema, deleted: z.boolean() };
 const inProject = { ...base, projectId: idSchema };
 const inProjectOrGlobal = { ...base, projectId: idSchema.nullable() };
-const category = z.object({ ...inProject, name: textSchema, color, order: z.number() });
+const category = z.object({ ...inProject, name: textSchema, color, order: z.int() });
 
 /** The fields of each record type. A field is stored in the column of its snake_case name. */
 export const RECORD_SCHEMAS = {
@@ -44,6 +44,7 @@ export const RECORD_SCHEMAS = {
     ownerId: idSchema.nullable(),
     ownerPlan: planSchema.nullable(),
     ownerPlanExpiresAt: dateTimeSchema.nullable(),
+    isBeyondFreeLimit: z.boolean(),
   }),
   membership: z.object({
     ...inProject,
@@ -65,7 +66,7 @@ export const RECORD_SCHEMAS = {
   task: z.object({
     ...inProject,
     parentId: idSchema.nullable(),
-    order: z.number(),
+    order: z.int(),
     name: textSchema,
     start: dateSchema,
     propagatedStart: dateSchema.nullable(),

@@ -9,6 +9,7 @@ import { RecordsRepository } from '../records/records.repository.js';
 import { ScopesRepository } from '../records/scopes.repository.js';
 import { assignValues, type Stored } from '../records/stored-record.js';
 import { getActiveMemberFields, getOwnerFields } from '../records/user-fields.js';
+import { buildFreeLimitUpdates } from './free-limit.js';
 import { UsersRepository } from './users.repository.js';
 import { MAX_DISPLAY_NAME_LENGTH, type ProfileUpdate, type User } from './users.schemas.js';
 
@@ -70,6 +71,27 @@ export class UsersService {
       const ownerFields = getOwnerFields(await this.users.getUser(user.id));
       const projects = await this.records.findRecords('project', 'ownerId', [user.id]);
       await this.records.saveRecords(projects.map((project) => assignValues(project, ownerFields)));
+    });
+  }
+
+  /**
+   * Updates `isBeyondFreeLimit` for members, who cannot see the owner's other projects. It takes its
+   * own locks, so it has its own transaction: call it after `owner` has gained or lost a project.
+   */
+  markProjectsBeyondFreeLimit(owner: User): Promise<void> {
+    return this.database.runTransaction(async () => {
+      await this.users.lockAddress(owner.email);
+      const findUpdates = async (): Promise<Stored<'project'>[]> =>
+        buildFreeLimitUpdates(await this.records.findRecords('project', 'ownerId', [owner.id]));
+      const outdatedIds = (await findUpdates()).map(({ scopeId }) => scopeId);
+      if (outdatedIds.length === 0) return;
+
+      await this.scopes.lockScopes(outdatedIds);
+      // The projects may have changed while waiting for the locks.
+      const updates = await findUpdates();
+      await this.records.saveRecords(
+        updates.filter(({ scopeId }) => outdatedIds.includes(scopeId)),
+      );
     });
   }
 

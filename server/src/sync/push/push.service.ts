@@ -10,6 +10,7 @@ import { RecordsRepository } from '../../records/records.repository.js';
 import { ScopesRepository, type SyncState } from '../../records/scopes.repository.js';
 import { UsersRepository } from '../../users/users.repository.js';
 import type { User } from '../../users/users.schemas.js';
+import { UsersService } from '../../users/users.service.js';
 import {
   formatCursor,
   getDeliveredVersion,
@@ -36,6 +37,11 @@ function checkTimestamps(changes: Change[]): void {
       serverTime,
     });
   }
+}
+
+/** Tests whether `change` can create, delete or restore a project, or change its age. */
+function affectsProjectLimit({ type, fields }: Change): boolean {
+  return type === 'project' && ('createdAt' in fields || 'deleted' in fields);
 }
 
 function getScopeIds(changes: Change[]): string[] {
@@ -66,6 +72,7 @@ function advanceCursor(
 @Injectable()
 export class PushService {
   constructor(
+    private readonly accounts: UsersService,
     private readonly database: DatabaseService,
     private readonly instructionMail: InstructionMailService,
     private readonly records: RecordsRepository,
@@ -73,10 +80,8 @@ export class PushService {
     private readonly users: UsersRepository,
   ) {}
 
-  async pushRecords(
-    { id: userId, email }: User,
-    { records, since }: PushRequest,
-  ): Promise<PushResponse> {
+  async pushRecords(user: User, { records, since }: PushRequest): Promise<PushResponse> {
+    const { id: userId, email } = user;
     const inputs = records.map((record) => parseChange(record, userId));
     const changes = inputs.filter((input): input is Change => !(input instanceof Rejection));
     checkTimestamps(changes);
@@ -111,6 +116,7 @@ export class PushService {
     });
 
     this.instructionMail.queueMails(userId, batch.issuedInstructions);
+    if (changes.some(affectsProjectLimit)) await this.accounts.markProjectsBeyondFreeLimit(user);
     return {
       results,
       records: batch.serverRecords.map(serializeRecord),

@@ -1,0 +1,112 @@
+import { buildProject, buildTask } from '@test/records';
+
+import { expect, launchApp, rotatePhone } from './support/fixtures';
+import { addRows, dragBar, expectBarDates } from './support/gantt';
+import { createEmail, signIn, test } from './support/serverFixtures';
+import { chooseSiteMenuItem, getSiteCard } from './support/sites';
+import { inviteMember, runMemberAction } from './support/team';
+
+const SITE_NAME = 'Riverside Clinic';
+
+/** Leaves the owner on Members in `page`, and the member Ken on Sites in `secondPage`. */
+async function launchTeam({ page, secondPage, server }, role: 'Editor' | 'Viewer') {
+  const project = buildProject({ name: SITE_NAME });
+  const memberEmail = createEmail('member');
+  await launchApp(page, { records: [project, buildTask(project, { name: 'Formwork' })] });
+  await signIn(page, server, { email: createEmail('owner'), name: 'Aiko' });
+  await chooseSiteMenuItem(page, SITE_NAME, 'Members');
+  await inviteMember(page, memberEmail, role);
+  await launchApp(secondPage);
+  await signIn(secondPage, server, { email: memberEmail, name: 'Ken' });
+  await expect(getSiteCard(secondPage, SITE_NAME)).toBeVisible();
+  return { memberEmail };
+}
+
+async function openGantt(page) {
+  await page.getByText(SITE_NAME, { exact: true }).click();
+  await rotatePhone(page, 'landscape');
+  await expectBarDates(page, 'Formwork', '18 – 22 Jan');
+}
+
+test('an invited viewer cannot drag bars until made an editor @acceptance-10', async ({
+  page,
+  secondPage,
+  server,
+}) => {
+  const { memberEmail } = await launchTeam({ page, secondPage, server }, 'Viewer');
+  const [inviteMail] = await server.readMails(memberEmail);
+  expect(inviteMail.subject).toContain(SITE_NAME);
+
+  await openGantt(secondPage);
+  await expect(secondPage.getByRole('button', { name: 'Add row' })).toBeHidden();
+  await dragBar(secondPage, 'Formwork', 2);
+  await expectBarDates(secondPage, 'Formwork', '18 – 22 Jan');
+
+  await runMemberAction(page, 'Ken', 'Make editor');
+  await expect(secondPage.getByRole('button', { name: 'Add row' })).toBeVisible();
+  await dragBar(secondPage, 'Formwork', 1);
+  await expectBarDates(secondPage, 'Formwork', '19 – 25 Jan');
+});
+
+test("a viewer's receipt, tapped offline, reaches the sender @acceptance-6", async ({
+  page,
+  secondPage,
+  server,
+}) => {
+  await launchTeam({ page, secondPage, server }, 'Viewer');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await chooseSiteMenuItem(page, SITE_NAME, 'Instructions');
+  await page.getByRole('button', { name: 'New instruction' }).click();
+  await page.getByText('Ken', { exact: true }).click();
+  await page.getByLabel('Subject').fill('Keep gate B clear');
+  await page.getByRole('button', { name: 'Issue instruction' }).click();
+  const card = page.getByRole('button', { name: /Keep gate B clear/ });
+  await expect(card).toContainText('Not received');
+
+  await secondPage.getByRole('tab', { name: 'Today' }).click();
+  await secondPage.getByText('1 instruction is waiting for you').click();
+  await secondPage.context().setOffline(true);
+  const receiveButton = secondPage.getByRole('button', { name: 'Received', exact: true });
+  await receiveButton.click();
+  await expect(receiveButton).toBeHidden();
+  await secondPage.context().setOffline(false);
+
+  await expect(card).toContainText(/Received.*Issued.*Received.*\d\d:\d\d/);
+  await expect(card).not.toContainText('Not received');
+});
+
+test("a removed editor's unsent edit stays readable @teams", async ({
+  page,
+  secondPage,
+  server,
+}) => {
+  await launchTeam({ page, secondPage, server }, 'Editor');
+  await openGantt(secondPage);
+  await secondPage.context().setOffline(true);
+  await addRows(secondPage, ['Pour slab']);
+
+  await runMemberAction(page, 'Ken', 'Remove from site', 'Remove');
+  await expect(page.getByText('Bring in your team')).toBeVisible();
+  await secondPage.context().setOffline(false);
+
+  await expect(secondPage.getByText('Site not available')).toBeVisible();
+  await secondPage.goto('/sync');
+  await expect(secondPage.getByText('Pour slab').first()).toBeVisible();
+});
+
+test('an owner transfers a site and then leaves it @teams', async ({
+  page,
+  secondPage,
+  server,
+}) => {
+  await launchTeam({ page, secondPage, server }, 'Viewer');
+  await chooseSiteMenuItem(secondPage, SITE_NAME, 'Members');
+
+  await runMemberAction(page, 'Ken', 'Transfer ownership', 'Transfer');
+  await expect(secondPage.getByRole('button', { name: /Aiko.*Editor/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Leave site' }).click();
+  await page.getByRole('button', { name: 'Leave', exact: true }).click();
+
+  await expect(page.getByText('No projects yet')).toBeVisible();
+  await expect(secondPage.getByText('Bring in your team')).toBeVisible();
+});

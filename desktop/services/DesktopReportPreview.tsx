@@ -22,6 +22,8 @@ export function DesktopReportPreview({ html, isThumbnail }: ReportPreviewProps):
     <View style={styles.container}>
       <div style={{ position: 'absolute', inset: 0, overflow: 'auto hidden' }}>
         <iframe
+          // Navigating an existing frame can add an entry to the browser's history.
+          key={html}
           title={t('report.preview.title')}
           sandbox="allow-same-origin"
           srcDoc={html}

@@ -25,6 +25,7 @@ const { colors, getTint } = LIGHT_THEME;
 export const PRINT_COLORS = {
   ...colors,
   border: getTint(colors.text, 0.6),
+  majorGridLine: getTint(colors.text, 0.36),
   gridLine: getTint(colors.text, 0.22),
 };
 

@@ -148,6 +148,6 @@ export function drawGrid({ schedule }: PrintContext, timeline: Timeline): string
       drawBox(getExtentBox(timeline, extent), { fill: PRINT_COLORS.dayOff }),
     ),
     ...drawLines(minor, PRINT_COLORS.line),
-    ...drawLines(major, PRINT_COLORS.border).slice(1),
+    ...drawLines(major, PRINT_COLORS.majorGridLine).slice(1),
   ].join('');
 }

@@ -8,7 +8,7 @@ import { drawBox, drawElement } from '../print/svg';
 
 export const MILESTONE_RADIUS = 10;
 const BAR_RADIUS = 3;
-const REMAINING_TINT_SHARE = 0.16;
+const REMAINING_TINT_SHARE = 0.26;
 const SUMMARY_THICKNESS = 7;
 const SUMMARY_TIP_SIZE = 8;
 

@@ -6,12 +6,16 @@ import { SEED_CHANGES_KEY } from '../../dev/withSeedChanges';
 
 export { expect };
 
+/** Chromium logs this when Playwright injects its init scripts into a sandboxed frame. */
+const BLOCKED_INIT_SCRIPT = "Blocked script execution in 'about:srcdoc'";
+
 /** Returns a list that receives every console error and uncaught exception of `context`. */
 export function collectErrors(context: BrowserContext) {
   const errors: string[] = [];
   context.on('weberror', (webError) => errors.push(webError.error().stack ?? ''));
   context.on('console', (message) => {
-    if (message.type() === 'error') errors.push(message.text());
+    const text = message.text();
+    if (message.type() === 'error' && !text.startsWith(BLOCKED_INIT_SCRIPT)) errors.push(text);
   });
   return errors;
 }

@@ -1,7 +1,6 @@
 import { createStyles } from '@Hooks/useTheme';
 import { memo, type ReactElement } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useChart } from '../ChartContext';
 import { FOOTER_HEIGHT, HEADER_HEIGHT } from '../model/metrics';
@@ -12,7 +11,6 @@ const MIN_THUMB_HEIGHT = 28;
 /** Shows which part of a long outline is in view. */
 export const ScrollIndicator = memo(function ScrollIndicator(): ReactElement | null {
   const styles = useStyles();
-  const { right } = useSafeAreaInsets();
   const { bounds, viewport } = useChart();
   const { bodyHeight, contentHeight } = bounds;
   const { scrollY } = viewport;
@@ -23,7 +21,7 @@ export const ScrollIndicator = memo(function ScrollIndicator(): ReactElement | n
     transform: [{ translateY: scrollY.get() * travelRatio }],
   }));
   if (maxScrollY <= FOOTER_HEIGHT) return null;
-  return <Animated.View style={[styles.thumb, { right, height }, positionStyle]} />;
+  return <Animated.View style={[styles.thumb, { height }, positionStyle]} />;
 });
 
 const useStyles = createStyles(({ colors }) => ({
@@ -31,7 +29,7 @@ const useStyles = createStyles(({ colors }) => ({
     position: 'absolute',
     top: HEADER_HEIGHT,
     width: 3,
-    marginRight: 2,
+    right: 2,
     borderRadius: 2,
     opacity: 0.4,
     backgroundColor: colors.secondaryText,

@@ -20,7 +20,7 @@ export interface ViewportCommands {
   /** The day width at which the whole project is in view. */
   fitDayWidth: number;
   zoomToFit: () => void;
-  /** Keeps today in place when it is in view, and otherwise the middle of the timeline. */
+  /** Zooms around today when it is in view, and otherwise around the middle of the timeline. */
   zoomTo: (dayWidth: number) => void;
   scrollToToday: () => void;
   /** Scrolls sideways, unless a part of the bar is in view. */
@@ -71,7 +71,10 @@ export function useViewportCommands(
       zoomTo: (dayWidth) => {
         const todayX = getTimelineX(today);
         const x = todayX >= 0 && todayX <= safeWidth ? todayX : safeWidth / 2;
-        applyZoom(dayWidth, (viewport.scrollX.get() + x) / viewport.dayWidth.get(), x);
+        const day = (viewport.scrollX.get() + x) / viewport.dayWidth.get();
+        // Zooming out shows more of the project, rather than the empty days before it.
+        const maxX = Math.max(day - startDay, 0) * dayWidth + BAR_MARGIN;
+        applyZoom(dayWidth, day, Math.min(x, maxX));
       },
       scrollToToday: () => scrollToDay(today, Math.min(TODAY_MARGIN, safeWidth / 2)),
       revealBar: (row) => {

@@ -21,6 +21,10 @@ export type DependencyQuery = (firstPosition: number, lastPosition: number) => D
 /** A line of level `n` spans fewer than 2^n rows. */
 const LEVEL_COUNT = 17;
 
+// These bound the work per tile. More lines than this overlap beyond reading, as in a wide fan.
+const MAX_LINES_PER_ROW = 32;
+const MAX_LINES_PER_QUERY = 256;
+
 function getBucketKey(level: number, bucketIndex: number): number {
   return bucketIndex * LEVEL_COUNT + level;
 }
@@ -60,17 +64,28 @@ export function createDependencyQuery(
     return getBucketKey(level, firstPosition >> level);
   });
 
+  const linesByFirstPosition = groupBy(lines, (line) => line.firstPosition);
+  const linesByLastPosition = groupBy(lines, (line) => line.lastPosition);
+
   return (firstPosition, lastPosition) => {
-    const matches: DependencyLine[] = [];
+    // The lines that end in these rows come first, so that the limit drops only passing ones.
+    const matches = new Set<DependencyLine>();
+    for (let position = firstPosition; position <= lastPosition; position++) {
+      for (const linesByPosition of [linesByFirstPosition, linesByLastPosition]) {
+        const rowLines = linesByPosition.get(position) ?? [];
+        for (const line of rowLines.slice(0, MAX_LINES_PER_ROW)) matches.add(line);
+      }
+    }
     for (let level = 0; level < LEVEL_COUNT; level++) {
       for (let index = (firstPosition >> level) - 1; index <= lastPosition >> level; index++) {
         for (const line of buckets.get(getBucketKey(level, index)) ?? []) {
+          if (matches.size >= MAX_LINES_PER_QUERY) return [...matches];
           if (line.firstPosition <= lastPosition && line.lastPosition >= firstPosition) {
-            matches.push(line);
+            matches.add(line);
           }
         }
       }
     }
-    return matches;
+    return [...matches];
   };
 }

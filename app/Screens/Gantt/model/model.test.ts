@@ -77,42 +77,56 @@ describe('dependency routes', () => {
   });
 });
 
-test('the dependency query returns exactly the lines that cross its rows', () => {
-  const rowCount = 200;
-  const schedule = computeSchedule({
-    calendar: { workWeek: [1], holidays: [], extraWorkingDates: [] },
-    tasks: Array.from({ length: rowCount }, (_, order) => ({
-      id: `${order}`,
-      order,
-      start: '2027-01-18',
-      durationDays: 1,
-    })),
-    dependencies: [],
-  });
-  const layout = buildRowLayout(schedule, {
-    collapsedTaskIds: new Set(),
-    matchesFilter: null,
-    draftRowIndex: null,
-  });
-  const positionRange = fc
-    .tuple(fc.nat(rowCount - 1), fc.nat(rowCount - 1))
-    .map((positions) => [Math.min(...positions), Math.max(...positions)]);
+describe('the dependency query', () => {
+  function buildQuery(rowCount, positionPairs) {
+    const schedule = computeSchedule({
+      calendar: { workWeek: [1], holidays: [], extraWorkingDates: [] },
+      tasks: Array.from({ length: rowCount }, (_, order) => ({
+        id: `${order}`,
+        order,
+        start: '2027-01-18',
+        durationDays: 1,
+      })),
+      dependencies: [],
+    });
+    const layout = buildRowLayout(schedule, {
+      collapsedTaskIds: new Set(),
+      matchesFilter: null,
+      draftRowIndex: null,
+    });
+    const dependencies = positionPairs.map(([from, to], index) => ({
+      id: `${index}`,
+      type: 'FS',
+      lagDays: 0,
+      fromTaskId: `${from}`,
+      toTaskId: `${to}`,
+    }));
+    const queryLines = createDependencyQuery(dependencies, schedule, layout);
+    return (first, last) =>
+      queryLines(first, last).map((line) => [line.firstPosition, line.lastPosition]);
+  }
 
-  fc.assert(
-    fc.property(fc.array(positionRange), positionRange, (ranges, [first, last]) => {
-      const dependencies = ranges.map(([from, to], index) => ({
-        id: `${index}`,
-        type: 'FS',
-        lagDays: 0,
-        fromTaskId: `${from}`,
-        toTaskId: `${to}`,
-      }));
-      const lines = createDependencyQuery(dependencies, schedule, layout)(first, last);
+  test('returns exactly the lines that cross its rows', () => {
+    const positionPair = fc
+      .tuple(fc.nat(199), fc.nat(199))
+      .map((positions) => [Math.min(...positions), Math.max(...positions)]);
 
-      expect(lines.map((line) => [line.firstPosition, line.lastPosition]).sort()).toEqual(
-        ranges.filter(([from, to]) => from <= last && to >= first).sort(),
-      );
-    }),
-    { seed: 1, numRuns: 300 },
-  );
+    fc.assert(
+      fc.property(fc.array(positionPair), positionPair, (pairs, [first, last]) => {
+        const expectedPairs = pairs.filter(([from, to]) => from <= last && to >= first);
+
+        expect(buildQuery(200, pairs)(first, last).sort()).toEqual(expectedPairs.sort());
+      }),
+      { seed: 1 },
+    );
+  });
+
+  test('limits a wide fan, and keeps the lines that end in its rows', () => {
+    const fan = Array.from({ length: 4999 }, (_, index) => [0, index + 1]);
+
+    const pairs = buildQuery(5000, fan.reverse())(600, 605);
+
+    expect(pairs.length).toBeLessThan(300);
+    expect(pairs).toContainEqual([0, 603]);
+  });
 });

@@ -24,7 +24,7 @@ const TIER_HEIGHT = HEADER_HEIGHT / 2;
 const DAY_CELL_WIDTH = 44;
 const PILL_WIDTH = 26;
 /** A lower-tier label that starts this far before or after today would touch the pill. */
-const PILL_CLEARANCE = { week: 36, month: 48, year: 52, after: 9 };
+const PILL_CLEARANCE = { week: 36, month: 48, after: 9 };
 
 function formatDayOfMonth(date: IsoDate): string {
   return String(Number(date.slice(8)));
@@ -88,12 +88,13 @@ function PeriodLabels(props: LabelsProps & { unit: Exclude<TimeUnit, 'day'> }): 
     month: (date: IsoDate) => formatDate(date, 'month'),
     year: (date: IsoDate) => date.slice(0, 4),
   };
-  const isClearOfPill = (x: number): boolean =>
-    x < todayX - PILL_CLEARANCE[unit] || x > todayX + PILL_CLEARANCE.after;
-  const upperDays = unit === 'year' ? [] : days.filter((day) => isUnitStart(day, upperUnit));
-  const lowerDays = days.filter(
-    (day) => isUnitStart(day, unit) && isClearOfPill(getDayX(scale, day)),
-  );
+  const hasLowerLabel = (day: number): boolean => {
+    if (unit === 'year' || !isUnitStart(day, unit)) return false;
+    const x = getDayX(scale, day);
+    return x < todayX - PILL_CLEARANCE[unit] || x > todayX + PILL_CLEARANCE.after;
+  };
+  const upperDays = days.filter((day) => isUnitStart(day, upperUnit));
+  const lowerDays = days.filter(hasLowerLabel);
 
   return (
     <>

@@ -1,7 +1,6 @@
 import {
   addDependency,
   addTask,
-  deleteTask,
   type DragMode,
   type DragResult,
   dragTask,
@@ -11,7 +10,6 @@ import {
   runOutlineCommand,
   type Schedule,
   type ScheduleRow,
-  withPropagation,
 } from '@Scheduling/index';
 import { EditError } from '@Types/EditError';
 import { createId } from '@Utils/ids';
@@ -50,17 +48,6 @@ export async function addRow(
     const belowTaskId = findRowAbove(getSchedule(data), aboveTaskIds)?.taskId;
     return addTask(data, { id, name, belowTaskId, groupId: groupId ?? undefined });
   });
-}
-
-export async function renameRow(
-  workspace: Workspace,
-  projectId: string,
-  taskId: string,
-  name: string,
-): Promise<void> {
-  await editSchedule(workspace, projectId, (data) =>
-    withPropagation(data, [{ type: 'task', id: taskId, fields: { name } }]),
-  );
 }
 
 export function dragRow(
@@ -102,12 +89,4 @@ export async function duplicateRow(
     duplicateTask(data, taskId, createId),
   );
   return copyTaskId;
-}
-
-export async function deleteRow(
-  workspace: Workspace,
-  projectId: string,
-  taskId: string,
-): Promise<void> {
-  await editSchedule(workspace, projectId, (data) => deleteTask(data, taskId));
 }

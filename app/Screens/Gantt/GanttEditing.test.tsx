@@ -263,6 +263,14 @@ describe('rows', () => {
     expect(listRowLabels()).toEqual(expectedLabels);
   });
 
+  test('a tap on a bar opens the Task Editor', async () => {
+    await renderGantt(unlinkedTasks);
+
+    await pressControl(/^Rebar, /);
+
+    expect(screen.getByDisplayValue('Rebar')).toBeOnTheScreen();
+  });
+
   test('an empty schedule offers an import', async () => {
     await renderGantt([project]);
 

@@ -94,6 +94,17 @@ describe('the view', () => {
     expect(['Formwork', 'Roofing'].filter(isBarInView)).toHaveLength(2);
   });
 
+  test('zooming in from Fit keeps the first bar in view when today is not', async () => {
+    const piling = buildTask(project, { name: 'Piling', start: '2027-04-05' });
+    await renderGantt([project, piling, buildTask(project, { start: '2028-04-03' })]);
+    await pressControl('Fit', 'radio');
+
+    await pressControl('Day', 'radio');
+    await finishAnimations();
+
+    expect(isBarInView('Piling')).toBe(true);
+  });
+
   test('a pinch zooms around the point between the fingers', async () => {
     await renderGantt(records);
     const { x } = getBarPoint('Formwork', 0);

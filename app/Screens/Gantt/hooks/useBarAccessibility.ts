@@ -1,5 +1,6 @@
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import type { ScheduleRow } from '@Scheduling/index';
+import { roundPercent } from '@Utils/roundPercent';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AccessibilityProps } from 'react-native';
@@ -23,7 +24,7 @@ export function useBarAccessibility(row: ScheduleRow): AccessibilityProps {
     const labelParts = [
       model.getName(row.taskId),
       formatRange(row.start, row.end),
-      t('gantt.bar.progress', { percent: Math.round(row.progress) }),
+      t('gantt.bar.progress', { percent: roundPercent(row.progress) }),
       row.isMilestone && t('gantt.bar.milestone'),
       model.showsCriticalPath && row.isCritical && t('gantt.criticalPath'),
     ];

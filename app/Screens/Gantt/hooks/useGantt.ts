@@ -3,6 +3,7 @@ import type { GanttView } from '@Stores/ganttView';
 import type { UpdateGanttView } from '@Stores/hooks/useGanttView';
 import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
 import type { ProjectData } from '@Types/projectData';
+import { toggleItem } from '@Utils/toggleItem';
 import { useCallback, useMemo, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -65,7 +66,7 @@ export function useGantt({ data, view, updateView, rowHeight, onOpenTask }: Gant
   };
   const [bounds, handleChartLayout] = useChartBounds(model, boundsOptions);
   const viewport = useViewport(model, bounds, view.dayWidth ?? ZOOM_DAY_WIDTHS.day);
-  const viewportCommands = useViewportCommands(viewport, bounds, model.projectExtent, updateView);
+  const viewportCommands = useViewportCommands(viewport, bounds, model, updateView);
   const selectedRow = useSelectedRow(selection, model, viewportCommands, updateView);
   const naming = useRowNaming(namingStore, model, selectTask);
   const commands = useScheduleCommands(model, selectTask);
@@ -84,11 +85,9 @@ export function useGantt({ data, view, updateView, rowHeight, onOpenTask }: Gant
         else if (model.canEditRow(row)) naming.startRename(row.taskId);
         else selectTask(null);
       }),
-      toggleCollapsed: createPressHandler(({ taskId }) => {
-        const taskIds = new Set(model.collapsedTaskIds);
-        if (!taskIds.delete(taskId)) taskIds.add(taskId);
-        updateView({ collapsedTaskIds: [...taskIds] });
-      }),
+      toggleCollapsed: createPressHandler(({ taskId }) =>
+        updateView({ collapsedTaskIds: toggleItem([...model.collapsedTaskIds], taskId) }),
+      ),
     };
   }, [model, naming, onOpenTask, selectedRow, selectTask, touch, updateView, viewportCommands]);
 

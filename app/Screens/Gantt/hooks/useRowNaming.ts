@@ -1,6 +1,8 @@
 import { usePlanGate } from '@Hooks/usePlanGate';
 import { useRunEdit } from '@Hooks/useRunEdit';
-import { addRow, renameRow } from '@Stores/ganttEdits';
+import { addRow } from '@Stores/ganttEdits';
+import { commitTaskEdit } from '@Stores/taskEditor';
+import { getToday } from '@Utils/dates';
 import { createId } from '@Utils/ids';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { AppState } from 'react-native';
@@ -56,7 +58,11 @@ export function useRowNaming(
 
       const isSaved = await runEdit((workspace) =>
         target.type === 'task'
-          ? renameRow(workspace, projectId, target.taskId, name)
+          ? commitTaskEdit(workspace, projectId, {
+              taskId: target.taskId,
+              fields: { name },
+              today: getToday(),
+            })
           : addRow(workspace, projectId, {
               id: newTaskId,
               name,

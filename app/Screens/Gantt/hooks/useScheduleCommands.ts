@@ -1,12 +1,12 @@
 import { showToast } from '@Components/Toast';
 import { usePlanGate } from '@Hooks/usePlanGate';
 import { useRunEdit } from '@Hooks/useRunEdit';
+import { useUndoToast } from '@Hooks/useUndoToast';
 import type { DragMode, OutlineCommand, ScheduleRow } from '@Scheduling/index';
 import { revertLastStep } from '@Stores/edits';
-import { connectRows, deleteRow, dragRow, duplicateRow, relocateRow } from '@Stores/ganttEdits';
-import { getHistory } from '@Stores/history';
-import type { Workspace } from '@Stores/workspace';
-import type { History, HistoryStep } from '@Stores/workspaceState';
+import { connectRows, dragRow, duplicateRow, relocateRow } from '@Stores/ganttEdits';
+import { commitTaskDeletion } from '@Stores/taskEditor';
+import type { History } from '@Stores/workspaceState';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,26 +29,11 @@ export function useScheduleCommands(
 ): ScheduleCommands {
   const { t } = useTranslation();
   const runEdit = useRunEdit();
+  const showUndoToast = useUndoToast(data.project.id);
   const { explainLimit } = usePlanGate();
 
   return useMemo(() => {
     const projectId = data.project.id;
-
-    function revertStep(stack: keyof History): Promise<boolean> {
-      return runEdit((workspace) => revertLastStep(workspace, projectId, stack));
-    }
-
-    /** The toast outlives later edits, and must not undo one of those instead. */
-    function showUndoToast({ store }: Workspace, message: string): void {
-      const getLastStep = (): HistoryStep | undefined =>
-        getHistory(store.getState(), projectId).undo.at(-1);
-      const step = getLastStep();
-      const undoStep = (): void => {
-        if (getLastStep() === step) void revertStep('undo');
-        else showToast({ message: t('gantt.toast.undoOutdated') });
-      };
-      showToast({ message, action: { label: t('common.undo'), onPress: undoStep } });
-    }
 
     async function refuseAtRowLimit(): Promise<boolean> {
       explainLimit('rowLimit', access.role);
@@ -56,14 +41,14 @@ export function useScheduleCommands(
     }
 
     return {
-      revertStep,
+      revertStep: (stack) => runEdit((workspace) => revertLastStep(workspace, projectId, stack)),
       commitDrag: (taskId, mode, requestedDays) =>
         runEdit(async (workspace) => {
           const result = await dragRow(workspace, projectId, { taskId, mode, requestedDays });
           const { movedTaskCount: count, blockingTaskId } = result;
           const isResizeOnly = mode !== 'move' && count === 1;
-          if (isResizeOnly) showUndoToast(workspace, t('gantt.toast.resized'));
-          else if (count > 0) showUndoToast(workspace, t('gantt.toast.moved', { count }));
+          if (isResizeOnly) showUndoToast(t('gantt.toast.resized'));
+          else if (count > 0) showUndoToast(t('gantt.toast.moved', { count }));
           else if (blockingTaskId) {
             showToast({ message: t('gantt.drag.blocked', { name: getName(blockingTaskId) }) });
           }
@@ -73,7 +58,7 @@ export function useScheduleCommands(
         return runEdit(async (workspace) => {
           await connectRows(workspace, projectId, from.taskId, to.taskId);
           const names = { from: getName(from.taskId), to: getName(to.taskId) };
-          showUndoToast(workspace, t('gantt.toast.dependencyAdded', names));
+          showUndoToast(t('gantt.toast.dependencyAdded', names));
         });
       },
       relocateTask: (taskId, command) =>
@@ -89,9 +74,9 @@ export function useScheduleCommands(
       },
       deleteTask: ({ taskId, descendantCount }) =>
         runEdit(async (workspace) => {
-          await deleteRow(workspace, projectId, taskId);
-          showUndoToast(workspace, t('gantt.toast.deleted', { count: descendantCount + 1 }));
+          await commitTaskDeletion(workspace, projectId, taskId);
+          showUndoToast(t('gantt.toast.deleted', { count: descendantCount + 1 }));
         }),
     };
-  }, [access, canEditRow, data, explainLimit, selectTask, getName, runEdit, t]);
+  }, [access, canEditRow, data, explainLimit, selectTask, getName, runEdit, showUndoToast, t]);
 }

@@ -1,5 +1,5 @@
 import { useToday } from '@Hooks/useToday';
-import { type DayExtent, getRowExtent, type ScheduleRow, toDayNumber } from '@Scheduling/index';
+import { getRowExtent, type ScheduleRow, toDayNumber } from '@Scheduling/index';
 import type { UpdateGanttView } from '@Stores/hooks/useGanttView';
 import { useMemo } from 'react';
 import { withTiming } from 'react-native-reanimated';
@@ -15,12 +15,13 @@ import {
   type Viewport,
   zoomViewport,
 } from '../model/viewport';
+import type { ChartModel } from './useChartModel';
 
 export interface ViewportCommands {
   /** The day width at which the whole project is in view. */
   fitDayWidth: number;
   zoomToFit: () => void;
-  /** Zooms around today when it is in view, and otherwise around the middle of the timeline. */
+  /** Zooms around today when it is in view, and otherwise around the first bar that is. */
   zoomTo: (dayWidth: number) => void;
   scrollToToday: () => void;
   /** Scrolls sideways, unless a part of the bar is in view. */
@@ -34,7 +35,7 @@ const FIT_MARGIN = 20;
 export function useViewportCommands(
   viewport: Viewport,
   bounds: ChartBounds,
-  { startDay, endDay }: DayExtent,
+  { layout, projectExtent: { startDay, endDay } }: ChartModel,
   updateView: UpdateGanttView,
 ): ViewportCommands {
   const today = toDayNumber(useToday());
@@ -48,6 +49,16 @@ export function useViewportCommands(
 
     function getTimelineX(day: number): number {
       return day * viewport.dayWidth.get() - viewport.scrollX.get();
+    }
+
+    function findZoomAnchorX(): number {
+      const scrollY = viewport.scrollY.get();
+      const { rowHeight, bodyHeight } = bounds;
+      const barDays = layout.rows
+        .slice(Math.ceil(scrollY / rowHeight), Math.ceil((scrollY + bodyHeight) / rowHeight))
+        .flatMap((row) => (row && !row.isSummary ? getRowExtent(row).startDay : []));
+      const anchorX = [today, ...barDays].map(getTimelineX).find((x) => x >= 0 && x <= safeWidth);
+      return anchorX ?? safeWidth / 2;
     }
 
     function applyZoom(dayWidth: number, day: number, x: number): void {
@@ -69,8 +80,7 @@ export function useViewportCommands(
       fitDayWidth,
       zoomToFit: () => applyZoom(fitDayWidth, startDay, FIT_MARGIN),
       zoomTo: (dayWidth) => {
-        const todayX = getTimelineX(today);
-        const x = todayX >= 0 && todayX <= safeWidth ? todayX : safeWidth / 2;
+        const x = findZoomAnchorX();
         const day = (viewport.scrollX.get() + x) / viewport.dayWidth.get();
         // Zooming out shows more of the project, rather than the empty days before it.
         const maxX = Math.max(day - startDay, 0) * dayWidth + BAR_MARGIN;
@@ -91,5 +101,5 @@ export function useViewportCommands(
         if (nextScrollY !== scrollY) viewport.scrollY.set(withTiming(nextScrollY));
       },
     };
-  }, [bounds, endDay, updateView, safeWidth, startDay, today, viewport]);
+  }, [bounds, endDay, layout, updateView, safeWidth, startDay, today, viewport]);
 }

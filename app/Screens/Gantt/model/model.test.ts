@@ -1,8 +1,8 @@
 import { computeSchedule } from '@Scheduling/index';
+import { routeDependency } from '@Utils/dependencyPath';
 import fc from 'fast-check';
 
 import { createDependencyQuery } from './dependencyIndex';
-import { routeDependency } from './dependencyPath';
 import { findBarPart, isDraggable } from './hitTest';
 import { buildRowLayout } from './rowLayout';
 

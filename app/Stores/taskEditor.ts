@@ -1,3 +1,4 @@
+import { preserveUnseenText } from '@Database/textConflicts';
 import {
   addTask,
   applyChangesToData,
@@ -34,12 +35,17 @@ export function previewTaskEdit(data: ProjectData, edit: TaskEdit): TaskPreview 
   }
 }
 
+/** `initialMemo` is the memo as the form loaded it. */
 export async function commitTaskEdit(
   workspace: Workspace,
   projectId: string,
   edit: TaskEdit,
+  initialMemo: string,
 ): Promise<void> {
-  await editSchedule(workspace, projectId, (data) => {
+  await editSchedule(workspace, projectId, async (data, transaction) => {
+    if (edit.fields.memo !== undefined) {
+      await preserveUnseenText(transaction, { type: 'task', id: edit.taskId }, initialMemo);
+    }
     return saveTask(data, edit);
   });
 }

@@ -1,3 +1,4 @@
+import { preserveUnseenText } from '@Database/textConflicts';
 import { selectTodoItem, type TodoItem } from '@Database/todos';
 import type { Change } from '@Types/changes';
 import { EditError } from '@Types/EditError';
@@ -46,7 +47,11 @@ export function updateTodoItem(
     if (!(await selectTodoItem(transaction.sql, item.type, item.record.id))) {
       throw new EditError('recordMissing', `No ${item.type} has id ${item.record.id}.`);
     }
-    await applyEdit(workspace, transaction, [buildUpdate(item, values)]);
+    const change = buildUpdate(item, values);
+    if (change.type === 'memo' && change.fields.text !== undefined) {
+      await preserveUnseenText(transaction, change, item.record.text);
+    }
+    await applyEdit(workspace, transaction, [change]);
   });
 }
 

@@ -67,7 +67,7 @@ export function useTaskForm({
     return runEdit((workspace) =>
       restriction === 'deleted'
         ? commitAsNewTask(workspace, data.project.id, { ...edit, fields: toTaskFields(values) })
-        : commitTaskEdit(workspace, data.project.id, edit),
+        : commitTaskEdit(workspace, data.project.id, edit, initialValues.memo),
     );
   }
 

@@ -61,7 +61,7 @@ export type RowWarning =
   | { code: 'durationChanged'; statedDays: number; days: number }
   | { code: 'lagRounded' | 'lagReduced'; predecessor: string; statedDays: number; days: number }
   | { code: SkippedDependencyCode; predecessor: string }
-  | { code: 'valueIgnored' | 'hoursLimited' | 'parentMissing'; value: string };
+  | { code: 'valueIgnored' | 'hoursLimited' | 'parentMissing' | 'extraCells'; value: string };
 
 type SkippedDependencyCode =
   | 'unknownPredecessor'

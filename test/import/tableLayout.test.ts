@@ -118,6 +118,11 @@ describe('rows', () => {
     ]);
   });
 
+  test('with more cells than headers are listed', () => {
+    const { warnings } = parseLines(['name,start,memo', 'A,2027-03-01,Wet, cold']);
+    expect(warnings).toMatchObject([{ code: 'extraCells', rowNumber: 2 }]);
+  });
+
   test('with dates above the header are listed', () => {
     const { warnings } = parseText(`Survey,2027-02-01,2027-02-02\n${CLEAN_CSV}`);
     expect(warnings).toMatchObject([{ code: 'nonTaskRow', name: 'Survey' }]);

@@ -13,7 +13,15 @@ import { isDateCell } from './dateText';
 import { createDurationReader, readProgressColumn } from './numberColumns';
 import { readDependencies } from './readDependencies';
 import { readOutline } from './readOutline';
-import { getCell, getValueCell, hasColumn, locateCell, type SheetRow, type Table } from './sheet';
+import {
+  getCell,
+  getValueCell,
+  hasColumn,
+  hasContent,
+  locateCell,
+  type SheetRow,
+  type Table,
+} from './sheet';
 
 const TOTAL_LABEL = /^((grand |sub-?)?totals?|totales|[合小総]?計|[合小总]计|[합소총]계):?$/i;
 const SCHEDULE_FIELDS = ['start', 'end', 'duration', 'predecessors'] as const;
@@ -36,6 +44,15 @@ function assertCellLengths(table: Table, row: SheetRow): void {
   if (field) throw new ImportError('textTooLong', locateCell(table, row, field));
 }
 
+/** In delimited text, cells past the last header come from a delimiter that is not quoted. */
+function findExtraCells({ sheetName, headers, mapping }: Table, { cells }: SheetRow): string[] {
+  if (sheetName !== '' || headers.length === 0 || cells.length <= headers.length) return [];
+  const mappedIndexes = Object.values(mapping);
+  return cells
+    .filter((_, index) => index >= headers.length && !mappedIndexes.includes(index))
+    .filter(hasContent);
+}
+
 /** Skips titles and spacing, and reports a skipped row that has schedule values. */
 function* selectTaskRows(table: Table, warnings: ImportWarning[]): Steps<SheetRow[]> {
   for (const row of table.rowsAboveHeader) {
@@ -52,6 +69,8 @@ function* selectTaskRows(table: Table, warnings: ImportWarning[]): Steps<SheetRo
       warnings.push(createWarning(reference, { code: 'nonTaskRow' }));
     } else {
       assertCellLengths(table, row);
+      const value = findExtraCells(table, row).join(', ');
+      if (value) warnings.push(createWarning(reference, { code: 'extraCells', value }));
       taskRows.push(row);
       assertTaskCount(taskRows.length);
     }

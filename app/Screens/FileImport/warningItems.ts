@@ -20,6 +20,7 @@ const OMISSION_CODES: readonly WarningCode[] = [
   'cycle',
   'summaryDependencyType',
   'valueIgnored',
+  'extraCells',
 ];
 
 /** True when something in the file is left out, and not merely adjusted. */

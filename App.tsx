@@ -8,12 +8,24 @@ import { AppNavigation } from '@Routes/AppNavigation';
 import type { Services } from '@Services/Services';
 import { createPreferencesStore } from '@Stores/preferences';
 import { createSession } from '@Stores/session';
-import { type ReactElement, useState } from 'react';
+import {
+  type ComponentType,
+  Fragment,
+  type PropsWithChildren,
+  type ReactElement,
+  useState,
+} from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-export function App({ services }: { services: Services }): ReactElement {
+interface AppProps {
+  services: Services;
+  /** Decides when to mount its children, which open the database. It can use theme and texts. */
+  Shell?: ComponentType<PropsWithChildren>;
+}
+
+export function App({ services, Shell = Fragment }: AppProps): ReactElement {
   const [runtime] = useState<Runtime>(() => ({
     services,
     preferences: createPreferencesStore(services.preferenceStorage),
@@ -26,11 +38,13 @@ export function App({ services }: { services: Services }): ReactElement {
           <KeyboardProvider>
             <LanguageProvider>
               <AppearanceProvider>
-                <WorkspaceProvider>
-                  <ErrorBoundary onError={services.reportError} onReset={services.resetUrl}>
-                    <AppNavigation />
-                  </ErrorBoundary>
-                </WorkspaceProvider>
+                <Shell>
+                  <WorkspaceProvider>
+                    <ErrorBoundary onError={services.reportError} onReset={services.resetUrl}>
+                      <AppNavigation />
+                    </ErrorBoundary>
+                  </WorkspaceProvider>
+                </Shell>
                 <ToastHost />
               </AppearanceProvider>
             </LanguageProvider>

@@ -3,6 +3,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUnloadGuard } from './useUnloadGuard';
+
 export interface DiscardGuard {
   /** Resolves to true when there are no changes, or the user agrees to discard them. */
   confirmDiscard: () => Promise<boolean>;
@@ -28,6 +30,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
     });
   }
 
+  useUnloadGuard(isDirty);
   usePreventRemove(isDirty, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });

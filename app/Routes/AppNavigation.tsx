@@ -8,10 +8,12 @@ import { type ReactElement, useMemo } from 'react';
 
 import { navigationRef } from './navigationRef';
 import { RootStack } from './RootStack';
+import { useWindowTitle } from './useWindowTitle';
 
 export function AppNavigation(): ReactElement {
   const { linking, lockOrientation, reportError } = useServices();
   const { colors, isDark } = useTheme();
+  const getWindowTitle = useWindowTitle();
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -32,7 +34,7 @@ export function AppNavigation(): ReactElement {
       ref={navigationRef}
       linking={linking}
       theme={navigationTheme}
-      documentTitle={{ enabled: false }}
+      documentTitle={{ formatter: (_options, route) => getWindowTitle(route) }}
       onReady={updateOrientation}
       onStateChange={updateOrientation}
     >

@@ -26,6 +26,7 @@ import { WorkloadScreen } from '@Screens/Workload/WorkloadScreen';
 import type { ReactElement } from 'react';
 
 import { ProjectGuard } from './Components/ProjectGuard';
+import { Unavailable } from './Components/Unavailable';
 import { MainTabs } from './MainTabs';
 import type { StackParamList } from './types';
 
@@ -68,6 +69,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="Plan" component={PlanScreen} />
+      <Stack.Screen name="NotFound">{() => <Unavailable cause="missingPage" />}</Stack.Screen>
     </Stack.Navigator>
   );
 }

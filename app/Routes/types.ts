@@ -22,9 +22,11 @@ export type StackParamList = {
   Import: Partial<ProjectParams> | undefined;
   /** `taskId` is scrolled into view and selected. */
   Gantt: ProjectParams & { taskId?: string };
-  DailyReports: ProjectParams;
+  /** `date` is the report that a wide window shows beside the list. */
+  DailyReports: ProjectParams & { date?: IsoDate };
   DailyReportEditor: ProjectParams & { date: IsoDate };
-  Instructions: ProjectParams & { filter?: 'toMe' };
+  /** `instructionId` is the instruction that a wide window shows beside the list. */
+  Instructions: ProjectParams & { filter?: 'toMe'; instructionId?: string };
   InstructionDetail: ProjectParams & { instructionId: string };
   NewInstruction: ProjectParams;
   ProjectTodos: ProjectParams;
@@ -42,7 +44,10 @@ export type StackParamList = {
   Account: undefined;
   Sync: undefined;
   Plan: { reason: PlanReason } | undefined;
+  NotFound: undefined;
 };
+
+export type RouteName = keyof StackParamList | keyof TabParamList;
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
   StackParamList,

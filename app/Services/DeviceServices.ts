@@ -26,6 +26,9 @@ export interface PickedFile {
   readBytes(): Promise<Uint8Array>;
 }
 
+/** Receives pasted or dropped text, or a file. */
+export type TransferListener = (content: string | PickedFile) => void;
+
 export type Orientation = 'portrait' | 'landscape';
 
 export interface DeviceServices {
@@ -37,11 +40,15 @@ export interface DeviceServices {
   linking?: LinkingOptions<ReactNavigation.RootParamList>;
   /** Sets the address bar to the first screen, so that a restart does not reopen a crashed one. */
   resetUrl?: () => void;
+  /** Asks before the window closes or reloads, until the returned function is called. */
+  preventUnload?: () => () => void;
   lockOrientation: (orientation: Orientation) => Promise<void>;
   playHapticTick: () => void;
   /** Resolves to null when the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
   readClipboardText: () => Promise<string>;
+  /** Reports Ctrl+V and a drop on the window. Returns a function that unsubscribes. */
+  subscribeToTransfer?: (listener: TransferListener) => () => void;
   /** Asks for permission. Resolves to null when it is refused; rejects when no fix is found. */
   getCurrentLocation: () => Promise<GeoLocation | null>;
   /** Records an unexpected error that the app has handled. */

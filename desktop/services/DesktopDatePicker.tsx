@@ -25,6 +25,7 @@ export function DesktopDatePicker(props: DatePickerProps): ReactElement {
       onCancel={onCancel}
     >
       <input
+        autoFocus
         type="date"
         aria-label={title}
         value={typedDate}
@@ -34,13 +35,17 @@ export function DesktopDatePicker(props: DatePickerProps): ReactElement {
           setTypedDate(target.value);
           if (isInRange(target.value)) setMonth(target.value);
         }}
-        onKeyDown={({ key }) => {
-          if (key === 'Enter' && isInRange(typedDate)) onPick(typedDate);
+        onKeyDown={(event) => {
+          if (event.key !== 'Enter' || !isInRange(typedDate)) return;
+          // The key would otherwise also press the button that gets the focus back.
+          event.preventDefault();
+          onPick(typedDate);
         }}
         style={{
           height: SIZE.field,
           padding: '0 16px',
           border: 0,
+          outlineColor: colors.primaryText,
           borderRadius: RADIUS.card,
           background: colors.surface,
           color: colors.text,

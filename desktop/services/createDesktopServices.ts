@@ -8,6 +8,8 @@ import { DesktopDatePicker } from './DesktopDatePicker';
 import { getCurrentLocation } from './getCurrentLocation';
 import { linking } from './linking';
 import { pickFile } from './pickFile';
+import { subscribeToTransfer } from './subscribeToTransfer';
+import { preventUnload } from './unsavedInput';
 
 export function createDesktopServices(
   apiUrl: string | undefined,
@@ -23,11 +25,13 @@ export function createDesktopServices(
     DatePicker: DesktopDatePicker,
     linking,
     resetUrl: () => history.replaceState(null, '', '/'),
+    preventUnload,
     // A PC window has no orientation and no vibration motor.
     lockOrientation: async () => undefined,
     playHapticTick: () => undefined,
     pickFile,
     readClipboardText: () => navigator.clipboard.readText(),
+    subscribeToTransfer,
     getCurrentLocation,
     reportError: (error) => console.error(error),
   };

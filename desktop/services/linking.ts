@@ -1,8 +1,11 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import type { StackParamList } from '@Routes/types';
 
+import { NOT_FOUND_PATH, parsePath } from './parsePath';
+
 export const linking: LinkingOptions<StackParamList> = {
   prefixes: [],
+  getStateFromPath: parsePath,
   config: {
     initialRouteName: 'Tabs',
     screens: {
@@ -31,6 +34,7 @@ export const linking: LinkingOptions<StackParamList> = {
       Account: 'account',
       Sync: 'sync',
       Plan: 'plan',
+      NotFound: NOT_FOUND_PATH,
     },
   },
 };

@@ -1,6 +1,7 @@
 import account from './account.json';
 import common from './common.json';
 import dailyReports from './dailyReports.json';
+import desktop from './desktop.json';
 import fileImport from './fileImport.json';
 import gantt from './gantt.json';
 import instructions from './instructions.json';
@@ -23,6 +24,7 @@ export const ko = {
   account,
   common,
   dailyReports,
+  desktop,
   fileImport,
   gantt,
   instructions,

@@ -3,8 +3,9 @@ import { ImportError } from '@Import/ImportError';
 import { assertFileSize } from '@Import/limits';
 import type { Steps } from '@Import/steps';
 import type { ImportedSchedule, ImportOptions, TableLayout } from '@Import/types';
+import { useIsFocused } from '@react-navigation/native';
 import type { PickedFile } from '@Services/DeviceServices';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { runInSlices } from '../runInSlices';
@@ -53,7 +54,7 @@ async function openSource(
 
 export function useImportSource(): [SourceState, SourceActions] {
   const { t } = useTranslation();
-  const { pickFile, readClipboardText, reportError } = useServices();
+  const { pickFile, readClipboardText, subscribeToTransfer, reportError } = useServices();
   const [state, setState] = useState(IDLE_STATE);
   const controllerRef = useRef<AbortController>(null);
 
@@ -83,8 +84,7 @@ export function useImportSource(): [SourceState, SourceActions] {
     }
   }
 
-  async function getClipboardFile(): Promise<PickedFile> {
-    const text = await readClipboardText();
+  function toCellsFile(text: string): PickedFile {
     if (text.trim() === '') throw new ImportError('emptyClipboard');
     return {
       name: t('fileImport.pastedCells'),
@@ -92,6 +92,16 @@ export function useImportSource(): [SourceState, SourceActions] {
       readBytes: async () => new TextEncoder().encode(BYTE_ORDER_MARK + text),
     };
   }
+
+  const handleTransfer = useEffectEvent((content: string | PickedFile) =>
+    readSource(async () => (typeof content === 'string' ? toCellsFile(content) : content)),
+  );
+  const isAwaitingSource = useIsFocused() && (state.status === 'idle' || state.status === 'failed');
+
+  useEffect(() => {
+    if (!isAwaitingSource) return undefined;
+    return subscribeToTransfer?.((content) => handleTransfer(content));
+  }, [isAwaitingSource, subscribeToTransfer]);
 
   function clearSource(): void {
     controllerRef.current?.abort();
@@ -102,7 +112,7 @@ export function useImportSource(): [SourceState, SourceActions] {
     state,
     {
       chooseFile: () => readSource(pickFile),
-      pasteCells: () => readSource(getClipboardFile),
+      pasteCells: () => readSource(async () => toCellsFile(await readClipboardText())),
       clearSource,
     },
   ];

@@ -1,0 +1,28 @@
+import { Button } from '@Components/Button';
+import { EmptyState } from '@Components/EmptyState';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+const ICONS = { missingProject: MapPinOff, missingFeature: EyeOff, missingPage: SearchX };
+
+/** Replaces a screen that cannot be shown. */
+export function Unavailable({ cause }: { cause: keyof typeof ICONS }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon={ICONS[cause]}
+      title={t(`navigation.${cause}.title`)}
+      message={t(`navigation.${cause}.message`)}
+    >
+      <Button
+        label={t('navigation.backToSites')}
+        onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Sites' }))}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,48 @@
+/* Until the app sets these properties from its theme, they follow the system. */
+:root {
+  color-scheme: light dark;
+  --background: light-dark(#ffffff, #303334);
+  --accent: light-dark(#3a55dd, #a3b2ff);
+}
+
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  margin: 0;
+  overflow: hidden;
+  background: var(--background);
+}
+
+#root {
+  display: flex;
+}
+
+* {
+  scrollbar-width: thin;
+  scrollbar-color: #8888 transparent;
+}
+
+/* The inner ring keeps the outline visible on any fill. A text field's box shows its own focus. */
+:focus-visible:not(input, textarea, [tabindex='-1']) {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px var(--background);
+}
+
+.splash {
+  display: grid;
+  gap: 24px;
+  justify-items: center;
+  margin: auto;
+  font-family: system-ui, sans-serif;
+}
+
+.splash progress {
+  width: 120px;
+  height: 10px;
+  accent-color: var(--accent);
+}

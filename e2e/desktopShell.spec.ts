@@ -1,16 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 import { buildProject } from '@test/records';
 
-import { launchDesktop, signInOnBothClients, test } from './support/desktop';
+import { getButton, launchDesktop, signInOnBothClients, test } from './support/desktop';
 import { buyPlan } from './support/plan';
 import { createSite, getSiteCard } from './support/sites';
 
 const TAG = { tag: '@desktop' };
 const OTHER_WINDOW_TITLE = 'Mizuito is open in another window';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function waitForPrecache(page: Page) {
   await expect

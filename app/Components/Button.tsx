@@ -1,8 +1,14 @@
 import { RADIUS, SIZE, SPACING, type ThemeColors } from '@Constants/theme';
 import { useTheme } from '@Hooks/useTheme';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import {
+  ActivityIndicator,
+  type StyleProp,
+  StyleSheet,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -10,6 +16,7 @@ import { Touchable } from './Touchable';
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text';
 
 interface ButtonProps {
+  ref?: Ref<View>;
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
@@ -35,11 +42,13 @@ function getButtonColors(variant: ButtonVariant, colors: ThemeColors): [string, 
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, onPress, variant = 'primary', icon: Icon, isDisabled, isBusy, style } = props;
+  const { ref, label, onPress, variant = 'primary', icon: Icon, isDisabled, isBusy, style } = props;
   const [backgroundColor, color] = getButtonColors(variant, useTheme().colors);
   const isCompact = props.isCompact ?? variant === 'text';
   return (
     <Touchable
+      ref={ref}
+      hasHoverFill={variant === 'text' || variant === 'secondary'}
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}

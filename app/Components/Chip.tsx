@@ -51,7 +51,12 @@ export function ChipRow({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: SIZE.touchTarget, maxWidth: 240, justifyContent: 'center' },
+  target: {
+    minHeight: SIZE.touchTarget,
+    maxWidth: 240,
+    justifyContent: 'center',
+    borderRadius: RADIUS.sheet,
+  },
   chip: {
     minHeight: 35,
     minWidth: SIZE.touchTarget,

@@ -97,7 +97,7 @@ export function DateStrip(props: DateStripProps): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  strip: { overflow: 'hidden' },
+  strip: { maxWidth: SIZE.contentMaxWidth, overflow: 'hidden' },
   week: {
     flexDirection: 'row',
     paddingHorizontal: SPACING.page - 3,

@@ -1,12 +1,13 @@
 import { RADIUS, SPACING } from '@Constants/theme';
 import { createStyles } from '@Hooks/useTheme';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { SubmitContext } from './AppTextInput';
 import { Button } from './Button';
 
 interface DialogProps extends PropsWithChildren {
@@ -27,6 +28,14 @@ export function Dialog(props: DialogProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const confirmButtonRef = useRef<View>(null);
+  const canConfirm = !props.isConfirmDisabled && !props.isBusy;
+
+  /** Enter then answers a question with yes. A destructive one starts on Cancel. */
+  function focusConfirmButton(): void {
+    if (!children && !props.isDestructive) confirmButtonRef.current?.focus();
+  }
+
   return (
     <Modal
       transparent
@@ -35,6 +44,7 @@ export function Dialog(props: DialogProps): ReactElement {
       aria-label={title}
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
+      onShow={focusConfirmButton}
       onRequestClose={onCancel}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
@@ -44,7 +54,7 @@ export function Dialog(props: DialogProps): ReactElement {
               {title}
             </AppText>
             {message ? <AppText tone="secondaryText">{message}</AppText> : null}
-            {children}
+            <SubmitContext value={canConfirm ? onConfirm : undefined}>{children}</SubmitContext>
             <View style={styles.buttons}>
               <Button
                 isCompact
@@ -55,6 +65,7 @@ export function Dialog(props: DialogProps): ReactElement {
               />
               <Button
                 isCompact
+                ref={confirmButtonRef}
                 variant={props.isDestructive ? 'danger' : 'primary'}
                 label={confirmLabel}
                 isDisabled={props.isConfirmDisabled}

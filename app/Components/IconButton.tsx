@@ -8,7 +8,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: LucideIcon;
-  /** Read by screen readers. */
+  /** Read by screen readers, and shown as a tooltip on a PC. */
   label: string;
   color?: string;
   /** Draws the surface tile that header buttons have. */
@@ -20,6 +20,7 @@ export function IconButton(props: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
+      hasHoverFill
       aria-label={label}
       {...touchableProps}
       style={[styles.button, isFilled && { backgroundColor: colors.surface }, style]}

@@ -59,7 +59,12 @@ export function ListRow(props: ListRowProps): ReactElement {
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable {...touchableProps} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      hasHoverFill
+      {...touchableProps}
+      onPress={() => onPress()}
+      style={[styles.row, styles.hoverArea]}
+    >
       {content}
     </Touchable>
   );
@@ -73,6 +78,7 @@ const styles = StyleSheet.create({
     gap: SPACING.gap,
     paddingVertical: 7,
   },
+  hoverArea: { marginHorizontal: -8, paddingHorizontal: 8, borderRadius: 12 },
   tile: { width: 38, height: 38, alignItems: 'center', justifyContent: 'center', borderRadius: 12 },
   text: { flex: 1 },
 });

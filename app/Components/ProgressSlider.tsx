@@ -2,8 +2,8 @@ import { SIZE } from '@Constants/theme';
 import { useServices } from '@Contexts/RuntimeContext';
 import { createStyles } from '@Hooks/useTheme';
 import Slider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { type NativeSyntheticEvent, Platform, View } from 'react-native';
 
 import { ProgressBar } from './ProgressBar';
 
@@ -16,12 +16,23 @@ interface ProgressSliderProps {
 
 const STEP = 5;
 const THUMB_SIZE = 28;
+const KEY_DELTAS: Partial<Record<string, number>> = {
+  ArrowLeft: -STEP,
+  ArrowDown: -STEP,
+  ArrowRight: STEP,
+  ArrowUp: STEP,
+  PageDown: -25,
+  PageUp: 25,
+  Home: -100,
+  End: 100,
+};
 
 /** The library's slider takes the touches. It cannot be restyled, so it is transparent. */
 export function ProgressSlider(props: ProgressSliderProps): ReactElement {
   const { label, value, color, onChange } = props;
   const { playHapticTick } = useServices();
   const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
 
   function handleValueChange(nextValue: number): void {
     if (nextValue === value) return;
@@ -29,15 +40,31 @@ export function ProgressSlider(props: ProgressSliderProps): ReactElement {
     onChange(nextValue);
   }
 
+  function handleKeyDown(event: NativeSyntheticEvent<{ key: string }>): void {
+    const delta = KEY_DELTAS[event.nativeEvent.key];
+    if (delta === undefined) return;
+    event.preventDefault();
+    handleValueChange(Math.min(100, Math.max(0, value + delta)));
+  }
+
+  // The library passes these to its view, but its types omit `onKeyDown`.
+  const keyboardProps = {
+    tabIndex: 0,
+    onKeyDown: handleKeyDown,
+    onFocus: () => setIsFocused(true),
+    onBlur: () => setIsFocused(false),
+  } as const;
+
   return (
     <View style={styles.container}>
       <ProgressBar percent={value} color={color} style={styles.track} />
       <View style={styles.thumbRange}>
-        <View style={[styles.thumb, { left: `${value}%` }]} />
+        <View style={[styles.thumb, isFocused && styles.focusedThumb, { left: `${value}%` }]} />
       </View>
       <Slider
         accessibilityLabel={label}
         aria-valuenow={value}
+        {...keyboardProps}
         tapToSeek
         minimumValue={0}
         maximumValue={100}
@@ -65,6 +92,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.onPrimary,
     boxShadow: `0 1px 5px ${colors.backdrop}`,
   },
+  focusedThumb: { borderWidth: 3, borderColor: colors.primary },
   // Except on iOS the control is about 20 points high and ignores `height`.
   slider: { transform: [{ scaleY: Platform.OS === 'ios' ? 1.1 : 2.3 }] },
 }));

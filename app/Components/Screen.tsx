@@ -1,15 +1,18 @@
-import { SIZE, SPACING } from '@Constants/theme';
+import { RADIUS, SIZE, SPACING } from '@Constants/theme';
 import { createStyles } from '@Hooks/useTheme';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { SubmitContext } from './AppTextInput';
 import { IconButton } from './IconButton';
+import { PaneContext } from './SplitView';
 
 interface ScreenProps extends PropsWithChildren {
   title: string;
@@ -18,27 +21,57 @@ interface ScreenProps extends PropsWithChildren {
   actions?: ReactNode;
   /** The main action. It is pinned at the bottom, and rises with the keyboard. */
   footer?: ReactNode;
-  /** Uses the whole width of a wide window instead of a readable column. */
+  /** Uses the whole width of a wide window instead of a centred card. */
   isFullWidth?: boolean;
+  /**
+   * The card in a wide window. A `list` card has the window's height. The others are as high as
+   * their `FormScrollView`, and a `columns` card is wide enough for `Columns`.
+   */
+  card?: 'list' | 'form' | 'columns';
+  /** Called by Enter in a single-line field, in a wide window. */
+  onSubmit?: () => void;
 }
+
+const CARD_WIDTHS = { list: SIZE.contentMaxWidth, form: 600, columns: 1080 };
 
 /** The frame of a screen on the stack: safe areas, a header with Back, and a pinned footer. */
 export function Screen(props: ScreenProps): ReactElement {
-  const { title, subtitle, actions, footer, isFullWidth, children } = props;
+  const {
+    title,
+    subtitle,
+    actions,
+    footer,
+    isFullWidth,
+    card = 'list',
+    onSubmit,
+    children,
+  } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { isWide } = useWindowLayout();
+  const pane = useContext(PaneContext);
   const styles = useStyles();
+  const isCard = isWide && !isFullWidth && pane === null;
+  const heightStyle = isCard && card !== 'list' ? styles.contentHeight : styles.fullHeight;
   return (
-    <SafeAreaView style={styles.screen}>
-      <View style={[styles.column, !isFullWidth && styles.readableColumn]}>
+    <SafeAreaView style={[styles.screen, isCard && styles.cardBackdrop]}>
+      <View
+        style={[
+          heightStyle,
+          !isFullWidth && styles.readableColumn,
+          isCard && [styles.card, { maxWidth: CARD_WIDTHS[card] }],
+        ]}
+      >
         <View style={styles.header}>
-          <IconButton
-            isFilled
-            icon={ChevronLeft}
-            label={t('common.back')}
-            onPress={() => navigation.goBack()}
-          />
+          {pane !== 'detail' && (
+            <IconButton
+              isFilled
+              icon={ChevronLeft}
+              label={t('common.back')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
           <View style={styles.titles}>
             <AppText role="heading" variant="figure" numberOfLines={2}>
               {title}
@@ -51,10 +84,16 @@ export function Screen(props: ScreenProps): ReactElement {
           </View>
           {actions}
         </View>
-        <View style={styles.column}>{children}</View>
+        <View style={heightStyle}>
+          <SubmitContext value={isWide ? onSubmit : undefined}>{children}</SubmitContext>
+        </View>
         {footer ? (
           <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.footer}>
-            {footer}
+            <View
+              style={[styles.footerContent, isWide && pane !== 'list' && styles.wideFooterContent]}
+            >
+              {footer}
+            </View>
           </KeyboardStickyView>
         ) : null}
       </View>
@@ -62,10 +101,13 @@ export function Screen(props: ScreenProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  column: { flex: 1 },
+  cardBackdrop: { padding: 24, backgroundColor: isDark ? colors.dayOff : colors.surface },
+  fullHeight: { flex: 1 },
+  contentHeight: { flexShrink: 1 },
   readableColumn: { width: '100%', maxWidth: SIZE.contentMaxWidth, alignSelf: 'center' },
+  card: { padding: 8, borderRadius: RADIUS.sheet, backgroundColor: colors.background },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -75,9 +117,10 @@ const useStyles = createStyles(({ colors }) => ({
   },
   titles: { flex: 1 },
   footer: {
-    gap: 8,
     paddingHorizontal: SPACING.page,
     paddingVertical: SPACING.gap,
     backgroundColor: colors.background,
   },
+  footerContent: { gap: 8 },
+  wideFooterContent: { minWidth: 220, maxWidth: '100%', alignSelf: 'flex-end' },
 }));

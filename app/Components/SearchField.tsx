@@ -2,7 +2,7 @@ import { SIZE } from '@Constants/theme';
 import { useTheme } from '@Hooks/useTheme';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -20,8 +20,9 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <FieldBox style={styles.box}>
+    <FieldBox isFocused={isFocused} style={styles.box}>
       <Search size={SIZE.icon} color={colors.secondaryText} />
       <AppTextInput
         aria-label={label}
@@ -29,6 +30,8 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         value={value}
         onChangeText={onChange}
         autoFocus={autoFocus}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         autoCorrect={false}
         returnKeyType="search"
         style={styles.input}

@@ -7,19 +7,16 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useHardwareBack } from '@Hooks/useHardwareBack';
 import { createStyles } from '@Hooks/useTheme';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import X from 'lucide-react-native/icons/x';
-import { type PropsWithChildren, type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-
-interface SheetProps extends PropsWithChildren {
-  title: string;
-  onClose: () => void;
-}
+import { SheetDialog, type SheetProps } from './SheetDialog';
 
 const MAX_WIDTH = 560;
 
@@ -29,9 +26,30 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-/** A bottom sheet for choices, open while it is mounted. Text input belongs in a `Dialog`. */
+/**
+ * Choices in a bottom sheet, or in a dialog in a wide window, open while it is mounted. Text input
+ * belongs in a `Dialog`.
+ */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const Frame = useWindowLayout().isWide ? SheetDialog : BottomSheetFrame;
+  return (
+    <Frame title={title} onClose={onClose}>
+      <View style={styles.content}>
+        <View style={styles.header}>
+          <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+        </View>
+        {children}
+      </View>
+    </Frame>
+  );
+}
+
+function BottomSheetFrame({ title, onClose, children }: SheetProps): ReactElement {
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
@@ -58,18 +76,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={[styles.content, { paddingBottom: insets.bottom + SPACING.page }]}
-        >
-          <View style={styles.header}>
-            <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-          </View>
+        <View role="dialog" aria-modal aria-label={title} style={{ paddingBottom: insets.bottom }}>
           {children}
         </View>
       </BottomSheetScrollView>
@@ -80,7 +87,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
 const useStyles = createStyles(({ colors, getTint }) => ({
   background: { borderRadius: RADIUS.sheet, backgroundColor: colors.background },
   handle: { width: 36, backgroundColor: getTint(colors.secondaryText, 0.4) },
-  content: { paddingHorizontal: SPACING.page },
+  content: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.page },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },
   title: { flex: 1 },
 }));

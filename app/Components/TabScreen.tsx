@@ -1,5 +1,6 @@
 import { SPACING } from '@Constants/theme';
 import { createStyles } from '@Hooks/useTheme';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -18,10 +19,11 @@ interface TabScreenProps extends PropsWithChildren {
 
 /** The frame of a tab. Its content runs under the tab bar: pad it by `TAB_BAR_CLEARANCE`. */
 export function TabScreen({ title, caption, actions, children }: TabScreenProps): ReactElement {
+  const { isWide } = useWindowLayout();
   const styles = useStyles();
   return (
     <SafeAreaView style={styles.screen}>
-      <View style={styles.header}>
+      <View style={[styles.header, isWide && styles.wideHeader]}>
         <View style={styles.titles}>
           <AppText variant="caption" tone="secondaryText" numberOfLines={1}>
             {caption}
@@ -46,5 +48,6 @@ const useStyles = createStyles(({ colors }) => ({
     padding: SPACING.page,
     paddingBottom: 6,
   },
+  wideHeader: { paddingBottom: SPACING.gap },
   titles: { flex: 1 },
 }));

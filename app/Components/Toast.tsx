@@ -51,12 +51,12 @@ function ToastContent({
 /** Touches pass through everything but the action, so a toast never blocks the screen below it. */
 function Toast({ message, isError, action }: ToastProps): ReactElement {
   const { colors } = useTheme();
-  const { isShort } = useWindowLayout();
+  const { isShort, isWide } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const margins = isError
     ? { marginTop: insets.top + 8 }
-    : { marginBottom: insets.bottom + (isShort ? SPACING.gap : TAB_BAR_CLEARANCE) };
+    : { marginBottom: insets.bottom + (isShort || isWide ? SPACING.gap : TAB_BAR_CLEARANCE) };
   return (
     <Animated.View
       entering={FadeIn.duration(150)}

@@ -1,3 +1,4 @@
+import { OverlayHost } from '@Components/Overlay';
 import { ConfirmProvider } from '@Contexts/ConfirmProvider';
 import { useServices } from '@Contexts/RuntimeContext';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
@@ -40,7 +41,9 @@ export function AppNavigation(): ReactElement {
     >
       <ConfirmProvider>
         <BottomSheetModalProvider>
-          <RootStack />
+          <OverlayHost>
+            <RootStack />
+          </OverlayHost>
         </BottomSheetModalProvider>
       </ConfirmProvider>
     </NavigationContainer>

@@ -1,3 +1,5 @@
+import { useServices } from '@Contexts/RuntimeContext';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { SettingsScreen } from '@Screens/Settings/SettingsScreen';
 import { SitesScreen } from '@Screens/Sites/SitesScreen';
@@ -11,10 +13,14 @@ import type { TabParamList } from './types';
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function MainTabs(): ReactElement {
+  const { linking } = useServices();
+  const { isWide } = useWindowLayout();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
+      // A browser's Back retraces every tab; Android's returns to the first.
+      backBehavior={linking ? 'fullHistory' : 'firstRoute'}
+      tabBar={(props) => !isWide && <TabBar {...props} />}
     >
       <Tabs.Screen name="Sites" component={SitesScreen} />
       <Tabs.Screen name="Today" component={TodayScreen} />

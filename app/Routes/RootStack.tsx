@@ -26,6 +26,7 @@ import { WorkloadScreen } from '@Screens/Workload/WorkloadScreen';
 import type { ReactElement } from 'react';
 
 import { ProjectGuard } from './Components/ProjectGuard';
+import { SideRailLayout } from './Components/SideRail';
 import { Unavailable } from './Components/Unavailable';
 import { MainTabs } from './MainTabs';
 import type { StackParamList } from './types';
@@ -42,6 +43,7 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={SCREEN_OPTIONS}
+      layout={({ state, children }) => <SideRailLayout state={state}>{children}</SideRailLayout>}
       screenLayout={({ route, children }) => <ProjectGuard route={route}>{children}</ProjectGuard>}
     >
       <Stack.Screen name="Tabs" component={MainTabs} />

@@ -26,8 +26,8 @@ body {
   scrollbar-color: #8888 transparent;
 }
 
-/* The inner ring keeps the outline visible on any fill. A text field's box shows its own focus. */
-:focus-visible:not(input, textarea, [tabindex='-1']) {
+/* The inner ring keeps the outline visible on any fill. Fields and sliders show their own focus. */
+:focus-visible:not(input, textarea, [role='slider'], [tabindex='-1']) {
   outline: 2px solid var(--accent);
   outline-offset: -2px;
   box-shadow: inset 0 0 0 4px var(--background);

@@ -48,6 +48,10 @@ export const test = serverTest.extend<DesktopFixtures>({
   phonePage: ({ secondPage }, runTest) => runTest(secondPage),
 });
 
+export function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
 /** Opens the PC client on `TODAY`. */
 export async function launchDesktop(page: Page, path = '/') {
   await page.clock.setSystemTime(new Date(`${TODAY}T10:00:00`));

@@ -10,8 +10,13 @@ import { CreateSheet } from './CreateSheet';
 
 export const CREATE_BUTTON_SIZE = 60;
 
+interface CreateButtonProps {
+  /** Undefined while another screen covers the tabs. */
+  tabRoute?: Pick<Route<string>, 'name' | 'params'>;
+}
+
 /** The raised "+". What it creates depends on the selected tab. */
-export function CreateButton({ tabRoute }: { tabRoute: Route<string> }): ReactElement {
+export function CreateButton({ tabRoute }: CreateButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { requireProjectQuota } = usePlanGate();
@@ -20,9 +25,9 @@ export function CreateButton({ tabRoute }: { tabRoute: Route<string> }): ReactEl
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function handlePress(): void {
-    if (tabRoute.name === 'Sites') {
+    if (tabRoute?.name === 'Sites') {
       if (requireProjectQuota()) navigation.navigate('NewProject');
-    } else if (tabRoute.name === 'Todos') {
+    } else if (tabRoute?.name === 'Todos') {
       navigation.navigate('TodoEditor', tabRoute.params);
     } else {
       setIsSheetOpen(true);

@@ -4,7 +4,7 @@ import { Sheet } from '@Components/Sheet';
 import { ACCENTS } from '@Constants/theme';
 import { usePlanGate } from '@Hooks/usePlanGate';
 import { useTheme } from '@Hooks/useTheme';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEditableProjects } from '@Stores/hooks/useEditableProjects';
 import { getToday } from '@Utils/dates';
 import Building from 'lucide-react-native/icons/building-complex';
@@ -13,6 +13,8 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import type { StackParamList } from '../types';
 
 const [BLUE, TEAL, PURPLE, AMBER] = ACCENTS;
 
@@ -35,9 +37,17 @@ export function CreateSheet({ onClose }: { onClose: () => void }): ReactElement 
     instructions: useEditableProjects('instructions'),
   };
 
+  /** The side rail offers this sheet beside an open form, whose input `navigate` would replace. */
+  function pushScreen<Name extends keyof StackParamList>(
+    name: Name,
+    params?: StackParamList[Name],
+  ): void {
+    navigation.dispatch(StackActions.push(name, params));
+  }
+
   function openForm(feature: TileFeature, projectId: string): void {
-    if (feature === 'instructions') navigation.navigate('NewInstruction', { projectId });
-    else navigation.navigate('DailyReportEditor', { projectId, date: getToday() });
+    if (feature === 'instructions') pushScreen('NewInstruction', { projectId });
+    else pushScreen('DailyReportEditor', { projectId, date: getToday() });
   }
 
   function selectFeature(feature: TileFeature): void {
@@ -80,7 +90,7 @@ export function CreateSheet({ onClose }: { onClose: () => void }): ReactElement 
       color: getAccent(PURPLE.light),
       onPress: () => {
         onClose();
-        navigation.navigate('TodoEditor');
+        pushScreen('TodoEditor');
       },
     },
     {
@@ -89,7 +99,7 @@ export function CreateSheet({ onClose }: { onClose: () => void }): ReactElement 
       color: getAccent(BLUE.light),
       onPress: () => {
         onClose();
-        if (requireProjectQuota()) navigation.navigate('NewProject');
+        if (requireProjectQuota()) pushScreen('NewProject');
       },
     },
   ];

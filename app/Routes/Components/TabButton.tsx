@@ -1,5 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
+import { RADIUS } from '@Constants/theme';
 import { useTheme } from '@Hooks/useTheme';
 import type { LucideIcon } from 'lucide-react-native';
 import Building from 'lucide-react-native/icons/building-complex';
@@ -32,7 +33,13 @@ export function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactE
   const Icon = TAB_ICONS[name];
   const color = isSelected ? colors.tabBarText : colors.tabBarSecondaryText;
   return (
-    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.button}>
+    <Touchable
+      hasHoverFill
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.button}
+    >
       <Icon size={22} color={color} strokeWidth={isSelected ? 2.3 : 1.7} />
       <AppText
         variant="small"
@@ -49,5 +56,11 @@ export function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 4 },
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    borderRadius: RADIUS.card,
+  },
 });

@@ -1,32 +1,18 @@
-import { QueryView } from '@Components/QueryView';
-import { Screen } from '@Components/Screen';
-import { useRouteProject } from '@Contexts/RouteProjectContext';
-import { useToday } from '@Hooks/useToday';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import type { ScreenProps } from '@Routes/types';
-import { useReportSource } from '@Stores/hooks/useDailyReports';
-import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
-import { isSupportedDate } from '@Utils/dates';
+import { ReportSplitView } from '@Screens/DailyReports/Components/ReportSplitView';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ReadOnlyReport } from './Components/ReadOnlyReport';
-import { ReportForm } from './Components/ReportForm';
+import { ReportEditor } from './Components/ReportEditor';
 
-export function DailyReportEditorScreen({ route }: ScreenProps<'DailyReportEditor'>): ReactElement {
-  const { t } = useTranslation();
-  const project = useRouteProject();
-  const access = useProjectAccess(project);
-  const today = useToday();
-  const { date } = route.params;
-  const query = useReportSource(project.id, isSupportedDate(date) && date < today ? date : today);
+export function DailyReportEditorScreen({
+  navigation,
+}: ScreenProps<'DailyReportEditor'>): ReactElement {
+  const { isWide } = useWindowLayout();
 
-  if (query.status !== 'ready') {
-    return (
-      <Screen title={t('dailyReports.title')} subtitle={project.name}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
+  function closeScreen(): void {
+    if (navigation.isFocused()) navigation.goBack();
   }
-  const Report = access.canEdit ? ReportForm : ReadOnlyReport;
-  return <Report key={query.data.reportId} source={query.data} access={access} today={today} />;
+
+  return isWide ? <ReportSplitView /> : <ReportEditor onFinish={closeScreen} />;
 }

@@ -1,99 +1,18 @@
-import { AppText } from '@Components/AppText';
-import { Button } from '@Components/Button';
-import { DatePickerButton } from '@Components/DatePickerButton';
-import { EmptyState } from '@Components/EmptyState';
-import { QueryView } from '@Components/QueryView';
-import { ReadOnlyBanner } from '@Components/ReadOnlyBanner';
-import { Screen } from '@Components/Screen';
-import { SPACING } from '@Constants/theme';
-import { useRouteProject } from '@Contexts/RouteProjectContext';
-import { useDateFormatter } from '@Hooks/useDateFormatter';
-import { useToday } from '@Hooks/useToday';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import type { ScreenProps } from '@Routes/types';
-import { FlashList } from '@shopify/flash-list';
-import type { ReportDay } from '@Stores/dailyReports/list';
-import { useReportDays } from '@Stores/hooks/useDailyReports';
-import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
-import type { IsoDate } from '@Types/dates';
-import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { ReportDayRow } from './Components/ReportDayRow';
+import { ReportList } from './Components/ReportList';
+import { ReportSplitView } from './Components/ReportSplitView';
 
-function isFirstOfMonth(days: readonly ReportDay[], index: number): boolean {
-  return index === 0 || days[index].date.slice(0, 7) !== days[index - 1].date.slice(0, 7);
-}
-
-export function DailyReportsScreen({ navigation }: ScreenProps<'DailyReports'>): ReactElement {
-  const { t } = useTranslation();
-  const { formatDate } = useDateFormatter();
-  const project = useRouteProject();
-  const access = useProjectAccess(project);
-  const today = useToday();
-  const { days, loadNextPage } = useReportDays(project, today);
-  const isTodayReported = days.status === 'ready' && days.data.at(0)?.report?.date === today;
-
-  function openReport(date: IsoDate): void {
-    navigation.navigate('DailyReportEditor', { projectId: project.id, date });
-  }
-
+export function DailyReportsScreen({
+  navigation,
+  route,
+}: ScreenProps<'DailyReports'>): ReactElement {
+  const { projectId } = route.params;
+  const { isWide } = useWindowLayout();
+  if (isWide) return <ReportSplitView />;
   return (
-    <Screen
-      title={t('common.features.dailyReports')}
-      subtitle={project.name}
-      actions={<DatePickerButton value={today} maximumDate={today} onPick={openReport} />}
-      footer={
-        access.canEdit && (
-          <Button
-            label={t(`dailyReports.list.${isTodayReported ? 'editToday' : 'writeToday'}`)}
-            onPress={() => openReport(today)}
-          />
-        )
-      }
-    >
-      <QueryView query={days}>
-        {(data) => (
-          <FlashList
-            data={data}
-            keyExtractor={(day) => day.date}
-            onEndReached={loadNextPage}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.content}
-            ListHeaderComponent={<ReadOnlyBanner access={access} />}
-            ListEmptyComponent={
-              <EmptyState
-                icon={ClipboardPen}
-                title={t('dailyReports.list.emptyTitle')}
-                message={t(
-                  `dailyReports.list.${access.canEdit ? 'emptyMessage' : 'emptyReadOnly'}`,
-                )}
-              />
-            }
-            renderItem={({ item, index }) => (
-              <>
-                {isFirstOfMonth(data, index) && (
-                  <AppText role="heading" variant="heading" style={styles.month}>
-                    {formatDate(item.date, 'monthYear')}
-                  </AppText>
-                )}
-                <ReportDayRow
-                  day={item}
-                  isToday={item.date === today}
-                  canEdit={access.canEdit}
-                  onPress={() => openReport(item.date)}
-                />
-              </>
-            )}
-          />
-        )}
-      </QueryView>
-    </Screen>
+    <ReportList onOpen={(date) => navigation.navigate('DailyReportEditor', { projectId, date })} />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SPACING.page },
-  month: { paddingVertical: 10 },
-});

@@ -24,6 +24,7 @@ export function NewInstructionScreen(): ReactElement {
   const { control, recipient } = form;
   return (
     <Screen
+      card="form"
       title={t('instructions.new')}
       subtitle={project.name}
       footer={

@@ -32,13 +32,13 @@ function buildCardItems(site: SiteDay, isExpanded: boolean): ListItem[] {
   }));
 }
 
-/** Puts the sites with tasks first. */
-export function buildListItems(
+/** Returns the rows of each site's card, and puts the sites with tasks first. */
+export function buildCards(
   sites: readonly SiteDay[],
   expandedProjectIds: readonly string[],
-): ListItem[] {
+): ListItem[][] {
   return [
     ...sites.filter((site) => countTasks(site) > 0),
     ...sites.filter((site) => countTasks(site) === 0),
-  ].flatMap((site) => buildCardItems(site, expandedProjectIds.includes(site.project.id)));
+  ].map((site) => buildCardItems(site, expandedProjectIds.includes(site.project.id)));
 }

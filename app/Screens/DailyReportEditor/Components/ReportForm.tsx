@@ -22,13 +22,19 @@ import { NotesField } from './NotesField';
 import { ReportFrame } from './ReportFrame';
 import { ReportTaskList } from './ReportTaskList';
 
-export function ReportForm(props: ReportProps): ReactElement {
+export function ReportForm({
+  onFinish,
+  ...props
+}: ReportProps & { onFinish: () => void }): ReactElement {
   const { source, today } = props;
   const { t } = useTranslation();
   const requestConfirmation = useConfirm();
   const { form, draft, setProgress, addTask, markNotesSeen, discardDraft, stopStoring } =
     useReportDraft(source);
-  const { saveReport, confirmDelete } = useReportActions(source, stopStoring);
+  const { saveReport, confirmDelete } = useReportActions(source, () => {
+    stopStoring();
+    onFinish();
+  });
   const unseenNotes = findUnseenNotes(draft, source.report);
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const [isDraftRestored, setIsDraftRestored] = useState(source.draft !== null);

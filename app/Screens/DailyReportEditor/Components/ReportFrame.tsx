@@ -2,13 +2,11 @@ import { DatePickerButton } from '@Components/DatePickerButton';
 import { DateStrip } from '@Components/DateStrip';
 import { Screen } from '@Components/Screen';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
-import { useNavigation } from '@react-navigation/native';
-import type { ScreenProps } from '@Routes/types';
 import { getWorkingCalendar } from '@Scheduling/index';
-import type { IsoDate } from '@Types/dates';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useReportDate } from '../hooks/useReportDate';
 import type { ReportProps } from '../types';
 
 interface ReportFrameProps extends PropsWithChildren<Pick<ReportProps, 'source' | 'today'>> {
@@ -19,13 +17,9 @@ interface ReportFrameProps extends PropsWithChildren<Pick<ReportProps, 'source' 
 export function ReportFrame({ source, today, footer, children }: ReportFrameProps): ReactElement {
   const { date, data } = source;
   const { t } = useTranslation();
-  const navigation = useNavigation<ScreenProps<'DailyReportEditor'>['navigation']>();
+  const [, selectDate] = useReportDate();
   const { formatDate } = useDateFormatter();
   const calendar = getWorkingCalendar(data.calendar);
-
-  function selectDate(nextDate: IsoDate): void {
-    navigation.setParams({ date: nextDate });
-  }
 
   return (
     <Screen

@@ -1,6 +1,7 @@
-import { SIZE } from '@Constants/theme';
+import { RADIUS, SIZE } from '@Constants/theme';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { createStyles } from '@Hooks/useTheme';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { getSchedule, type ScheduleRow } from '@Scheduling/index';
 import { PickerPage } from '@Screens/TaskEditor/Components/PickerPage';
 import { useTaskLabel } from '@Screens/TaskEditor/hooks/useTaskLabel';
@@ -23,6 +24,7 @@ export function TaskPicker(props: TaskPickerProps): ReactElement {
   const { t } = useTranslation();
   const { formatRange } = useDateFormatter();
   const insets = useSafeAreaInsets();
+  const { isWide } = useWindowLayout();
   const styles = useStyles();
   const getTaskLabel = useTaskLabel(data);
   const options = getSchedule(data)
@@ -43,8 +45,8 @@ export function TaskPicker(props: TaskPickerProps): ReactElement {
       animationType="fade"
       onRequestClose={onClose}
     >
-      <View style={[styles.screen, { paddingTop: insets.top }]}>
-        <View style={styles.column}>
+      <View style={[styles.screen, isWide && styles.backdrop, { paddingTop: insets.top }]}>
+        <View style={[styles.column, isWide && styles.dialog]}>
           <PickerPage
             searchLabel={t('dailyReports.picker.search')}
             emptyMessage={t(`dailyReports.picker.${options.length === 0 ? 'empty' : 'noMatch'}`)}
@@ -62,4 +64,13 @@ export function TaskPicker(props: TaskPickerProps): ReactElement {
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
   column: { flex: 1, width: '100%', maxWidth: SIZE.contentMaxWidth },
+  backdrop: { backgroundColor: colors.backdrop },
+  dialog: {
+    maxWidth: 520,
+    maxHeight: 680,
+    overflow: 'hidden',
+    marginVertical: 48,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+  },
 }));

@@ -2,13 +2,12 @@ import { showToast } from '@Components/Toast';
 import { useConfirm } from '@Contexts/ConfirmProvider';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useRunEdit } from '@Hooks/useRunEdit';
-import { useNavigation } from '@react-navigation/native';
 import { deleteDailyReport, saveDailyReport } from '@Stores/dailyReports/edits';
 import type { ReportSource } from '@Stores/dailyReports/source';
 import type { ReportDraft } from '@Types/dailyReports';
 import { useTranslation } from 'react-i18next';
 
-/** Each action closes the screen when it succeeds. */
+/** Each action calls `onFinish` when it succeeds. */
 interface ReportActions {
   saveReport: (draft: ReportDraft) => Promise<void>;
   confirmDelete: () => Promise<void>;
@@ -16,24 +15,22 @@ interface ReportActions {
 
 export function useReportActions(
   { projectId, date }: ReportSource,
-  onClose: () => void,
+  onFinish: () => void,
 ): ReportActions {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatDate } = useDateFormatter();
   const requestConfirmation = useConfirm();
   const runEdit = useRunEdit();
   const key = { projectId, date };
 
-  function closeScreen(message: string): void {
-    onClose();
+  function finishEditing(message: string): void {
     showToast({ message });
-    if (navigation.isFocused()) navigation.goBack();
+    onFinish();
   }
 
   async function saveReport(draft: ReportDraft): Promise<void> {
     const isSaved = await runEdit((workspace) => saveDailyReport(workspace, key, draft));
-    if (isSaved) closeScreen(t('dailyReports.saved'));
+    if (isSaved) finishEditing(t('dailyReports.saved'));
   }
 
   async function confirmDelete(): Promise<void> {
@@ -45,7 +42,7 @@ export function useReportActions(
     });
     if (!isConfirmed) return;
     const isDeleted = await runEdit((workspace) => deleteDailyReport(workspace, key));
-    if (isDeleted) closeScreen(t('dailyReports.delete.done'));
+    if (isDeleted) finishEditing(t('dailyReports.delete.done'));
   }
 
   return { saveReport, confirmDelete };

@@ -19,6 +19,7 @@ import { formatReportNumbers } from '../formatReportNumbers';
 interface ReportDayRowProps {
   day: ReportDay;
   isToday: boolean;
+  isSelected: boolean;
   canEdit: boolean;
   onPress: () => void;
 }
@@ -40,7 +41,8 @@ function formatSummary({ report, entries }: ReportDay, t: TFunction): string[] {
   return [progressText || countText, report?.notes ?? ''].filter(Boolean);
 }
 
-export function ReportDayRow({ day, isToday, canEdit, onPress }: ReportDayRowProps): ReactElement {
+export function ReportDayRow(props: ReportDayRowProps): ReactElement {
+  const { day, isToday, isSelected, canEdit, onPress } = props;
   const { date, report, hasDraft } = day;
   const { t } = useTranslation();
   const { formatWeekday } = useDateFormatter();
@@ -63,7 +65,11 @@ export function ReportDayRow({ day, isToday, canEdit, onPress }: ReportDayRowPro
   }
 
   return (
-    <Touchable onPress={onPress} style={[styles.row, !report && styles.missing]}>
+    <Touchable
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.row, !report && styles.missing, isSelected && styles.selected]}
+    >
       <View style={[styles.date, isToday && styles.today]}>
         <AppText variant="small" color={dateColor}>
           {formatWeekday(getWeekday(date))}
@@ -103,6 +109,11 @@ const useStyles = createStyles(({ colors, getTint }) => ({
     borderStyle: 'dashed',
     borderColor: getTint(colors.secondaryText, 0.5),
     backgroundColor: colors.background,
+  },
+  selected: {
+    borderStyle: 'solid',
+    borderColor: colors.primaryText,
+    backgroundColor: getTint(colors.primaryText),
   },
   date: {
     minWidth: 46,

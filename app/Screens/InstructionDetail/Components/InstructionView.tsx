@@ -1,5 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
+import { ButtonGroup } from '@Components/ButtonGroup';
 import { Card } from '@Components/Card';
 import { FormScrollView } from '@Components/FormScrollView';
 import { Screen } from '@Components/Screen';
@@ -27,7 +28,7 @@ export function InstructionView({ instruction }: { instruction: Instruction }): 
   const { canReceive, canWithdraw, isRecipient } = access;
 
   const footer = (canReceive || canWithdraw) && (
-    <>
+    <ButtonGroup>
       {canWithdraw && (
         <Button
           variant="secondary"
@@ -41,7 +42,7 @@ export function InstructionView({ instruction }: { instruction: Instruction }): 
           onPress={isRecipient ? markReceived : confirmReceipt}
         />
       )}
-    </>
+    </ButtonGroup>
   );
 
   return (

@@ -3,7 +3,6 @@ import { Button } from '@Components/Button';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACING } from '@Constants/theme';
 import { createStyles } from '@Hooks/useTheme';
-import { useNavigation } from '@react-navigation/native';
 import type { IsoDateTime } from '@Types/dates';
 import type { Instruction } from '@Types/records';
 import { getInstructionStatus, type InstructionStatus } from '@Utils/instructionStatus';
@@ -16,10 +15,19 @@ import { useInstructionActions } from '../hooks/useInstructionActions';
 import { InstructionParties } from './InstructionParties';
 import { InstructionStatusChip } from './InstructionStatusChip';
 
-export function InstructionCard({ instruction }: { instruction: Instruction }): ReactElement {
-  const { id, projectId, subject, issuedAt, receivedAt, withdrawnAt } = instruction;
+interface InstructionCardProps {
+  instruction: Instruction;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function InstructionCard({
+  instruction,
+  isSelected,
+  onPress,
+}: InstructionCardProps): ReactElement {
+  const { subject, issuedAt, receivedAt, withdrawnAt } = instruction;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const formatInstant = useFormatInstant();
   const styles = useStyles();
   const { access, markReceived } = useInstructionActions(instruction);
@@ -37,11 +45,14 @@ export function InstructionCard({ instruction }: { instruction: Instruction }): 
   }
 
   return (
-    <View style={[styles.card, status === 'issued' && styles.highlighted]}>
-      <Touchable
-        onPress={() => navigation.navigate('InstructionDetail', { projectId, instructionId: id })}
-        style={styles.content}
-      >
+    <View
+      style={[
+        styles.card,
+        status === 'issued' && styles.highlighted,
+        isSelected && styles.selected,
+      ]}
+    >
+      <Touchable aria-selected={isSelected} onPress={onPress} style={styles.content}>
         <View style={styles.row}>
           <AppText
             variant="heading"
@@ -83,7 +94,8 @@ const useStyles = createStyles(({ colors, getTint }) => ({
     backgroundColor: colors.surface,
   },
   highlighted: { borderColor: colors.warning, backgroundColor: getTint(colors.warning, 0.07) },
-  content: { gap: 8, padding: 13 },
+  selected: { borderColor: colors.primaryText, backgroundColor: getTint(colors.primaryText) },
+  content: { gap: 8, padding: 13, borderRadius: RADIUS.card },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   column: { flex: 1 },
   subject: { flex: 1, paddingTop: 2 },

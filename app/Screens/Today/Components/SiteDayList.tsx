@@ -2,6 +2,7 @@ import { Button } from '@Components/Button';
 import { TAB_BAR_CLEARANCE } from '@Components/TabScreen';
 import { RADIUS, SPACING } from '@Constants/theme';
 import { useTheme } from '@Hooks/useTheme';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { FlashList } from '@shopify/flash-list';
 import type { SiteDay } from '@Stores/siteDays';
 import type { IsoDate } from '@Types/dates';
@@ -10,10 +11,11 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { buildListItems, countTasks, type ListItem } from '../listItems';
+import { buildCards, countTasks, type ListItem } from '../listItems';
 import { DayTaskRow } from './DayTaskRow';
 import { EmptyDay } from './EmptyDay';
 import { InstructionsBanner } from './InstructionsBanner';
+import { SiteDayCard } from './SiteDayCard';
 import { SiteDayHeader } from './SiteDayHeader';
 
 interface SiteDayListProps {
@@ -24,8 +26,9 @@ interface SiteDayListProps {
 export function SiteDayList({ sites, today }: SiteDayListProps): ReactElement {
   const { t } = useTranslation();
   const { getAccent, getTint } = useTheme();
+  const { isWide, cardColumnCount } = useWindowLayout();
   const [expandedIds, setExpandedIds] = useState<readonly string[]>([]);
-  const items = useMemo(() => buildListItems(sites, expandedIds), [sites, expandedIds]);
+  const cards = useMemo(() => buildCards(sites, expandedIds), [sites, expandedIds]);
 
   function renderContent(item: ListItem): ReactElement {
     const { site } = item;
@@ -49,37 +52,61 @@ export function SiteDayList({ sites, today }: SiteDayListProps): ReactElement {
     }
   }
 
+  function renderRow({ item }: { item: ListItem }): ReactElement {
+    return (
+      <View
+        style={[
+          styles.row,
+          item.type === 'header' && styles.firstRow,
+          item.isLast && styles.lastRow,
+          { backgroundColor: getTint(getAccent(item.site.project.color)) },
+        ]}
+      >
+        {renderContent(item)}
+      </View>
+    );
+  }
+
+  const header = (
+    <>
+      <InstructionsBanner />
+      {sites.every((site) => countTasks(site) === 0) && <EmptyDay sites={sites} />}
+    </>
+  );
+
+  if (isWide) {
+    return (
+      <FlashList
+        key={cardColumnCount}
+        masonry
+        data={cards}
+        numColumns={cardColumnCount}
+        keyExtractor={([firstItem]) => firstItem.key}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.grid}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.gridHeader}
+        renderItem={({ item }) => <SiteDayCard items={item} renderItem={renderRow} />}
+      />
+    );
+  }
   return (
     <FlashList
-      data={items}
+      data={cards.flat()}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <>
-          <InstructionsBanner />
-          {sites.every((site) => countTasks(site) === 0) && <EmptyDay sites={sites} />}
-        </>
-      }
-      renderItem={({ item }) => (
-        <View
-          style={[
-            styles.row,
-            item.type === 'header' && styles.firstRow,
-            item.isLast && styles.lastRow,
-            { backgroundColor: getTint(getAccent(item.site.project.color)) },
-          ]}
-        >
-          {renderContent(item)}
-        </View>
-      )}
+      ListHeaderComponent={header}
+      renderItem={renderRow}
     />
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.page, paddingTop: 4, paddingBottom: TAB_BAR_CLEARANCE },
+  grid: { paddingHorizontal: SPACING.page - SPACING.gap / 2, paddingTop: 8 },
+  gridHeader: { paddingHorizontal: SPACING.gap / 2 },
   // Rows overlap by a point, so that pixel rounding leaves no line across a card.
   row: { marginTop: -1, paddingTop: 1, paddingHorizontal: 14 },
   firstRow: { paddingTop: 6, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },

@@ -11,7 +11,6 @@ async function generateServiceWorker() {
     swDest: path.join(OUTPUT_DIRECTORY, 'sw.js'),
     globDirectory: OUTPUT_DIRECTORY,
     globPatterns: ['**/*'],
-    // The default would omit the fonts and SQLite, whose exported paths contain `node_modules`.
     globIgnores: ['**/*.map', 'metadata.json'],
     maximumFileSizeToCacheInBytes: MAX_FILE_BYTES,
     navigateFallback: '/index.html',

@@ -17,10 +17,11 @@ export async function applyEdit(
   workspace: Workspace,
   transaction: Transaction,
   changes: readonly Change[],
+  origin: EditOrigin = 'edit',
 ): Promise<AppliedChange[]> {
   const { sql } = transaction;
   for (const [projectId, projectChanges] of await groupChangesByProject(sql, changes)) {
-    if (projectId) await assertEditAllowed(workspace, sql, projectId, projectChanges, 'edit');
+    if (projectId) await assertEditAllowed(workspace, sql, projectId, projectChanges, origin);
   }
   return applyChanges(transaction, changes);
 }
@@ -29,8 +30,11 @@ export async function applyEdit(
 export function commitChanges(
   workspace: Workspace,
   changes: readonly Change[],
+  origin: EditOrigin = 'edit',
 ): Promise<AppliedChange[]> {
-  return workspace.database.write((transaction) => applyEdit(workspace, transaction, changes));
+  return workspace.database.write((transaction) =>
+    applyEdit(workspace, transaction, changes, origin),
+  );
 }
 
 /**

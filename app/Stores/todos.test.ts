@@ -1,4 +1,4 @@
-import { TODAY } from '@test/records';
+import { buildProject, TODAY } from '@test/records';
 import { buildMemo, buildTodo } from '@test/todoRecords';
 import { createWorkspace, readRecords } from '@test/workspace';
 
@@ -43,4 +43,15 @@ test('an edit of a deleted item is refused', async () => {
   const update = updateTodoItem(workspace, item, { ...item.record, text: 'New' });
 
   await expect(update).rejects.toMatchObject({ code: 'recordMissing' });
+});
+
+test('a deletion on a project past the free limit can be undone', async () => {
+  const projects = Array.from({ length: 4 }, () => buildProject());
+  const workspace = await createWorkspace([...projects, buildMemo({ projectId: projects[3].id })]);
+  const [record] = await readRecords(workspace, 'memo');
+  await setTodoItemDeleted(workspace, { type: 'memo', record }, true);
+
+  await setTodoItemDeleted(workspace, { type: 'memo', record }, false);
+
+  expect(await readRecords(workspace, 'memo')).toEqual([record]);
 });

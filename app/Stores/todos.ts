@@ -64,5 +64,6 @@ export async function setTodoItemDeleted(
   { type, record }: TodoItem,
   deleted: boolean,
 ): Promise<void> {
-  await commitChanges(workspace, [{ type, id: record.id, fields: { deleted } }]);
+  const origin = deleted ? 'edit' : 'undo';
+  await commitChanges(workspace, [{ type, id: record.id, fields: { deleted } }], origin);
 }

@@ -22,6 +22,8 @@ const AXIS_RATIO = 2;
 /** A touch this soon after a fling of this many points per second only stops it. */
 const FAST_FLING_MILLIS = 500;
 const FAST_FLING_SPEED = 300;
+/** A finger that rested this long is no fling, although a browser reports its last velocity. */
+const REST_MILLIS = 120;
 
 function findTouchedBar(context: GestureContext): { target: HitTarget; part: DragMode } | null {
   'worklet';
@@ -66,6 +68,7 @@ function updatePan(context: GestureContext, pointer: Point): void {
   const mode = touch.mode.get();
   const origin = touch.origin.get();
   touch.pointer.set({ x: pointer.x, y: pointer.y });
+  touch.lastMoveMillis.set(Date.now());
   if (mode === 'bar' || mode === 'dependency') trackDrag(context);
   if (mode === 'scroll' || mode === 'scrollX') {
     const limits = getScrollXLimits(bounds, viewport.dayWidth.get());
@@ -80,6 +83,7 @@ function updatePan(context: GestureContext, pointer: Point): void {
 function startMomentum(context: GestureContext, velocity: Point): void {
   'worklet';
   const { viewport, bounds, touch } = context;
+  if (Date.now() - touch.lastMoveMillis.get() > REST_MILLIS) return;
   const mode = touch.mode.get();
   // Momentum is part of scrolling, which the system keeps under reduced motion.
   const config = { reduceMotion: ReduceMotion.Never };

@@ -20,6 +20,7 @@ export interface TouchState {
   mode: SharedValue<PanMode>;
   origin: SharedValue<TouchOrigin>;
   pointer: SharedValue<Point>;
+  lastMoveMillis: SharedValue<number>;
   /** The calendar days, not rounded, by which the finger has dragged a bar. */
   dayOffset: SharedValue<number>;
   dayOffsetLimits: SharedValue<Limits>;
@@ -47,6 +48,7 @@ export function useTouchState(): TouchState {
       stoppedMomentum: false,
     }),
     pointer: useSharedValue({ x: 0, y: 0 }),
+    lastMoveMillis: useSharedValue(0),
     dayOffset: useSharedValue(0),
     dayOffsetLimits: useSharedValue<Limits>([0, 0]),
     snapValue: useSharedValue(0),

@@ -1,6 +1,7 @@
 import {
   addDependency,
   addTask,
+  deleteTask,
   type DragMode,
   type DragResult,
   dragTask,
@@ -89,4 +90,12 @@ export async function duplicateRow(
     duplicateTask(data, taskId, createId),
   );
   return copyTaskId;
+}
+
+export async function deleteRow(
+  workspace: Workspace,
+  projectId: string,
+  taskId: string,
+): Promise<void> {
+  await editSchedule(workspace, projectId, (data) => deleteTask(data, taskId));
 }

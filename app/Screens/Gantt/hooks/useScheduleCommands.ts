@@ -4,8 +4,7 @@ import { useRunEdit } from '@Hooks/useRunEdit';
 import { useUndoToast } from '@Hooks/useUndoToast';
 import type { DragMode, OutlineCommand, ScheduleRow } from '@Scheduling/index';
 import { revertLastStep } from '@Stores/edits';
-import { connectRows, dragRow, duplicateRow, relocateRow } from '@Stores/ganttEdits';
-import { commitTaskDeletion } from '@Stores/taskEditor';
+import { connectRows, deleteRow, dragRow, duplicateRow, relocateRow } from '@Stores/ganttEdits';
 import type { History } from '@Stores/workspaceState';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,7 +73,7 @@ export function useScheduleCommands(
       },
       deleteTask: ({ taskId, descendantCount }) =>
         runEdit(async (workspace) => {
-          await commitTaskDeletion(workspace, projectId, taskId);
+          await deleteRow(workspace, projectId, taskId);
           showUndoToast(t('gantt.toast.deleted', { count: descendantCount + 1 }));
         }),
     };

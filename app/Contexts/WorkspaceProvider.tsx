@@ -1,10 +1,8 @@
 import { LoadError, LoadingIndicator } from '@Components/QueryView';
-import { SpaceGrotesk_500Medium } from '@expo-google-fonts/space-grotesk/500Medium';
-import { SpaceGrotesk_600SemiBold } from '@expo-google-fonts/space-grotesk/600SemiBold';
+import { useAppFonts } from '@Hooks/useAppFonts';
 import { useProfileLocale } from '@Hooks/useProfileLocale';
 import { useSyncToasts } from '@Hooks/useSyncToasts';
 import { useSyncTriggers } from '@Hooks/useSyncTriggers';
-import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
@@ -18,11 +16,8 @@ void preventAutoHideAsync();
 export function WorkspaceProvider({ children }: PropsWithChildren): ReactElement {
   const { session } = useRuntime();
   const { workspace, hasOpenFailed } = useStore(session.store);
-  const [areFontsLoaded, fontError] = useFonts({
-    SpaceGrotesk_500Medium,
-    SpaceGrotesk_600SemiBold,
-  });
-  const isReady = (areFontsLoaded || fontError !== null) && (workspace !== null || hasOpenFailed);
+  const areFontsReady = useAppFonts();
+  const isReady = areFontsReady && (workspace !== null || hasOpenFailed);
 
   useEffect(() => {
     void session.start();

@@ -11,6 +11,7 @@ import {
   runOutlineCommand,
   type Schedule,
   type ScheduleRow,
+  withPropagation,
 } from '@Scheduling/index';
 import { EditError } from '@Types/EditError';
 import { createId } from '@Utils/ids';
@@ -98,4 +99,15 @@ export async function deleteRow(
   taskId: string,
 ): Promise<void> {
   await editSchedule(workspace, projectId, (data) => deleteTask(data, taskId));
+}
+
+export async function renameRow(
+  workspace: Workspace,
+  projectId: string,
+  taskId: string,
+  name: string,
+): Promise<void> {
+  await editSchedule(workspace, projectId, (data) =>
+    withPropagation(data, [{ type: 'task', id: taskId, fields: { name } }]),
+  );
 }

@@ -1,8 +1,6 @@
 import { usePlanGate } from '@Hooks/usePlanGate';
 import { useRunEdit } from '@Hooks/useRunEdit';
-import { addRow } from '@Stores/ganttEdits';
-import { commitTaskEdit } from '@Stores/taskEditor';
-import { getToday } from '@Utils/dates';
+import { addRow, renameRow } from '@Stores/ganttEdits';
 import { createId } from '@Utils/ids';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { AppState } from 'react-native';
@@ -58,11 +56,7 @@ export function useRowNaming(
 
       const isSaved = await runEdit((workspace) =>
         target.type === 'task'
-          ? commitTaskEdit(workspace, projectId, {
-              taskId: target.taskId,
-              fields: { name },
-              today: getToday(),
-            })
+          ? renameRow(workspace, projectId, target.taskId, name)
           : addRow(workspace, projectId, {
               id: newTaskId,
               name,

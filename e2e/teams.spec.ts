@@ -2,6 +2,7 @@ import { buildProject, buildTask } from '@test/records';
 
 import { expect, launchApp, rotatePhone } from './support/fixtures';
 import { addRows, dragBar, expectBarDates } from './support/gantt';
+import { buyPlan } from './support/plan';
 import { createEmail, signIn, test } from './support/serverFixtures';
 import { chooseSiteMenuItem, getSiteCard } from './support/sites';
 import { inviteMember, runMemberAction } from './support/team';
@@ -9,10 +10,16 @@ import { inviteMember, runMemberAction } from './support/team';
 const SITE_NAME = 'Riverside Clinic';
 
 /** Leaves the owner on Members in `page`, and the member Ken on Sites in `secondPage`. */
-async function launchTeam({ page, secondPage, server }, role: 'Editor' | 'Viewer') {
+async function launchTeam(
+  { page, secondPage, server },
+  role: 'Editor' | 'Viewer',
+  otherRecords = [],
+) {
   const project = buildProject({ name: SITE_NAME });
   const memberEmail = createEmail('member');
-  await launchApp(page, { records: [project, buildTask(project, { name: 'Formwork' })] });
+  await launchApp(page, {
+    records: [project, buildTask(project, { name: 'Formwork' }), ...otherRecords],
+  });
   await signIn(page, server, { email: createEmail('owner'), name: 'Aiko' });
   await chooseSiteMenuItem(page, SITE_NAME, 'Members');
   await inviteMember(page, memberEmail, role);
@@ -109,4 +116,22 @@ test('an owner transfers a site and then leaves it @teams', async ({
 
   await expect(page.getByText('No projects yet')).toBeVisible();
   await expect(secondPage.getByText('Bring in your team')).toBeVisible();
+});
+
+test("a free owner's fourth site is read-only for an editor until the owner upgrades @plans", async ({
+  page,
+  secondPage,
+  server,
+}) => {
+  const olderProjects = ['A', 'B', 'C'].map((name) =>
+    buildProject({ name, createdAt: '2026-01-01T00:00:00.000Z' }),
+  );
+  const addRowButton = secondPage.getByRole('button', { name: 'Add row' });
+  await launchTeam({ page, secondPage, server }, 'Editor', olderProjects);
+  await openGantt(secondPage);
+  await expect(addRowButton).toBeHidden();
+
+  await buyPlan(page);
+
+  await expect(addRowButton).toBeVisible();
 });

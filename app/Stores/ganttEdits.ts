@@ -13,10 +13,8 @@ import {
   type ScheduleRow,
   withPropagation,
 } from '@Scheduling/index';
-import { EditError } from '@Types/EditError';
 import { createId } from '@Utils/ids';
 
-import { getProjectAccess } from './access';
 import { editSchedule } from './edits';
 import type { Workspace } from './workspace';
 
@@ -43,10 +41,6 @@ export async function addRow(
   { id, name, aboveTaskIds, groupId }: NewRow,
 ): Promise<void> {
   await editSchedule(workspace, projectId, (data) => {
-    const { rowLimit } = getProjectAccess(workspace.store.getState(), data.project);
-    if (data.tasks.length >= rowLimit) {
-      throw new EditError('planRowLimit', `Project ${projectId} has reached rowLimit ${rowLimit}.`);
-    }
     const belowTaskId = findRowAbove(getSchedule(data), aboveTaskIds)?.taskId;
     return addTask(data, { id, name, belowTaskId, groupId: groupId ?? undefined });
   });

@@ -8,7 +8,6 @@ import type { TFunction } from 'i18next';
 
 import { getRole } from './access';
 import { commitChanges } from './edits';
-import { requireEditAccess } from './requireEditAccess';
 import type { Workspace } from './workspace';
 
 /** What the user chooses for a new project. */
@@ -59,7 +58,6 @@ export async function updateProject(
   projectId: string,
   fields: Partial<Pick<Project, 'name' | 'color'>>,
 ): Promise<void> {
-  requireEditAccess(workspace, projectId);
   await commitChanges(workspace, [{ type: 'project', id: projectId, fields }]);
 }
 

@@ -31,7 +31,7 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>): ReactElement {
         )}
         {failure === 'offline' && <Banner icon={CloudOff} message={t('plan.offline')} />}
         <TierCard isPaid={isPaid} />
-        <ComparisonTable reason={reason} />
+        <ComparisonTable reason={isPaid ? undefined : reason} />
         <AppText variant="caption" tone="secondaryText">
           {t('plan.footnote')}
         </AppText>

@@ -1,6 +1,5 @@
 import { AppText } from '@Components/AppText';
 import { ListRow } from '@Components/ListRow';
-import { StatusChip } from '@Components/StatusChip';
 import { ACCENTS, SIZE } from '@Constants/theme';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useTheme } from '@Hooks/useTheme';
@@ -12,6 +11,8 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { ROLE_ICONS } from '../roleIcons';
 
 interface MemberRowProps {
   member: Membership;
@@ -51,6 +52,7 @@ export function MemberRow({
   const { role, status, email, invitedAt } = member;
   const name = getMemberName(member);
   const date = formatDate(toLocalIsoDate(new Date(invitedAt)));
+  const TrailingIcon = onPress ? EllipsisVertical : ROLE_ICONS[role];
   return (
     <ListRow
       leading={<Avatar member={member} />}
@@ -59,12 +61,14 @@ export function MemberRow({
       disabled={isBusy}
       trailing={
         <View style={styles.trailing}>
-          <StatusChip
-            label={t(`members.roles.${role}.name`)}
-            tone={role === 'viewer' ? 'secondaryText' : 'primaryText'}
-          />
-          {isBusy && <ActivityIndicator color={colors.primaryText} />}
-          {onPress && !isBusy && <EllipsisVertical size={SIZE.icon} color={colors.secondaryText} />}
+          <AppText variant="caption" weight="semibold" tone="primaryText">
+            {t(`members.roles.${role}.name`)}
+          </AppText>
+          {isBusy ? (
+            <ActivityIndicator color={colors.primaryText} />
+          ) : (
+            <TrailingIcon size={SIZE.icon} color={colors.secondaryText} />
+          )}
         </View>
       }
       onPress={onPress}
@@ -80,5 +84,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: 12,
   },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

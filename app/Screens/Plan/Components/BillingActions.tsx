@@ -37,10 +37,10 @@ export function BillingActions({ isPaid }: { isPaid: boolean }): ReactElement {
   if (!user) {
     return (
       <>
+        <Button label={t('plan.actions.signIn')} onPress={() => navigation.navigate('SignIn')} />
         <AppText variant="caption" tone="secondaryText" style={styles.hint}>
           {t('plan.guestHint')}
         </AppText>
-        <Button label={t('plan.actions.signIn')} onPress={() => navigation.navigate('SignIn')} />
       </>
     );
   }

@@ -31,7 +31,14 @@ function AllowanceCell({ allowance, tone }: AllowanceCellProps): ReactElement {
   const { colors } = useTheme();
   if (typeof allowance === 'number') {
     return (
-      <AppText variant="caption" weight="semibold" tone={tone} style={styles.textCell}>
+      <AppText
+        variant="caption"
+        weight="semibold"
+        tone={tone}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.textCell}
+      >
         {allowance === Infinity ? t('plan.comparison.unlimited') : allowance}
       </AppText>
     );

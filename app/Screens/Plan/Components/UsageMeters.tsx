@@ -1,11 +1,12 @@
 import { AppText } from '@Components/AppText';
 import { ProgressBar } from '@Components/ProgressBar';
-import { QueryView } from '@Components/QueryView';
+import { LoadError } from '@Components/QueryView';
 import { SPACING } from '@Constants/theme';
 import { useTheme } from '@Hooks/useTheme';
 import { FREE_PROJECT_LIMIT, FREE_ROW_LIMIT, listOwnedProjects } from '@Stores/access';
 import { useProjectDataList } from '@Stores/hooks/useProjectDataList';
 import { useWorkspaceState } from '@Stores/hooks/useWorkspaceState';
+import type { Project } from '@Types/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +16,10 @@ interface MeterProps {
   usedCount: number;
   /** Null on a paid plan. */
   limit: number | null;
+}
+
+interface RowMeterProps extends Pick<MeterProps, 'limit'> {
+  projects: readonly Project[];
 }
 
 function Meter({ label, usedCount, limit }: MeterProps): ReactElement {
@@ -48,11 +53,24 @@ function Meter({ label, usedCount, limit }: MeterProps): ReactElement {
   );
 }
 
-/** The number of projects that the user owns, and the rows of the largest. */
+/** The rows of the largest of `projects`, which is not empty. */
+function RowMeter({ projects, limit }: RowMeterProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useProjectDataList(projects);
+  if (query.status === 'error') return <LoadError onRetry={query.retry} />;
+  if (query.status === 'loading')
+    return <Meter label={t('common.loading')} usedCount={0} limit={limit} />;
+
+  const [{ project, tasks }] = [...query.data].sort(
+    (left, right) => right.tasks.length - left.tasks.length,
+  );
+  const label = t('plan.usage.rows', { name: project.name });
+  return <Meter label={label} usedCount={tasks.length} limit={limit} />;
+}
+
 export function UsageMeters({ isPaid }: { isPaid: boolean }): ReactElement {
   const { t } = useTranslation();
   const projects = useWorkspaceState(listOwnedProjects);
-  const query = useProjectDataList(projects);
   return (
     <>
       <Meter
@@ -60,22 +78,9 @@ export function UsageMeters({ isPaid }: { isPaid: boolean }): ReactElement {
         usedCount={projects.length}
         limit={isPaid ? null : FREE_PROJECT_LIMIT}
       />
-      <QueryView query={query}>
-        {(dataList) => {
-          const [largest] = [...dataList].sort(
-            (left, right) => right.tasks.length - left.tasks.length,
-          );
-          return (
-            largest && (
-              <Meter
-                label={t('plan.usage.rows', { name: largest.project.name })}
-                usedCount={largest.tasks.length}
-                limit={isPaid ? null : FREE_ROW_LIMIT}
-              />
-            )
-          );
-        }}
-      </QueryView>
+      {projects.length > 0 && (
+        <RowMeter projects={projects} limit={isPaid ? null : FREE_ROW_LIMIT} />
+      )}
     </>
   );
 }

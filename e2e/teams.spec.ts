@@ -45,6 +45,7 @@ test('an invited viewer cannot drag bars until made an editor @acceptance-10', a
   expect(inviteMail.subject).toContain(SITE_NAME);
 
   await openGantt(secondPage);
+  await expect(secondPage.getByText('View only. You are a viewer of this site.')).toBeVisible();
   await expect(secondPage.getByRole('button', { name: 'Add row' })).toBeHidden();
   await dragBar(secondPage, 'Formwork', 2);
   await expectBarDates(secondPage, 'Formwork', '18 – 22 Jan');
@@ -70,7 +71,9 @@ test("a viewer's receipt, tapped offline, reaches the sender @acceptance-6", asy
   const card = page.getByRole('button', { name: /Keep gate B clear/ });
   await expect(card).toContainText('Not received');
 
-  await secondPage.getByRole('tab', { name: 'Today' }).click();
+  const todayTab = secondPage.getByRole('tab', { name: 'Today' });
+  await expect(todayTab.getByLabel('1 instruction is waiting for you')).toHaveText('1');
+  await todayTab.click();
   await secondPage.getByText('1 instruction is waiting for you').click();
   await secondPage.context().setOffline(true);
   const receiveButton = secondPage.getByRole('button', { name: 'Received', exact: true });

@@ -4,6 +4,7 @@ import type { RecordMap, RecordType } from '@Types/records';
 import { addDays } from '@Utils/dates';
 import { createId } from '@Utils/ids';
 
+import { buildDemoBaseline } from './demo/buildDemoBaseline';
 import { buildDemoReports } from './demo/buildDemoReports';
 import { buildDemoSchedule } from './demo/buildDemoSchedule';
 import { SITE_PLANS, type SitePlan } from './demo/sitePlans';
@@ -19,6 +20,7 @@ export function buildDemoSites(today: IsoDate): Change[] {
       ...toChanges('task', data.tasks),
       ...toChanges('dependency', data.dependencies),
       ...toChanges('assignment', data.assignments),
+      ...buildDemoBaseline(data, plan),
       ...buildDemoReports(data, plan),
       ...buildInstructions(data.project.id, plan, today),
       ...buildTodosAndMemo(data.project.id, plan, today),

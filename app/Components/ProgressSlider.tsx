@@ -1,3 +1,4 @@
+import { PROGRESS_STEP } from '@Constants/limits';
 import { SIZE } from '@Constants/theme';
 import { useServices } from '@Contexts/RuntimeContext';
 import { createStyles } from '@Hooks/useTheme';
@@ -14,7 +15,6 @@ interface ProgressSliderProps {
   onChange: (value: number) => void;
 }
 
-const STEP = 5;
 const THUMB_SIZE = 28;
 const KEY_DELTAS: Partial<Record<string, number>> = {
   ArrowLeft: -STEP,
@@ -68,7 +68,7 @@ export function ProgressSlider(props: ProgressSliderProps): ReactElement {
         tapToSeek
         minimumValue={0}
         maximumValue={100}
-        step={STEP}
+        step={PROGRESS_STEP}
         value={value}
         onValueChange={handleValueChange}
         minimumTrackTintColor="transparent"

@@ -16,7 +16,7 @@ export async function summarizeChanges(
 ): Promise<ChangeSummary[]> {
   const projectIds = new Set(pendingRecords.flatMap(({ projectId }) => projectId ?? []));
   const projects = await selectStoredRecords(sql, 'project', [...projectIds]);
-  const taskIds = pendingRecords.flatMap(({ record }) => listDependencyTaskIds(record));
+  const taskIds = pendingRecords.flatMap(({ record }) => listReferencedTaskIds(record));
   const tasks = await selectStoredRecords(sql, 'task', taskIds);
 
   return pendingRecords.map((pending) => {
@@ -35,7 +35,8 @@ export async function summarizeChanges(
   });
 }
 
-function listDependencyTaskIds(record: RecordMap[RecordType]): string[] {
+function listReferencedTaskIds(record: RecordMap[RecordType]): string[] {
+  if ('taskId' in record) return [record.taskId];
   return 'fromTaskId' in record ? [record.fromTaskId, record.toTaskId] : [];
 }
 
@@ -45,7 +46,7 @@ function getTitle(
 ): string {
   const titleField = TITLE_FIELDS.find((field) => field in record);
   if (titleField) return String(getFieldValue(record, titleField));
-  return listDependencyTaskIds(record)
+  return listReferencedTaskIds(record)
     .map((taskId) => tasks.get(taskId)?.record.name ?? '')
     .join(' → ');
 }

@@ -19,6 +19,7 @@ export async function selectProjectData(
     tasks: await selectProjectRecords(sql, 'task', project.id),
     dependencies: await selectProjectRecords(sql, 'dependency', project.id),
     assignments: await selectProjectRecords(sql, 'assignment', project.id),
+    baselineTasks: await selectProjectRecords(sql, 'baselineTask', project.id),
   };
 }
 

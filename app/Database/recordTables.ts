@@ -105,6 +105,18 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<Type> } = {
       hoursPerDay: REQUIRED,
     },
   },
+  baselineTask: {
+    name: 'baseline_tasks',
+    fields: {
+      ...PROJECT_FIELDS,
+      taskId: REQUIRED,
+      start: REQUIRED,
+      end: REQUIRED,
+      durationDays: REQUIRED,
+      isSummary: DEFAULT_FALSE,
+      savedOn: REQUIRED,
+    },
+  },
   dailyReport: {
     name: 'daily_reports',
     fields: {

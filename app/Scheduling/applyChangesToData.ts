@@ -75,5 +75,6 @@ export function applyChangesToData(data: ProjectData, changes: readonly Change[]
     tasks: applyToRecords(id, data.tasks, changesByType.get('task')),
     dependencies: applyToRecords(id, data.dependencies, changesByType.get('dependency')),
     assignments: applyToRecords(id, data.assignments, changesByType.get('assignment')),
+    baselineTasks: applyToRecords(id, data.baselineTasks, changesByType.get('baselineTask')),
   };
 }

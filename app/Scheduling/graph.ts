@@ -59,13 +59,18 @@ export class Graph {
   /**
    * Raises `values` until `values[target] >= values[source] + weight` for every edge. Returns the
    * lower bound that its incoming edges put on each node, or `-UNBOUNDED` where there is none.
+   * A node that is 1 in `fixedNodes` keeps its value.
    */
-  runForwardPass(sortedNodes: readonly number[], values: Int32Array): Int32Array {
+  runForwardPass(
+    sortedNodes: readonly number[],
+    values: Int32Array,
+    fixedNodes?: Uint8Array,
+  ): Int32Array {
     const { firstEdges, nextEdges, targets, weights } = this;
     const lowerBounds = new Int32Array(values.length).fill(-UNBOUNDED);
     for (let index = 0; index < sortedNodes.length; index++) {
       const node = sortedNodes[index];
-      if (lowerBounds[node] > values[node]) values[node] = lowerBounds[node];
+      if (lowerBounds[node] > values[node] && !fixedNodes?.[node]) values[node] = lowerBounds[node];
       const value = values[node];
       if (value === -UNBOUNDED) continue;
       for (let edge = firstEdges[node]; edge !== NO_EDGE; edge = nextEdges[edge]) {
@@ -76,14 +81,21 @@ export class Graph {
     return lowerBounds;
   }
 
-  /** Lowers `values` until `values[source] <= values[target] - weight` for every edge. */
-  runBackwardPass(sortedNodes: readonly number[], values: Int32Array): void {
+  /**
+   * Lowers `values` until `values[source] <= values[target] - weight` for every edge whose target
+   * is not 1 in `fixedNodes`.
+   */
+  runBackwardPass(
+    sortedNodes: readonly number[],
+    values: Int32Array,
+    fixedNodes?: Uint8Array,
+  ): void {
     const { firstEdges, nextEdges, targets, weights } = this;
     for (let index = sortedNodes.length - 1; index >= 0; index--) {
       const node = sortedNodes[index];
       for (let edge = firstEdges[node]; edge !== NO_EDGE; edge = nextEdges[edge]) {
         const bound = values[targets[edge]] - weights[edge];
-        if (bound < values[node]) values[node] = bound;
+        if (bound < values[node] && !fixedNodes?.[targets[edge]]) values[node] = bound;
       }
     }
   }

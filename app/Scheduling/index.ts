@@ -43,3 +43,24 @@ export {
   summarizeSchedule,
 } from './status';
 export { buildCalendar, getWorkingCalendar, type WorkingCalendar } from './workingCalendar';
+export {
+  type Baseline,
+  countSlipDays,
+  getBaseline,
+  getBaselineExtent,
+  getTaskSlip,
+  saveBaseline,
+} from './baseline';
+export { listDrivingChain } from './drivingChain';
+export { canKeepEnd, closeDay, type DayClosure } from './edits/closeDay';
+export { closeGaps } from './edits/closeGaps';
+export { rescheduleToForecast } from './edits/rescheduleToForecast';
+export { computeForecast, type Forecast } from './forecast';
+export { type ForecastStep, getLateFinish, summarizeForecast } from './forecastSummary';
+export { getPace, getProgressLineDay } from './pace';
+export {
+  computeProgressCurves,
+  type CurvePoint,
+  type ProgressCurves,
+  type ReportedProgress,
+} from './progressCurves';

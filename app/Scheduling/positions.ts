@@ -2,7 +2,7 @@ import type { IsoDate } from '@Types/dates';
 import type { ScheduleTask } from '@Types/schedule';
 
 import { UNBOUNDED } from './graph';
-import type { Network } from './network';
+import type { DependencyEdge, Network } from './network';
 import { aggregateSummaries } from './outline';
 
 /** The result of the forward pass, in working-day indexes by row. */
@@ -41,15 +41,29 @@ export function getStoredStartIndexes(network: Network): Int32Array {
   return startIndexes;
 }
 
-/** Starts each leaf at its entry in `minStartIndexes`, or later where a predecessor requires it. */
+/** Returns the earliest start that `edge` allows its successor. */
+export function getEdgeBound(
+  { network, startIndexes, endIndexes }: Positions,
+  { source, fromRow, weight }: DependencyEdge,
+): number {
+  return (source < network.rowCount ? startIndexes[fromRow] : endIndexes[fromRow]) + weight;
+}
+
+/**
+ * Starts each leaf at its entry in `minStartIndexes`, or later where a predecessor requires it.
+ * No predecessor moves a row that is 1 in `fixedRows`.
+ */
 export function computePositions(
   network: Network,
   minStartIndexes: Int32Array = getStoredStartIndexes(network),
+  fixedRows?: Uint8Array,
 ): Positions {
   const { outline, rowCount, graph, sortedNodes } = network;
   const nodeValues = new Int32Array(rowCount * 2).fill(-UNBOUNDED);
   nodeValues.set(minStartIndexes);
-  const earliestStartIndexes = graph.runForwardPass(sortedNodes, nodeValues).subarray(0, rowCount);
+  const earliestStartIndexes = graph
+    .runForwardPass(sortedNodes, nodeValues, fixedRows)
+    .subarray(0, rowCount);
   const startIndexes = nodeValues.subarray(0, rowCount);
   aggregateSummaries(outline, startIndexes, Math.min);
   return { network, startIndexes, endIndexes: nodeValues.subarray(rowCount), earliestStartIndexes };

@@ -1,6 +1,7 @@
 import type { DateRange, IsoDate } from '@Types/dates';
 import type { Calendar, ScheduleInput } from '@Types/schedule';
 
+import { UNBOUNDED } from './graph';
 import { getPositions, memoizeByInput } from './memoization';
 import { buildNetwork } from './network';
 import { aggregateSummaries, NO_PARENT } from './outline';
@@ -92,7 +93,7 @@ function getProjectSpan(rows: readonly ScheduleRow[]): Span | null {
   return span;
 }
 
-function buildSchedule(calendar: Calendar, positions: Positions): Schedule {
+export function buildSchedule(calendar: Calendar, positions: Positions): Schedule {
   const { network, startIndexes, endIndexes } = positions;
   const { outline, rowCount, workingCalendar } = network;
   const { tasks, parentRows, depths, descendantCounts } = outline;
@@ -159,3 +160,15 @@ export function computeSchedule(input: ScheduleInput): Schedule {
 export const getSchedule = memoizeByInput((input) =>
   buildSchedule(input.calendar, getPositions(input)),
 );
+
+/** Runs the forward pass of `input` again, with `getMinStartIndex` in place of the stored starts. */
+export function repositionLeaves(
+  input: ScheduleInput,
+  getMinStartIndex: (leaf: ScheduleRow) => number,
+  fixedRows?: Uint8Array,
+): Positions {
+  const minStartIndexes = Int32Array.from(getSchedule(input).rows, (row) =>
+    row.isSummary ? -UNBOUNDED : getMinStartIndex(row),
+  );
+  return computePositions(getPositions(input).network, minStartIndexes, fixedRows);
+}

@@ -46,7 +46,7 @@ export function computeProjectStatus(
   };
 }
 
-function isUnfinishedLeaf(row: ScheduleRow): boolean {
+export function isUnfinishedLeaf(row: ScheduleRow): boolean {
   return !row.isSummary && row.progress < 100;
 }
 

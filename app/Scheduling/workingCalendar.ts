@@ -64,6 +64,11 @@ export class WorkingCalendar {
     return index;
   }
 
+  /** Returns the index of the first working day after `date`. */
+  getIndexAfter(date: IsoDate): number {
+    return this.countWorkingDaysBefore(toDayNumber(date) + 1);
+  }
+
   getDate(index: number): IsoDate {
     let date = this.datesByIndex.get(index);
     if (date === undefined) {
@@ -85,7 +90,7 @@ export class WorkingCalendar {
 
   /** Includes both ends; 0 when `end` is before `start`. */
   countWorkingDays({ start, end }: DateRange): number {
-    return Math.max(this.countWorkingDaysBefore(toDayNumber(end) + 1) - this.getIndex(start), 0);
+    return Math.max(this.getIndexAfter(end) - this.getIndex(start), 0);
   }
 
   private countWorkWeekDaysBefore(dayNumber: number): number {

@@ -1,4 +1,12 @@
-import type { Assignment, CalendarException, Category, Dependency, Project, Task } from './records';
+import type {
+  Assignment,
+  BaselineTask,
+  CalendarException,
+  Category,
+  Dependency,
+  Project,
+  Task,
+} from './records';
 import type { Calendar } from './schedule';
 
 /**
@@ -14,4 +22,5 @@ export interface ProjectData {
   tasks: readonly Task[];
   dependencies: readonly Dependency[];
   assignments: readonly Assignment[];
+  baselineTasks: readonly BaselineTask[];
 }

@@ -104,6 +104,16 @@ export interface Assignment extends ProjectRecord {
   hoursPerDay: number;
 }
 
+/** A task's dates in the agreed plan. Its id derives from project and task; it outlives the task. */
+export interface BaselineTask extends ProjectRecord {
+  taskId: string;
+  start: IsoDate;
+  end: IsoDate;
+  durationDays: number;
+  isSummary: boolean;
+  savedOn: IsoDate;
+}
+
 /** A work type or a group. */
 export interface Category extends ProjectRecord {
   name: string;
@@ -193,6 +203,7 @@ export interface RecordMap {
   task: Task;
   dependency: Dependency;
   assignment: Assignment;
+  baselineTask: BaselineTask;
   dailyReport: DailyReport;
   reportEntry: ReportEntry;
   instruction: Instruction;

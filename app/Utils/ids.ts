@@ -12,6 +12,10 @@ export function deriveCalendarExceptionId(projectId: string, date: IsoDate): str
   return uuidV5(`calendarException:${date}`, projectId);
 }
 
+export function deriveBaselineTaskId(projectId: string, taskId: string): string {
+  return uuidV5(`baselineTask:${taskId}`, projectId);
+}
+
 export function deriveDailyReportId(projectId: string, date: IsoDate): string {
   return uuidV5(`dailyReport:${date}`, projectId);
 }

@@ -1,3 +1,4 @@
+import { PROGRESS_STEP } from '@Constants/limits';
 import { getWorkingCalendar } from '@Scheduling/index';
 import type { Change } from '@Types/changes';
 import type { ProjectData } from '@Types/projectData';
@@ -5,8 +6,6 @@ import type { Task, Weather } from '@Types/records';
 import { deriveDailyReportId, deriveReportEntryId } from '@Utils/ids';
 
 import type { SitePlan } from './sitePlans';
-
-const PROGRESS_STEP = 5;
 
 const DAY_DETAILS: { weather: Weather; tempC: number; headcount: number; notes: string }[] = [
   { weather: 'sunny', tempC: 9, headcount: 12, notes: 'Toolbox talk on working near plant.' },

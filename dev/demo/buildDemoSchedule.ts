@@ -126,5 +126,6 @@ export function buildDemoSchedule(plan: SitePlan, siteIndex: number, today: IsoD
     tasks: tasks.map((task, index) => ({ ...task, start: rows[index].start })),
     dependencies,
     assignments,
+    baselineTasks: [],
   };
 }

@@ -3,6 +3,8 @@ import type { DependencyType, IndustryPreset } from '@Types/records';
 export interface TaskPlan {
   name: string;
   durationDays: number;
+  /** The duration in the baseline, where it has changed since. */
+  baselineDays?: number;
   workType?: string;
   crew?: string;
   /** The dependency on the task above, or on the task named `from`. The default is FS. */
@@ -43,7 +45,7 @@ export const SITE_PLANS: SitePlan[] = [
         group: 'Structure',
         tasks: [
           { name: 'Hoarding and site office', durationDays: 3, ...CARPENTRY },
-          { name: 'Excavation', durationDays: 4, ...EARTHWORKS },
+          { name: 'Excavation', durationDays: 4, baselineDays: 3, ...EARTHWORKS },
         ],
       },
       {
@@ -51,7 +53,7 @@ export const SITE_PLANS: SitePlan[] = [
         group: 'Structure',
         tasks: [
           { name: 'Formwork', durationDays: 3, ...CARPENTRY },
-          { name: 'Rebar', durationDays: 6, ...REBAR },
+          { name: 'Rebar', durationDays: 6, baselineDays: 5, ...REBAR },
           { name: 'Underslab drains', durationDays: 4, ...PLUMBING, dependency: { lagDays: -1 } },
           { name: 'Pour slab', durationDays: 3, ...CONCRETE },
           { name: 'Slab inspection', durationDays: 0 },

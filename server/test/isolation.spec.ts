@@ -62,6 +62,7 @@ describe.each(['/sync/push', '/sync/adopt'])("another account's ids in %s", (pat
     ['dependency', 'fromTaskId'],
     ['dependency', 'toTaskId'],
     ['assignment', 'taskId'],
+    ['baselineTask', 'taskId'],
     ['reportEntry', 'taskId'],
   ])('cannot refer to a task through %s.%s', async (type, field) => {
     expect(

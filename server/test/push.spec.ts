@@ -163,7 +163,7 @@ describe('bad records', () => {
     });
   });
 
-  it.each(['calendarException', 'dailyReport', 'reportEntry'])(
+  it.each(['calendarException', 'baselineTask', 'dailyReport', 'reportEntry'])(
     'verifies the derived id of a %s',
     async (type) => {
       expect(

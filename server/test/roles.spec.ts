@@ -19,6 +19,7 @@ const RECORD_RIGHTS = [
   ['dependency', MEMBERS, WRITERS],
   ['assignment', MEMBERS, WRITERS],
   ['dailyReport', MEMBERS, WRITERS],
+  ['baselineTask', MEMBERS, WRITERS],
   ['reportEntry', MEMBERS, WRITERS],
   ['instruction', MEMBERS, WRITERS],
   ['todo', WRITERS, WRITERS],

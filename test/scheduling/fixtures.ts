@@ -73,6 +73,7 @@ export function createData(
     tasks: tasks.map((task, index) => ({ ...task, order: task.order ?? (index + 1) * ORDER_STEP })),
     dependencies,
     assignments,
+    baselineTasks: [],
   };
 }
 

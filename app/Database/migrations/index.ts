@@ -1,5 +1,10 @@
 import { CREATE_RECORD_TABLES } from './001-create-record-tables';
 import { ADD_FREE_LIMIT_FLAG } from './002-add-free-limit-flag';
+import { CREATE_BASELINE_TASKS } from './003-create-baseline-tasks';
 
 /** Append only: a released migration is never edited. */
-export const MIGRATIONS: readonly string[] = [CREATE_RECORD_TABLES, ADD_FREE_LIMIT_FLAG];
+export const MIGRATIONS: readonly string[] = [
+  CREATE_RECORD_TABLES,
+  ADD_FREE_LIMIT_FLAG,
+  CREATE_BASELINE_TASKS,
+];

@@ -17,8 +17,8 @@ export interface CalendarEdit {
   removedDates?: readonly IsoDate[];
 }
 
-/** Changes the calendar and reschedules. Tasks keep their durations in working days. */
-export function changeCalendar(
+/** Returns the direct changes of a calendar edit, without their propagation. */
+export function listCalendarChanges(
   data: ProjectData,
   { workWeek, exceptions = [], removedDates = [] }: CalendarEdit,
 ): Change[] {
@@ -44,5 +44,10 @@ export function changeCalendar(
   for (const { id, date } of data.calendarExceptions) {
     if (removedDateSet.has(date)) changes.push(createDeletion('calendarException', id));
   }
-  return withPropagation(data, changes);
+  return changes;
+}
+
+/** Changes the calendar and reschedules. Tasks keep their durations in working days. */
+export function changeCalendar(data: ProjectData, edit: CalendarEdit): Change[] {
+  return withPropagation(data, listCalendarChanges(data, edit));
 }

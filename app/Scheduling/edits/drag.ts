@@ -4,7 +4,7 @@ import type { ScheduleInput } from '@Types/schedule';
 
 import { getPositions } from '../memoization';
 import { isInSubtree } from '../outline';
-import { type Positions, toStartDate } from '../positions';
+import { getEdgeBound, type Positions, toStartDate } from '../positions';
 import { getSchedule, type ScheduleRow } from '../schedule';
 import { getSubtreeRows, requireRow } from './records';
 import { assertDayCount } from './validation';
@@ -27,19 +27,19 @@ export interface DragResult extends ClampedDrag {
 
 /** Returns the most negative drag that the predecessors outside the subtree of `row` allow. */
 function findPredecessorLimit(positions: Positions, row: number, mode: DragMode): ClampedDrag {
-  const { network, startIndexes, endIndexes } = positions;
-  const { outline, rowCount } = network;
+  const { network, startIndexes } = positions;
+  const { outline } = network;
   let deltaDays = -Infinity;
   let blockingRow = -1;
-  for (const { fromRow, toRow, boundsEnd, source, weight } of network.dependencyEdges) {
+  for (const edge of network.dependencyEdges) {
+    const { fromRow, toRow, boundsEnd } = edge;
     const isToSubtree = isInSubtree(outline, row, toRow);
     if (!isToSubtree && !isInSubtree(outline, toRow, row)) continue;
     if (isInSubtree(outline, row, fromRow)) continue;
     const boundsFixedEdge = mode === (boundsEnd ? 'resizeStart' : 'resizeEnd');
     if (boundsFixedEdge) continue;
 
-    const sourceIndex = source < rowCount ? startIndexes[fromRow] : endIndexes[fromRow];
-    const limit = sourceIndex + weight - startIndexes[isToSubtree ? toRow : row];
+    const limit = getEdgeBound(positions, edge) - startIndexes[isToSubtree ? toRow : row];
     if (limit > deltaDays || (limit === deltaDays && fromRow < blockingRow)) {
       deltaDays = limit;
       blockingRow = fromRow;

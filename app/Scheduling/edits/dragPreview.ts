@@ -24,7 +24,7 @@ export type DragPreview = (requestedDays: number) => DragStep;
  * Returns, by row, the earliest start that the dragged edges alone impose. A drag by `deltaDays`
  * adds exactly `deltaDays` to each of these bounds, so a step needs no pass over the graph.
  */
-function computeDragBounds(
+export function computeDragBounds(
   { network }: Positions,
   draggedLeaves: readonly ScheduleRow[],
   mode: DragMode,

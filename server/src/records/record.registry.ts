@@ -76,6 +76,12 @@ const RECORD_OPTIONS: { [Type in RecordType]: RecordOptions<RecordMap[Type]> } =
     defaults: { memberId: null },
     references: { taskId: 'task', memberId: 'membership' },
   },
+  baselineTask: {
+    table: 'baseline_tasks',
+    defaults: { isSummary: false },
+    references: { taskId: 'task' },
+    deriveId: ({ projectId, taskId }) => uuidV5(`baselineTask:${taskId}`, projectId),
+  },
   dailyReport: {
     table: 'daily_reports',
     defaults: { weather: null, tempC: null, headcount: null, notes: '' },

@@ -14,6 +14,7 @@ const MAX_PROJECT_NAME_LENGTH = 80;
 const MAX_DAY_COUNT = 50_000;
 
 const color = z.string().regex(/^#[0-9a-fA-F]{6}$/);
+const durationDays = z.int().min(0).max(MAX_DAY_COUNT);
 const progress = z.int().min(0).max(100);
 
 const base = { id: idSchema, deleted: z.boolean() };
@@ -70,7 +71,7 @@ export const RECORD_SCHEMAS = {
     name: textSchema,
     start: dateSchema,
     propagatedStart: dateSchema.nullable(),
-    durationDays: z.int().min(0).max(MAX_DAY_COUNT),
+    durationDays,
     isEndOfDay: z.boolean(),
     workTypeId: idSchema.nullable(),
     groupId: idSchema.nullable(),
@@ -91,6 +92,15 @@ export const RECORD_SCHEMAS = {
     personName: textSchema,
     memberId: idSchema.nullable(),
     hoursPerDay: z.number().min(0).max(24),
+  }),
+  baselineTask: z.object({
+    ...inProject,
+    taskId: idSchema,
+    start: dateSchema,
+    end: dateSchema,
+    durationDays,
+    isSummary: z.boolean(),
+    savedOn: dateSchema,
   }),
   dailyReport: z.object({
     ...inProject,

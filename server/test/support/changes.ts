@@ -34,6 +34,14 @@ const FIELDS_BY_TYPE = {
   },
   dependency: { fromTaskId: uuidV7(), toTaskId: uuidV7(), type: 'SS', lagDays: -2 },
   assignment: { taskId: uuidV7(), personName: 'Sato', memberId: null, hoursPerDay: 7.5 },
+  baselineTask: {
+    taskId: uuidV7(),
+    start: DATE,
+    end: '2027-01-08',
+    durationDays: 5,
+    isSummary: false,
+    savedOn: DATE,
+  },
   dailyReport: { date: DATE, weather: 'rain', tempC: -1.5, headcount: 12, notes: '' },
   reportEntry: {
     taskId: uuidV7(),
@@ -61,6 +69,7 @@ export const CHILD_TYPES = Object.keys(FIELDS_BY_TYPE).filter((type) => type !==
 
 function createId(type, projectId, { date, reportId, taskId }) {
   if (type === 'reportEntry') return uuidV5(`${type}:${taskId}`, reportId);
+  if (type === 'baselineTask') return uuidV5(`${type}:${taskId}`, projectId);
   return date ? uuidV5(`${type}:${date}`, projectId) : uuidV7();
 }
 

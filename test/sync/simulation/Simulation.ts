@@ -1,3 +1,4 @@
+import { commitBaseline } from '@Stores/replanning';
 import { addDays } from '@Utils/dates';
 import axios, { type InternalAxiosRequestConfig } from 'axios';
 
@@ -67,6 +68,8 @@ export class Simulation {
         return device.commitChanges(
           buildDependency(this.pickTask(step.choice), this.pickTask(step.choice + 1)),
         );
+      case 'saveBaseline':
+        return commitBaseline(device.workspace, this.project.id, addDays(MONDAY, step.choice % 3));
       case 'changeNetwork':
         device.interceptor = INTERCEPTORS[step.network];
         return undefined;

@@ -15,6 +15,7 @@ async function readState(device, projectId) {
     ignoredDependencyIds,
     tasks: await device.readRecords('task'),
     dependencies: await device.readRecords('dependency'),
+    baselineTasks: await device.readRecords('baselineTask'),
     textConflicts: await device.readRecords('textConflict'),
     pendingCount: await device.countPendingChanges(),
     rejectedChanges: await device.readRejectedChanges(),

@@ -12,6 +12,7 @@ const ACTION_WEIGHTS = {
   changeClock: 1,
   addTask: 1,
   addDependency: 1,
+  saveBaseline: 2,
 };
 
 export interface Step {

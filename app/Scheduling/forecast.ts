@@ -1,0 +1,49 @@
+import type { IsoDate } from '@Types/dates';
+import type { ScheduleInput } from '@Types/schedule';
+
+import { countDoneDays, getPace } from './pace';
+import type { Positions } from './positions';
+import { buildSchedule, getSchedule, repositionLeaves, type ScheduleRow } from './schedule';
+import { isUnfinishedLeaf } from './status';
+
+export interface Forecast {
+  /** The end of the last unfinished leaf; null when there is none. */
+  finish: IsoDate | null;
+  /** The schedule's rows on their forecast dates. Each leaf keeps its duration. */
+  rows: readonly ScheduleRow[];
+  positions: Positions;
+}
+
+/** Returns 1 for each leaf with progress, by row. */
+export function markStartedLeaves(rows: readonly ScheduleRow[]): Uint8Array {
+  return Uint8Array.from(rows, (row) => Number(!row.isSummary && row.progress > 0));
+}
+
+/** Returns the unfinished leaf that ends last; of several, the last in outline order. */
+export function findLastUnfinishedLeaf(rows: readonly ScheduleRow[]): ScheduleRow | null {
+  let lastLeaf: ScheduleRow | null = null;
+  for (const row of rows) {
+    if (!isUnfinishedLeaf(row)) continue;
+    if (!lastLeaf || (row.end >= lastLeaf.end && row.endIndex >= lastLeaf.endIndex)) lastLeaf = row;
+  }
+  return lastLeaf;
+}
+
+/** Returns the start that puts the remaining days of `leaf` at today, or at its start if later. */
+function getForecastStartIndex(leaf: ScheduleRow, todayIndex: number): number {
+  if (leaf.progress === 100 || getPace(leaf, todayIndex) === 'onPlan') return leaf.startIndex;
+  return Math.max(todayIndex, leaf.startIndex) - countDoneDays(leaf);
+}
+
+/** Lays out the remaining work from `today`. No dependency moves a task that has started. */
+export function computeForecast(input: ScheduleInput, today: IsoDate): Forecast {
+  const schedule = getSchedule(input);
+  const todayIndex = schedule.workingCalendar.getIndex(today);
+  const positions = repositionLeaves(
+    input,
+    (leaf) => getForecastStartIndex(leaf, todayIndex),
+    markStartedLeaves(schedule.rows),
+  );
+  const { rows } = buildSchedule(input.calendar, positions);
+  return { finish: findLastUnfinishedLeaf(rows)?.end ?? null, rows, positions };
+}

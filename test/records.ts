@@ -1,7 +1,7 @@
 // Builders for records. Each returns a `Change` that creates the record.
 import type { Change, RecordFields } from '@Types/changes';
 import type { User } from '@Types/user';
-import { createId } from '@Utils/ids';
+import { createId, deriveBaselineTaskId } from '@Utils/ids';
 
 /** The date that `renderApp` and the end-to-end tests set as today: a Wednesday. */
 export const TODAY = '2027-01-20';
@@ -79,6 +79,20 @@ export function buildAssignment(
     type: 'assignment',
     id: createId(),
     fields: { projectId, ...defaults, deleted: false, ...fields },
+  };
+}
+
+/** By default it has the dates of a default task. */
+export function buildBaselineTask(
+  task: TaskReference,
+  fields: RecordFields<'baselineTask'> = {},
+): Change<'baselineTask'> {
+  const { projectId } = task.fields;
+  const defaults = { start: MONDAY, end: '2027-01-22', durationDays: 5, savedOn: '2027-01-04' };
+  return {
+    type: 'baselineTask',
+    id: deriveBaselineTaskId(projectId, task.id),
+    fields: { projectId, taskId: task.id, ...defaults, deleted: false, ...fields },
   };
 }
 

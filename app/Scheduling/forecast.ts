@@ -9,6 +9,8 @@ import { isUnfinishedLeaf } from './status';
 export interface Forecast {
   /** The end of the last unfinished leaf; null when there is none. */
   finish: IsoDate | null;
+  /** True when any task ends later than it is scheduled to. */
+  hasLateWork: boolean;
   /** The schedule's rows on their forecast dates. Each leaf keeps its duration. */
   rows: readonly ScheduleRow[];
   positions: Positions;
@@ -45,5 +47,6 @@ export function computeForecast(input: ScheduleInput, today: IsoDate): Forecast 
     markStartedLeaves(schedule.rows),
   );
   const { rows } = buildSchedule(input.calendar, positions);
-  return { finish: findLastUnfinishedLeaf(rows)?.end ?? null, rows, positions };
+  const hasLateWork = rows.some((row) => row.endIndex > schedule.rows[row.rowIndex].endIndex);
+  return { finish: findLastUnfinishedLeaf(rows)?.end ?? null, hasLateWork, rows, positions };
 }

@@ -1,20 +1,30 @@
-import { applyChangesToData, getSchedule, type ScheduleRow } from '@Scheduling/index';
+import {
+  applyChangesToData,
+  countSlipDays,
+  getSchedule,
+  type ScheduleRow,
+} from '@Scheduling/index';
 import type { Change } from '@Types/changes';
-import type { IsoDate } from '@Types/dates';
+import type { DateRange, IsoDate } from '@Types/dates';
 import { EditError, type EditErrorCode } from '@Types/EditError';
 import type { ProjectData } from '@Types/projectData';
 
-export interface TaskMove {
-  before: ScheduleRow;
-  after: ScheduleRow;
+interface Move<Value> {
+  before: Value;
+  after: Value;
+  /** The working days, on the edited calendar, by which the end moves. */
+  slipDays: number;
 }
+
+export type TaskMove = Move<ScheduleRow>;
+export type FinishMove = Move<IsoDate>;
 
 export interface SchedulePreview {
   changes: readonly Change[];
   /** The leaves whose dates change, in outline order. */
   moves: readonly TaskMove[];
   /** Null without tasks, and when the edit would be refused. */
-  finish: { before: IsoDate; after: IsoDate } | null;
+  finish: FinishMove | null;
   errorCode?: EditErrorCode;
 }
 
@@ -27,15 +37,18 @@ export function previewScheduleEdit(
     const changes = buildChanges();
     const { rows, span } = getSchedule(data);
     const next = getSchedule(applyChangesToData(data, changes));
-    const moves = rows
-      .filter((row) => !row.isSummary)
-      .map((before) => ({ before, after: next.rows[before.rowIndex] }))
-      .filter(({ before, after }) => before.start !== after.start || before.end !== after.end);
-    return {
-      changes,
-      moves,
-      finish: span && next.span && { before: span.end, after: next.span.end },
-    };
+    const getSlip = (before: DateRange, after: DateRange): number =>
+      countSlipDays(next.workingCalendar, before.end, after.end);
+    const moves = rows.flatMap((before) => {
+      const after = next.rows[before.rowIndex];
+      const hasMoved = before.start !== after.start || before.end !== after.end;
+      return hasMoved && !before.isSummary
+        ? [{ before, after, slipDays: getSlip(before, after) }]
+        : [];
+    });
+    const finish = span &&
+      next.span && { before: span.end, after: next.span.end, slipDays: getSlip(span, next.span) };
+    return { changes, moves, finish };
   } catch (error) {
     if (!(error instanceof EditError)) throw error;
     return { changes: [], moves: [], finish: null, errorCode: error.code };

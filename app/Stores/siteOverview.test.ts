@@ -57,6 +57,15 @@ test('the delay of an unchanged project grows on the next day', async () => {
   expect(await listSites(workspace, '2027-01-21')).toMatchObject([{ status: { delayDays: 3 } }]);
 });
 
+test('the forecast of an unchanged project moves on the next day without reading its tasks', async () => {
+  const workspace = await createWorkspace([project, task]);
+  expect(await listSites(workspace)).toMatchObject([{ lateFinish: '2027-01-26' }]);
+  const getAllAsync = await spyOnConnection(workspace, 'getAllAsync');
+
+  expect(await listSites(workspace, '2027-01-21')).toMatchObject([{ lateFinish: '2027-01-27' }]);
+  expect(getAllAsync.mock.calls.join()).not.toContain('FROM tasks');
+});
+
 test('sites are listed when the cache cannot be written', async () => {
   const workspace = await createWorkspace([project, task]);
   const runAsync = await spyOnConnection(workspace, 'runAsync');

@@ -4,9 +4,12 @@ import { selectScheduleCache, writeScheduleCache } from '@Database/scheduleCache
 import type { SqlConnection } from '@Database/SqlConnection';
 import {
   computeProjectStatus,
+  type ForecastStep,
+  getLateFinish,
   getSchedule,
   type ProjectStatus,
   type ScheduleSummary,
+  summarizeForecast,
   summarizeSchedule,
 } from '@Scheduling/index';
 import type { IsoDate } from '@Types/dates';
@@ -22,6 +25,12 @@ export interface Site {
   project: Project;
   summary: ScheduleSummary;
   status: ProjectStatus;
+  /** The forecast finish, when it is later than the scheduled one. */
+  lateFinish: IsoDate | null;
+}
+
+interface CachedSummary extends ScheduleSummary {
+  forecastSteps: ForecastStep[];
 }
 
 export const SITE_FILTERS = ['all', 'behind', 'finished'] as const;
@@ -30,17 +39,20 @@ export type SiteFilter = (typeof SITE_FILTERS)[number];
 export const SITE_SORT_KEYS = ['delay', 'name', 'endDate', 'progress'] as const;
 export type SiteSortKey = (typeof SITE_SORT_KEYS)[number];
 
-/** Cached values outlive an app update: change the key when `ScheduleSummary` changes. */
-const SUMMARY_CACHE_KEY = 'summary.v1';
+/** Cached values outlive an app update: change the key when `CachedSummary` changes. */
+const SUMMARY_CACHE_KEY = 'summary.v2';
 
 async function computeSummary(
   { store }: Workspace,
   sql: SqlConnection,
   project: Project,
-): Promise<ScheduleSummary> {
+): Promise<CachedSummary> {
   const data =
     store.getState().projectData.get(project.id) ?? (await selectProjectData(sql, project));
-  const summary = summarizeSchedule(getSchedule(data));
+  const summary = {
+    ...summarizeSchedule(getSchedule(data)),
+    forecastSteps: summarizeForecast(data),
+  };
   // The list must open on a full disk too. Without the cached value it is computed again.
   await writeScheduleCache(sql, project.id, SUMMARY_CACHE_KEY, summary).catch(() => undefined);
   return summary;
@@ -52,13 +64,18 @@ export async function loadSites(
   sql: SqlConnection,
   today: IsoDate,
 ): Promise<Site[]> {
-  const cachedSummaries = await selectScheduleCache<ScheduleSummary>(sql, SUMMARY_CACHE_KEY);
+  const cachedSummaries = await selectScheduleCache<CachedSummary>(sql, SUMMARY_CACHE_KEY);
   const projects = [...workspace.store.getState().projects.values()].sort(compareProjectAge);
   const sites: Site[] = [];
   for (const project of projects) {
     const summary =
       cachedSummaries.get(project.id) ?? (await computeSummary(workspace, sql, project));
-    sites.push({ project, summary, status: computeProjectStatus(summary, today) });
+    sites.push({
+      project,
+      summary,
+      status: computeProjectStatus(summary, today),
+      lateFinish: getLateFinish(summary, summary.forecastSteps, today),
+    });
   }
   return sites;
 }

@@ -249,6 +249,7 @@ describe('project menu', () => {
     'Daily reports',
     'Instructions',
     'Report',
+    'Site status',
     'Workload',
     'To-do & Memos',
     'Members',
@@ -260,7 +261,7 @@ describe('project menu', () => {
 
   test.each([
     ['editor', EDITOR_LABELS],
-    ['viewer', ['Daily reports', 'Instructions', 'Report', 'Members']],
+    ['viewer', ['Daily reports', 'Instructions', 'Report', 'Site status', 'Members']],
   ])('has only the items for the role %s', async (role, expectedLabels) => {
     await renderSharedProject(role);
 

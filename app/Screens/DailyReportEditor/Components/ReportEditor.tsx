@@ -2,6 +2,7 @@ import { QueryView } from '@Components/QueryView';
 import { Screen } from '@Components/Screen';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
 import { useToday } from '@Hooks/useToday';
+import { RainDayProvider } from '@Screens/RainDay/RainDayProvider';
 import { useReportSource } from '@Stores/hooks/useDailyReports';
 import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
 import type { ReactElement } from 'react';
@@ -29,5 +30,9 @@ export function ReportEditor({ onFinish }: { onFinish: () => void }): ReactEleme
   }
   const props = { source: query.data, access, today };
   if (!access.canEdit) return <ReadOnlyReport key={query.data.reportId} {...props} />;
-  return <ReportForm key={query.data.reportId} {...props} onFinish={onFinish} />;
+  return (
+    <RainDayProvider data={query.data.data}>
+      <ReportForm key={query.data.reportId} {...props} onFinish={onFinish} />
+    </RainDayProvider>
+  );
 }

@@ -19,6 +19,7 @@ import type { ListItem } from '../listItems';
 import type { ReportProps } from '../types';
 import { ConditionFields } from './ConditionFields';
 import { NotesField } from './NotesField';
+import { RainDayEntry } from './RainDayEntry';
 import { ReportFrame } from './ReportFrame';
 import { ReportTaskList } from './ReportTaskList';
 
@@ -68,6 +69,7 @@ export function ReportForm({
         <Banner icon={PencilLine} tone="warning" message={t('dailyReports.draft.restored')} />
       )}
       <ConditionFields form={form} previousReport={source.previousReport} />
+      <RainDayEntry source={source} control={form.control} placement="header" />
     </View>
   );
   const footer = (
@@ -78,6 +80,7 @@ export function ReportForm({
         unseenNotes={unseenNotes}
         onNotesSeen={markNotesSeen}
       />
+      <RainDayEntry source={source} control={form.control} placement="footer" />
       {!isDraftEmpty(draft) && (
         <ListRow
           icon={RotateCcw}

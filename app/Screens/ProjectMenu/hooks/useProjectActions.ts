@@ -13,6 +13,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
@@ -62,6 +63,11 @@ export function useProjectActions(project: Project): ProjectActions {
       },
     ]),
     screens: omitUnavailable([
+      {
+        label: t('status.title'),
+        icon: TrendingUp,
+        onPress: () => navigation.navigate('ProjectStatus', params),
+      },
       isFeatureAvailable(project, role, 'workload') && {
         label: t('common.features.workload'),
         icon: ChartColumn,

@@ -27,13 +27,11 @@ export function SiteCard({ site, today, onOpenMenu }: SiteCardProps): ReactEleme
   const navigation = useNavigation();
   const accent = useTheme().getAccent(project.color);
   const { shortcuts } = useProjectActions(project);
+  const openGantt = (): void => navigation.navigate('Gantt', { projectId: project.id });
   return (
     <Card testID="site-card" tintColor={accent} style={styles.card}>
-      <Touchable
-        onPress={() => navigation.navigate('Gantt', { projectId: project.id })}
-        style={styles.body}
-      >
-        <SiteCardHeader site={site} today={today} accent={accent} />
+      <SiteCardHeader site={site} today={today} accent={accent} onPress={openGantt} />
+      <Touchable onPress={openGantt} style={styles.progress}>
         <SiteProgress site={site} today={today} accent={accent} />
       </Touchable>
       <View style={styles.footer}>
@@ -62,7 +60,7 @@ export function SiteCard({ site, today, onOpenMenu }: SiteCardProps): ReactEleme
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
-  body: { gap: 12, padding: 14, paddingBottom: 0 },
+  progress: { paddingHorizontal: 14, paddingTop: 12 },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

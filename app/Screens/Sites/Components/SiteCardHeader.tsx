@@ -1,10 +1,12 @@
 import { AppText } from '@Components/AppText';
 import { PRESET_ICONS } from '@Components/presetIcons';
 import { StatusChip } from '@Components/StatusChip';
+import { Touchable } from '@Components/Touchable';
 import { SPACING } from '@Constants/theme';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useDelayLabel } from '@Hooks/useDelayLabel';
 import { useTheme } from '@Hooks/useTheme';
+import { useNavigation } from '@react-navigation/native';
 import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
 import { isSiteFinished, type Site } from '@Stores/siteOverview';
 import type { IsoDate } from '@Types/dates';
@@ -17,38 +19,56 @@ interface SiteCardHeaderProps {
   site: Site;
   today: IsoDate;
   accent: string;
+  onPress: () => void;
 }
 
-export function SiteCardHeader({ site, today, accent }: SiteCardHeaderProps): ReactElement {
-  const { project, summary } = site;
+export function SiteCardHeader({
+  site,
+  today,
+  accent,
+  onPress,
+}: SiteCardHeaderProps): ReactElement {
+  const { project, summary, lateFinish } = site;
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const { colors } = useTheme();
   const { readOnlyReason } = useProjectAccess(project);
   const Icon = PRESET_ICONS[project.industryPreset];
-  const date = summary.span?.end ?? project.startDate;
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  const formatDay = (date: IsoDate): string =>
+    formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'dayMonthYear');
   const dateCaption = t(summary.span ? 'sites.card.ends' : 'sites.card.starts', {
-    date: formatDate(date, isThisYear ? 'dayMonth' : 'dayMonthYear'),
+    date: formatDay(summary.span?.end ?? project.startDate),
   });
   return (
     <View style={styles.header}>
-      <View style={[styles.tile, { backgroundColor: accent }]}>
-        <Icon size={24} color={colors.background} />
-      </View>
-      <View style={styles.titles}>
-        <AppText variant="heading" numberOfLines={3}>
-          {project.name}
-        </AppText>
-        <AppText variant="caption" tone="secondaryText">
-          {readOnlyReason
-            ? `${dateCaption} · ${t(`sites.card.readOnly.${readOnlyReason}`)}`
-            : dateCaption}
-        </AppText>
-      </View>
-      <View style={styles.status}>
+      <Touchable onPress={onPress} style={styles.main}>
+        <View style={[styles.tile, { backgroundColor: accent }]}>
+          <Icon size={24} color={colors.background} />
+        </View>
+        <View style={styles.titles}>
+          <AppText variant="heading" numberOfLines={3}>
+            {project.name}
+          </AppText>
+          <AppText variant="caption" tone="secondaryText">
+            {readOnlyReason
+              ? `${dateCaption} · ${t(`sites.card.readOnly.${readOnlyReason}`)}`
+              : dateCaption}
+          </AppText>
+          {lateFinish && (
+            <AppText variant="caption" tone="danger">
+              {t('status.cardForecast', { date: formatDay(lateFinish) })}
+            </AppText>
+          )}
+        </View>
+      </Touchable>
+      <Touchable
+        accessibilityHint={t('status.title')}
+        onPress={() => navigation.navigate('ProjectStatus', { projectId: project.id })}
+        style={styles.status}
+      >
         <SiteStatusChip site={site} />
-      </View>
+      </Touchable>
     </View>
   );
 }
@@ -64,8 +84,9 @@ function SiteStatusChip({ site }: { site: Site }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center' },
+  header: { flexDirection: 'row' },
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: 14, paddingTop: 14 },
   tile: { width: 48, height: 48, alignItems: 'center', justifyContent: 'center', borderRadius: 14 },
   titles: { flex: 1, marginLeft: SPACING.gap, marginRight: 6 },
-  status: { maxWidth: '42%' },
+  status: { maxWidth: '43%', justifyContent: 'center', paddingRight: 14, paddingTop: 14 },
 });

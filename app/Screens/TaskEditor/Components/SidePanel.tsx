@@ -9,6 +9,8 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 interface SidePanelProps extends PropsWithChildren {
+  /** Read by screen readers. Default: the Task Editor's. */
+  label?: string;
   /** Called for Android's back button and for a tap outside the panel. */
   onRequestClose: () => void;
 }
@@ -16,7 +18,7 @@ interface SidePanelProps extends PropsWithChildren {
 const CONTENT_WIDTH = 460;
 const FADE_IN = FadeIn.duration(150);
 
-export function SidePanel({ onRequestClose, children }: SidePanelProps): ReactElement {
+export function SidePanel({ label, onRequestClose, children }: SidePanelProps): ReactElement {
   const { t } = useTranslation();
   const { top, right } = useSafeAreaInsets();
   const styles = useStyles();
@@ -32,7 +34,7 @@ export function SidePanel({ onRequestClose, children }: SidePanelProps): ReactEl
     <Animated.View
       role="dialog"
       aria-modal
-      aria-label={t('taskEditor.label')}
+      aria-label={label ?? t('taskEditor.label')}
       entering={FADE_IN}
       onAccessibilityEscape={onRequestClose}
       style={styles.overlay}

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { useTaskLabel } from '../hooks/useTaskLabel';
 import { useFieldStyles } from '../styles';
 import type { OpenTask } from '../types';
+import { BaselineRow } from './BaselineRow';
 import { PanelBody } from './PanelBody';
 import { RestrictionBanner } from './RestrictionBanner';
 import { SidePanel } from './SidePanel';
@@ -37,6 +38,7 @@ export function TaskDetails({ task, onClose }: TaskDetailsProps): ReactElement {
           <AppText selectable>{name || t('common.untitledTask')}</AppText>
         </Field>
         <TaskFigures row={task.row} />
+        <BaselineRow data={task.data} row={task.row} />
         <View style={styles.row}>
           <CategoryDetail task={task} type="workType" />
           <CategoryDetail task={task} type="group" />

@@ -9,6 +9,7 @@ import { useTaskPreview } from '../hooks/useTaskPreview';
 import { useFieldStyles } from '../styles';
 import type { OpenTask, PickerType } from '../types';
 import { AssigneeFields } from './AssigneeFields';
+import { BaselineRow } from './BaselineRow';
 import { CategoryField } from './CategoryField';
 import { DateFields } from './DateFields';
 import { PanelBody } from './PanelBody';
@@ -49,6 +50,7 @@ export function TaskFields({ task, form, onOpenPicker }: TaskFieldsProps): React
           <ProgressField control={control} data={data} />
         </>
       )}
+      <BaselineRow data={data} row={preview.row ?? row} />
       <View style={styles.row}>
         <CategoryField control={control} data={data} type="workType" onOpenPicker={onOpenPicker} />
         <CategoryField control={control} data={data} type="group" onOpenPicker={onOpenPicker} />

@@ -1,0 +1,60 @@
+import { Banner } from '@Components/Banner';
+import { ListRow } from '@Components/ListRow';
+import { getWorkingCalendar } from '@Scheduling/index';
+import { useOpenRainDay } from '@Screens/RainDay/RainDayProvider';
+import type { ReportSource } from '@Stores/dailyReports/source';
+import type { ReportFormValues } from '@Types/dailyReports';
+import type { Weather } from '@Types/records';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Umbrella from 'lucide-react-native/icons/umbrella';
+import type { ReactElement } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+interface RainDayEntryProps {
+  source: ReportSource;
+  control: Control<ReportFormValues>;
+  /** The offer is in the `header` in bad weather, and otherwise in the `footer`. */
+  placement: 'header' | 'footer';
+}
+
+const BAD_WEATHER: readonly Weather[] = ['rain', 'snow', 'wind'];
+
+/** Offers to close the report's day, or says why it is closed. */
+export function RainDayEntry({
+  source: { data, date },
+  control,
+  placement,
+}: RainDayEntryProps): ReactElement | null {
+  const { t } = useTranslation();
+  const openRainDay = useOpenRainDay();
+  const weather = useWatch({ control, name: 'weather' });
+  const badWeather = BAD_WEATHER.find((type) => type === weather);
+  const isWorkingDay = getWorkingCalendar(data.calendar).isWorkingDay(date);
+
+  function handlePress(): void {
+    Keyboard.dismiss();
+    openRainDay({ date, weather: badWeather ?? 'rain' });
+  }
+
+  if (placement === 'footer') {
+    return isWorkingDay && !badWeather ? (
+      <ListRow icon={Umbrella} title={t('status.rainDay.offer')} onPress={handlePress} />
+    ) : null;
+  }
+  if (isWorkingDay) {
+    return badWeather ? (
+      <Banner
+        icon={Umbrella}
+        tone="primaryText"
+        message={t('status.rainDay.offer')}
+        onPress={handlePress}
+      />
+    ) : null;
+  }
+  const reason = data.calendarExceptions.find((exception) => exception.date === date)?.reason;
+  return reason ? (
+    <Banner icon={CalendarOff} message={t('status.rainDay.closedFor', { reason })} />
+  ) : null;
+}

@@ -1,0 +1,45 @@
+import { AppText } from '@Components/AppText';
+import { StatusChip } from '@Components/StatusChip';
+import { SPACING } from '@Constants/theme';
+import { createStyles } from '@Hooks/useTheme';
+import type { FinishMove } from '@Stores/schedulePreview';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormatDay } from '../hooks/useFormatDay';
+import { useSlipLabel } from '../hooks/useSlipLabel';
+
+export function FinishChange({ before, after, slipDays }: FinishMove): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const formatDay = useFormatDay();
+  const describeSlip = useSlipLabel();
+  return (
+    <View accessible aria-live="polite" style={styles.finish}>
+      <View style={styles.dates}>
+        <AppText variant="caption" tone="secondaryText">
+          {t('status.finish.scheduled')}
+        </AppText>
+        <AppText variant="heading">
+          {before === after ? formatDay(after) : `${formatDay(before)} → ${formatDay(after)}`}
+        </AppText>
+      </View>
+      <StatusChip {...describeSlip(slipDays)} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, getTint }) => ({
+  finish: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 4,
+    paddingHorizontal: SPACING.page,
+    paddingVertical: 8,
+    backgroundColor: getTint(colors.primaryText),
+  },
+  dates: { flexShrink: 1 },
+}));

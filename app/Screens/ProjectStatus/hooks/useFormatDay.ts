@@ -1,0 +1,11 @@
+import { useDateFormatter } from '@Hooks/useDateFormatter';
+import { useToday } from '@Hooks/useToday';
+import type { IsoDate } from '@Types/dates';
+
+/** Returns a function that formats a date with its weekday, and its year unless that is this one. */
+export function useFormatDay(): (date: IsoDate) => string {
+  const { formatDate } = useDateFormatter();
+  const year = useToday().slice(0, 4);
+  return (date) =>
+    formatDate(date, date.startsWith(year) ? 'weekdayDayMonth' : 'weekdayDayMonthYear');
+}

@@ -26,6 +26,8 @@ export interface ReportOptions {
   paperSize: PaperSize;
   timelineLayout: TimelineLayout;
   hasSealBoxes: boolean;
+  hasBaseline: boolean;
+  hasProgressLine: boolean;
   filter: ReportFilter | null;
 }
 

@@ -12,6 +12,8 @@ export interface GanttView {
   groupId: string | null;
   collapsedTaskIds: readonly string[];
   showsCriticalPath: boolean;
+  showsBaseline: boolean;
+  showsProgressLine: boolean;
   isLocked: boolean;
   isPaneNarrow: boolean;
 }
@@ -22,6 +24,8 @@ const DEFAULT_VIEW: GanttView = {
   groupId: null,
   collapsedTaskIds: [],
   showsCriticalPath: false,
+  showsBaseline: true,
+  showsProgressLine: false,
   isLocked: false,
   isPaneNarrow: false,
 };

@@ -67,6 +67,8 @@ export function layOutFixture(source, options = {}) {
       paperSize: 'A3',
       timelineLayout: 'byMonth',
       hasSealBoxes: false,
+      hasBaseline: true,
+      hasProgressLine: false,
       filter: null,
       ...options,
     },

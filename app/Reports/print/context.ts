@@ -1,4 +1,4 @@
-import { getSchedule, type Schedule } from '@Scheduling/index';
+import { type Baseline, getBaseline, getSchedule, type Schedule } from '@Scheduling/index';
 import { createDateFormatter, type DateFormatter } from '@Utils/dateFormatter';
 
 import { type GetTaskDetail, indexTaskDetails } from '../taskDetails';
@@ -6,6 +6,8 @@ import type { ReportInput } from '../types';
 
 export interface PrintContext extends ReportInput, DateFormatter {
   schedule: Schedule;
+  /** Null when none is saved or it is not printed. */
+  baseline: Baseline | null;
   getTaskDetail: GetTaskDetail;
   /** The category that colours the bars; undefined when no task has one. */
   colorSource?: 'workType' | 'group';
@@ -24,6 +26,7 @@ export function createPrintContext(input: ReportInput): PrintContext {
     ...input,
     ...formatter,
     schedule,
+    baseline: input.options.hasBaseline ? getBaseline(input.data) : null,
     getTaskDetail,
     colorSource: (['workType', 'group'] as const).find((type) =>
       schedule.rows.some((row) => getTaskDetail(row)[type]),

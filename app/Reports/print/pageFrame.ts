@@ -1,5 +1,6 @@
 // The title block and the footer, which every page repeats.
-import { computeProjectStatus } from '@Scheduling/index';
+import { computeProjectStatus, countSlipDays } from '@Scheduling/index';
+import { formatSigned } from '@Utils/formatSigned';
 
 import { formatPercent } from '../formats';
 import type { PrintContext } from './context';
@@ -56,6 +57,15 @@ function listFacts({ schedule, options, today, formatDate, t }: PrintContext): F
   ];
 }
 
+function listBaselineFacts({ baseline, schedule, formatDate, t }: PrintContext): Fact[] {
+  if (!baseline || !schedule.span) return [];
+  const value = t('status.finish.baselineSlip', {
+    date: formatDate(baseline.end, 'dayMonthYear'),
+    days: formatSigned(countSlipDays(schedule.workingCalendar, baseline.end, schedule.span.end)),
+  });
+  return [{ label: t('status.finish.baseline'), value }];
+}
+
 function measureFacts(
   facts: readonly Fact[],
   key: keyof Fact,
@@ -94,7 +104,7 @@ function drawSealBox(label: string, x: number, y: number): string {
 /** Lays out the facts and the seal boxes in the top right corner of `content`. */
 function layOutCorner(context: PrintContext, content: Box): { box: Box; markup: string } {
   const { options, t } = context;
-  const facts = listFacts(context);
+  const facts = [...listFacts(context), ...listBaselineFacts(context)];
   const columns = [measureFacts(facts, 'label', LABEL_STYLE), measureFacts(facts, 'value')];
   const width = sumColumnWidths(columns);
   const right = content.x + content.width;

@@ -43,7 +43,7 @@ function getBarColor(context: PrintContext, row: ScheduleRow): HexColor {
 }
 
 /** Returns the fractional day number at which the done share of the row's working days ends. */
-function getProgressDay({ schedule }: PrintContext, row: ScheduleRow): number {
+export function getProgressDay({ schedule }: PrintContext, row: ScheduleRow): number {
   const doneDays = (row.durationDays * row.progress) / 100;
   const wholeDays = Math.max(Math.ceil(doneDays) - 1, 0);
   return (

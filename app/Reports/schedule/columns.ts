@@ -1,5 +1,6 @@
-import { type ScheduleRow, toDayNumber } from '@Scheduling/index';
+import { getTaskSlip, type ScheduleRow, toDayNumber } from '@Scheduling/index';
 import type { DateRange } from '@Types/dates';
+import { formatSigned } from '@Utils/formatSigned';
 
 import { formatPercent } from '../formats';
 import type { PrintContext } from '../print/context';
@@ -73,6 +74,10 @@ export function buildScheduleColumns(
     return assignments.map(({ personName }) => personName).join(', ');
   };
 
+  const getSlip: GetText = (row) => {
+    const slipDays = getTaskSlip(context.baseline, row, context.schedule.workingCalendar);
+    return slipDays === null ? '' : formatSigned(slipDays);
+  };
   const workTypeColumn = buildColumn(t('report.columns.workType'), getWorkType);
   const columns = [
     buildColumn(t('report.columns.wbs'), (row) => row.wbs),
@@ -82,6 +87,7 @@ export function buildScheduleColumns(
     buildColumn(t('report.columns.start'), (row) => formatDate(row.start, dateStyle), true),
     buildColumn(t('report.columns.end'), (row) => formatDate(row.end, dateStyle), true),
     buildColumn(t('report.columns.days'), (row) => String(row.durationDays), true),
+    buildColumn(t('status.slip.column'), getSlip, true),
     buildColumn(t('report.columns.done'), (row) => formatPercent(row.progress), true),
   ].filter((column) => column !== null);
   const hasRoom = tableWidth - sumColumnWidths(columns) >= MIN_CHART_WIDTH;

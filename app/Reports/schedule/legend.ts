@@ -6,6 +6,7 @@ import { type Box, PRINT_COLORS } from '../print/paper';
 import { drawBox, drawText, LABEL_STYLE } from '../print/svg';
 import { measureText, truncateText } from '../print/textLayout';
 import { getBarCategory } from './bars';
+import { BASELINE_THICKNESS, drawBaselineBar, drawProgressPolyline } from './comparison';
 import {
   drawContinuationMark,
   drawDependencyLine,
@@ -49,6 +50,13 @@ const SYMBOLS = {
   dayOff: (x, y) =>
     drawBox(getSymbolBox(x, y), { fill: PRINT_COLORS.dayOff, stroke: PRINT_COLORS.gridLine }),
   today: (x, y) => drawTodayLine(x + SYMBOL_WIDTH - 4, y - 9, y + 9),
+  baseline: (x, y) => drawBaselineBar(x, x + SYMBOL_WIDTH, y - BASELINE_THICKNESS / 2),
+  progressLine: (x, y) =>
+    drawProgressPolyline([
+      { x: x + SYMBOL_WIDTH, y: y - 9 },
+      { x: x + 6, y },
+      { x: x + SYMBOL_WIDTH, y: y + 9 },
+    ]),
 } satisfies Record<string, DrawSymbol>;
 
 type SymbolName = keyof typeof SYMBOLS;

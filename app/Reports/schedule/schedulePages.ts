@@ -18,6 +18,7 @@ import { listRowDependencies, type RowDependency } from '../taskDetails';
 import { AXIS_HEIGHT, drawAxis, drawGrid, hasDayScale, showsDaysOff } from './axis';
 import { type Chart, drawBarLabels, drawBars, drawDependencies } from './bars';
 import { buildScheduleColumns } from './columns';
+import { drawBaselineBars, drawProgressLine } from './comparison';
 import { layOutLegend } from './legend';
 import { drawTodayLine } from './symbols';
 import { createTimeline, getDayWidth, getExtentBox, type Timeline } from './timeline';
@@ -107,11 +108,17 @@ function layOutWindow(
   const columnsWidth = sumColumnWidths(columns);
   const chartWidth = box.width - columnsWidth;
   const showsToday = axis.start <= today && today <= axis.end;
+  const showsProgressLine = showsToday && options.hasProgressLine;
   const dayWidth = getDayWidth(axis, chartWidth);
   const legend = layOutLegend(
     context,
     rows,
-    { today: showsToday, dayOff: showsDaysOff(dayWidth) },
+    {
+      today: showsToday,
+      baseline: context.baseline !== null,
+      progressLine: showsProgressLine,
+      dayOff: showsDaysOff(dayWidth),
+    },
     box,
   );
   const tableBox = { ...box, height: box.height - legend.height };
@@ -138,9 +145,11 @@ function layOutWindow(
       drawTable(table, pageRows, tableBox),
       drawAxis(context, timeline),
       showsToday ? drawTodayLine(todayX, chartBox.y, chartBox.y + chartBox.height) : '',
+      drawBaselineBars(context, chart),
       drawDependencies(chart, dependencies),
       drawBars(context, chart),
       hasDayScale(timeline) ? '' : drawBarLabels(context, chart),
+      showsProgressLine ? drawProgressLine(context, chart) : '',
       legend.markup,
     ].join('');
   });

@@ -2,6 +2,7 @@ import { QueryView } from '@Components/QueryView';
 import { Screen } from '@Components/Screen';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
 import type { ScreenProps } from '@Routes/types';
+import { RainDayProvider } from '@Screens/RainDay/RainDayProvider';
 import { useStoredGanttView } from '@Stores/hooks/useGanttView';
 import { useProjectData } from '@Stores/hooks/useProjectData';
 import type { ReactElement } from 'react';
@@ -23,11 +24,13 @@ export function GanttScreen({ route }: ScreenProps<'Gantt'>): ReactElement {
     );
   }
   return (
-    <GanttContent
-      key={project.id}
-      data={dataQuery.data}
-      storedView={viewQuery.data}
-      params={route.params}
-    />
+    <RainDayProvider data={dataQuery.data}>
+      <GanttContent
+        key={project.id}
+        data={dataQuery.data}
+        storedView={viewQuery.data}
+        params={route.params}
+      />
+    </RainDayProvider>
   );
 }

@@ -1,4 +1,5 @@
 import { createStyles } from '@Hooks/useTheme';
+import { useToday } from '@Hooks/useToday';
 import { getRowExtent } from '@Scheduling/index';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
@@ -9,11 +10,13 @@ import type { MountedRange } from '../model/viewport';
 import { DependencyTile } from './Bars/DependencyTile';
 import { DraggedBar } from './Bars/DraggedBar';
 import { EdgeChip } from './Bars/EdgeChip';
+import { ProgressLineTile } from './Bars/ProgressLineTile';
 import { TaskBar } from './Bars/TaskBar';
 import { ChartFooter } from './Rows/ChartFooter';
 import { NameRow } from './Rows/NameRow';
 import { ScrollIndicator } from './ScrollIndicator';
 import { RowLayer, TimeLayer } from './ScrollLayer';
+import { DateTargets } from './Timeline/DateTargets';
 import { GridColumn, TodayLine } from './Timeline/GridColumn';
 import { HeaderColumn, TodayPill } from './Timeline/HeaderColumn';
 
@@ -27,6 +30,7 @@ function listIntegers(first: number, last: number): number[] {
 /** Mounts the days and rows of `range`. From back to front: grid, names, bars, header. */
 export function ChartLayers({ range }: { range: MountedRange }): ReactElement {
   const styles = useStyles();
+  const today = useToday();
   const { model, bounds, touch, selectedRow, isLocked } = useChart();
   const { dayWidth, firstColumn, lastColumn, firstBand, lastBand } = range;
   const originStep = ORIGIN_COLUMN_STEP * TILE_WIDTH;
@@ -96,6 +100,18 @@ export function ChartLayers({ range }: { range: MountedRange }): ReactElement {
             {rows.map(({ row, position }) => (
               <TaskBar key={row.taskId} row={row} position={position} scale={scale} />
             ))}
+            {model.showsProgressLine &&
+              listIntegers(firstBand, lastBand).flatMap((band) =>
+                columns.map((column) => (
+                  <ProgressLineTile
+                    key={`${band} ${column}`}
+                    band={band}
+                    column={column}
+                    scale={scale}
+                    today={today}
+                  />
+                )),
+              )}
             <DraggedBar scale={scale} range={range} />
           </TimeLayer>
           {rows.map(({ row, position }) => (
@@ -112,6 +128,15 @@ export function ChartLayers({ range }: { range: MountedRange }): ReactElement {
           <TodayPill scale={scale} />
         </TimeLayer>
       </View>
+      {model.access.canEdit && (
+        <View style={[styles.header, timelineStyle]}>
+          <TimeLayer scale={scale} lastColumn={lastColumn}>
+            {columns.map((column) => (
+              <DateTargets key={column} column={column} scale={scale} />
+            ))}
+          </TimeLayer>
+        </View>
+      )}
       <View style={styles.headerBorder} />
       <ScrollIndicator />
     </>

@@ -7,11 +7,20 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { ChartModel } from '../hooks/useChartModel';
 import { IGNORED_LINE_DASHES } from '../model/tilePaths';
+import { BaselineMark } from './Bars/BaselineBar';
 import { ChartText } from './ChartText';
 
-export function hasLegend({ legendCategories, showsCriticalPath, schedule }: ChartModel): boolean {
+export function hasLegend({
+  baseline,
+  legendCategories,
+  showsCriticalPath,
+  schedule,
+}: ChartModel): boolean {
   return (
-    legendCategories.length > 0 || showsCriticalPath || schedule.ignoredDependencyIds.length > 0
+    baseline !== null ||
+    legendCategories.length > 0 ||
+    showsCriticalPath ||
+    schedule.ignoredDependencyIds.length > 0
   );
 }
 
@@ -40,6 +49,11 @@ export function Legend({ model }: { model: ChartModel }): ReactElement | null {
           </Svg>
         </LegendEntry>
       )}
+      {model.baseline && (
+        <LegendEntry name={t('status.baseline.title')}>
+          <BaselineMark style={styles.baseline} />
+        </LegendEntry>
+      )}
       {legendCategories.map(({ id, name, color }) => (
         <LegendEntry key={id} name={name}>
           <ColorDot color={color} />
@@ -64,4 +78,5 @@ const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, rowGap: 4 },
   entry: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
+  baseline: { width: 18 },
 });

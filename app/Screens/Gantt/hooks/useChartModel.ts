@@ -1,6 +1,8 @@
 import { usePlanGate } from '@Hooks/usePlanGate';
 import {
+  type Baseline,
   type DayExtent,
+  getBaseline,
   getSchedule,
   type Schedule,
   type ScheduleRow,
@@ -34,6 +36,9 @@ export interface ChartModel {
   /** The work types or groups that colour at least one bar. */
   legendCategories: Category[];
   showsCriticalPath: boolean;
+  showsProgressLine: boolean;
+  /** Null when none is saved or it is hidden. */
+  baseline: Baseline | null;
   getName: (taskId: string) => string;
   getAssignees: (taskId: string) => string;
   getColor: (taskId: string) => HexColor;
@@ -54,7 +59,13 @@ export function useChartModel(
 ): ChartModel {
   const { t } = useTranslation();
   const showsCriticalPath = usePlanGate().isPaid && view.showsCriticalPath;
-  const { colorBy, groupId, collapsedTaskIds: collapsedIdList } = view;
+  const {
+    colorBy,
+    groupId,
+    showsBaseline,
+    showsProgressLine,
+    collapsedTaskIds: collapsedIdList,
+  } = view;
 
   return useMemo(() => {
     const schedule = getSchedule(data);
@@ -88,11 +99,24 @@ export function useChartModel(
       filterGroup,
       legendCategories: sortByOrder(categories).filter((category) => usedCategories.has(category)),
       showsCriticalPath,
+      showsProgressLine,
+      baseline: showsBaseline ? getBaseline(data) : null,
       getName: (taskId) => tasksById.get(taskId)?.name || t('common.untitledTask'),
       getAssignees: (taskId) =>
         (assignmentsByTaskId.get(taskId) ?? []).map(({ personName }) => personName).join(', '),
       getColor: (taskId) => findCategory(taskId)?.color ?? data.project.color,
       canEditRow: (row) => access.canEdit && row.rowIndex < access.rowLimit,
     };
-  }, [access, collapsedIdList, colorBy, data, groupId, namingTarget, showsCriticalPath, t]);
+  }, [
+    access,
+    collapsedIdList,
+    colorBy,
+    data,
+    groupId,
+    namingTarget,
+    showsBaseline,
+    showsCriticalPath,
+    showsProgressLine,
+    t,
+  ]);
 }

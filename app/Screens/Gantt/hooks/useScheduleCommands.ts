@@ -5,7 +5,9 @@ import { useUndoToast } from '@Hooks/useUndoToast';
 import type { DragMode, OutlineCommand, ScheduleRow } from '@Scheduling/index';
 import { revertLastStep } from '@Stores/edits';
 import { connectRows, deleteRow, dragRow, duplicateRow, relocateRow } from '@Stores/ganttEdits';
+import { commitGapClosure } from '@Stores/replanning';
 import type { History } from '@Stores/workspaceState';
+import { getToday } from '@Utils/dates';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +20,7 @@ export interface ScheduleCommands {
   relocateTask: (taskId: string, command: OutlineCommand) => Promise<boolean>;
   duplicateTask: (row: ScheduleRow) => Promise<boolean>;
   deleteTask: (row: ScheduleRow) => Promise<boolean>;
+  closeGaps: (taskId: string) => Promise<boolean>;
   revertStep: (stack: keyof History) => Promise<boolean>;
 }
 
@@ -60,6 +63,17 @@ export function useScheduleCommands(
           showUndoToast(t('gantt.toast.dependencyAdded', names));
         });
       },
+      closeGaps: (taskId) =>
+        runEdit(async (workspace) => {
+          const { movedTaskCount: count } = await commitGapClosure(
+            workspace,
+            projectId,
+            taskId,
+            getToday(),
+          );
+          if (count > 0) showUndoToast(t('gantt.toast.moved', { count }));
+          else showToast({ message: t('status.closeGaps.none') });
+        }),
       relocateTask: (taskId, command) =>
         runEdit(async (workspace) => {
           await relocateRow(workspace, projectId, taskId, command);

@@ -15,7 +15,7 @@ export const IGNORED_LINE_DASHES = '4 3';
 /** SVG path data, relative to the tile. All lines of one kind share a path. */
 export type TilePaths = Partial<Record<`${LineKind}${'Lines' | 'Arrows'}`, string>>;
 
-interface Tile {
+export interface Tile {
   band: number;
   column: number;
   dayWidth: number;

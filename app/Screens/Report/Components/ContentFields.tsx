@@ -3,7 +3,9 @@ import { RowGroup } from '@Components/RowGroup';
 import { Section } from '@Components/Section';
 import { SwitchRow } from '@Components/SwitchRow';
 import type { ReportSection } from '@Reports/types';
+import Flag from 'lucide-react-native/icons/flag';
 import Funnel from 'lucide-react-native/icons/funnel';
+import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -45,6 +47,23 @@ export function ContentFields({ form, result }: ContentFieldsProps): ReactElemen
             onChange={() => form.toggleSection(section)}
           />
         ))}
+        {sections.includes('schedule') && form.setHasBaseline && (
+          <SwitchRow
+            icon={Flag}
+            title={t('status.baseline.title')}
+            value={form.options.hasBaseline}
+            onChange={form.setHasBaseline}
+          />
+        )}
+        {sections.includes('schedule') && (
+          <SwitchRow
+            icon={Zap}
+            title={t('status.progressLine')}
+            subtitle={t('status.progressLineHint')}
+            value={form.options.hasProgressLine}
+            onChange={form.setHasProgressLine}
+          />
+        )}
         {filterOptions.length > 0 && (
           <OptionRow
             icon={Funnel}

@@ -31,6 +31,9 @@ export interface ReportForm {
   setPaperSize: (paperSize: PaperSize) => void;
   setTimelineLayout: (layout: TimelineLayout) => void;
   setHasSealBoxes: (hasSealBoxes: boolean) => void;
+  /** Null when no baseline has been saved. */
+  setHasBaseline: ((hasBaseline: boolean) => void) | null;
+  setHasProgressLine: (hasProgressLine: boolean) => void;
 }
 
 function getDefaultPreset({ thisWeek, wholeProject }: Record<RangePreset, DateRange>): RangePreset {
@@ -62,6 +65,8 @@ export function useReportForm(data: ProjectData, allRecords: DatedRecords): Repo
   const [timelineLayout, setTimelineLayout] = useState<TimelineLayout>();
   const [paperSize, setPaperSize] = usePreference('paperSize');
   const [hasSealBoxes, setHasSealBoxes] = usePreference('hasSealBoxes');
+  const [hasBaseline, setHasBaseline] = useState(true);
+  const [hasProgressLine, setHasProgressLine] = useState(false);
 
   const range = typeof period === 'string' ? presetRanges[period] : period;
   const filter = availableFilters.find(({ key }) => key === filterKey) ?? null;
@@ -73,8 +78,20 @@ export function useReportForm(data: ProjectData, allRecords: DatedRecords): Repo
       paperSize,
       timelineLayout: timelineLayout ?? (isLookAhead(range) ? 'oneSheet' : 'byMonth'),
       hasSealBoxes,
+      hasBaseline,
+      hasProgressLine,
     }),
-    [availableSections, excludedSections, filter, hasSealBoxes, paperSize, range, timelineLayout],
+    [
+      availableSections,
+      excludedSections,
+      filter,
+      hasBaseline,
+      hasProgressLine,
+      hasSealBoxes,
+      paperSize,
+      range,
+      timelineLayout,
+    ],
   );
 
   return {
@@ -88,5 +105,7 @@ export function useReportForm(data: ProjectData, allRecords: DatedRecords): Repo
     setPaperSize,
     setTimelineLayout,
     setHasSealBoxes,
+    setHasBaseline: data.baselineTasks.length > 0 ? setHasBaseline : null,
+    setHasProgressLine,
   };
 }

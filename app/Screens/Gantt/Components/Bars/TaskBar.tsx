@@ -1,8 +1,11 @@
 import { Touchable } from '@Components/Touchable';
 import { SIZE } from '@Constants/theme';
 import { createStyles } from '@Hooks/useTheme';
+import { getTaskSlip } from '@Scheduling/index';
 import { getBarHeight } from '@Utils/dependencyPath';
+import { formatSigned } from '@Utils/formatSigned';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -16,6 +19,7 @@ import { ChartText } from '../ChartText';
 import type { RowProps } from '../Rows/NameRow';
 import { RowFrame } from '../Rows/RowFrame';
 import { BarShape } from './BarShape';
+import { BaselineBar } from './BaselineBar';
 import { PROGRESS_LABEL_WIDTH } from './ProgressTrack';
 
 interface TaskBarProps extends RowProps {
@@ -27,6 +31,7 @@ const RING_GAP = 4;
 const CAPTION_GAP = 17;
 
 export const TaskBar = memo(function TaskBar({ row, position, scale }: TaskBarProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { model, bounds, dragStore, rowActions, selectedRow, isLocked, isPaneNarrow } = useChart();
   const { taskId } = row;
@@ -45,8 +50,10 @@ export const TaskBar = memo(function TaskBar({ row, position, scale }: TaskBarPr
   const isSelected = row === selectedRow;
   const hasHandles = isSelected && model.canEditRow(row) && !isLocked && !isDragged;
   const hasOutsideLabel = !row.isSummary && row.progress > 0 && width < PROGRESS_LABEL_WIDTH;
+  const slipDays = getTaskSlip(model.baseline, row, model.schedule.workingCalendar);
   const caption = [
     hasOutsideLabel && `${row.progress}%`,
+    slipDays && t('status.slip.short', { days: formatSigned(slipDays) }),
     isPaneNarrow && model.getName(taskId),
   ].filter(Boolean);
   const ringBox = {
@@ -57,6 +64,7 @@ export const TaskBar = memo(function TaskBar({ row, position, scale }: TaskBarPr
 
   return (
     <RowFrame position={position} style={isDragged && styles.dropTarget}>
+      <BaselineBar row={row} scale={scale} />
       {isDependencyEnd && <View style={[styles.ring, ringBox]} />}
       {caption.length > 0 && (
         <View aria-hidden style={[styles.caption, { left: left + width + CAPTION_GAP }]}>

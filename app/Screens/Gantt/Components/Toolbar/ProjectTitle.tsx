@@ -1,18 +1,30 @@
 import { SyncBadge } from '@Components/SyncBadge';
+import { Touchable } from '@Components/Touchable';
+import { SIZE } from '@Constants/theme';
 import { useDelayLabel } from '@Hooks/useDelayLabel';
 import { useToday } from '@Hooks/useToday';
+import { useNavigation } from '@react-navigation/native';
 import { computeProjectStatus } from '@Scheduling/index';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useChart } from '../../ChartContext';
 import { ChartText } from '../ChartText';
 
 export function ProjectTitle(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const { data, schedule } = useChart().model;
   const { label, tone } = useDelayLabel(computeProjectStatus(schedule, useToday()).delayDays);
   return (
-    <View style={styles.title}>
+    <Touchable
+      accessibilityHint={t('status.title')}
+      onPress={() =>
+        navigation.navigate('ProjectStatus', { projectId: data.project.id }, { pop: true })
+      }
+      style={styles.title}
+    >
       <ChartText role="heading" weight="semibold">
         {data.project.name}
       </ChartText>
@@ -26,12 +38,19 @@ export function ProjectTitle(): ReactElement {
           <SyncBadge isCompact projectId={data.project.id} />
         </View>
       </View>
-    </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { flexGrow: 1, flexBasis: 96, minWidth: 96, marginRight: 4 },
+  title: {
+    flexGrow: 1,
+    flexBasis: 96,
+    minWidth: 96,
+    minHeight: SIZE.touchTarget,
+    justifyContent: 'center',
+    marginRight: 4,
+  },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  delay: { flexShrink: 1 },
+  delay: { flexShrink: 1, textDecorationLine: 'underline' },
 });

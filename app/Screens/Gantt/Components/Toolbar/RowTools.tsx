@@ -3,6 +3,7 @@ import { RADIUS } from '@Constants/theme';
 import { createStyles, useTheme } from '@Hooks/useTheme';
 import { canRunOutlineCommand, type ScheduleRow } from '@Scheduling/index';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Copy from 'lucide-react-native/icons/copy';
 import ListIndentDecrease from 'lucide-react-native/icons/list-indent-decrease';
@@ -48,6 +49,12 @@ export function RowTools({ row, onDeselect }: RowToolsProps): ReactElement {
               onPress={() => commands.relocateTask(row.taskId, command)}
             />
           ))}
+          <IconButton
+            icon={ArrowLeftToLine}
+            label={t('status.closeGaps.action')}
+            color={colors.primaryText}
+            onPress={() => commands.closeGaps(row.taskId)}
+          />
           <IconButton
             icon={Copy}
             label={t('gantt.toolbar.duplicate')}

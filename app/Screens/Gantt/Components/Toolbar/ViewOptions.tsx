@@ -10,6 +10,7 @@ import { View } from 'react-native';
 
 import type { ChartModel } from '../../hooks/useChartModel';
 import { Legend } from '../Legend';
+import { ComparisonToggles } from './ComparisonToggles';
 
 interface ViewOptionsProps {
   /** A prop, since a sheet renders outside `ChartContext`. */
@@ -36,6 +37,11 @@ export function ViewOptions({ model, view, updateView }: ViewOptionsProps): Reac
           style={styles.control}
         />
       </View>
+      <ComparisonToggles
+        hasBaseline={model.data.baselineTasks.length > 0}
+        view={view}
+        updateView={updateView}
+      />
       <Legend model={model} />
     </View>
   );

@@ -1,0 +1,56 @@
+import { useDateFormatter } from '@Hooks/useDateFormatter';
+import { createStyles } from '@Hooks/useTheme';
+import { fromDayNumber } from '@Scheduling/index';
+import { useOpenRainDay } from '@Screens/RainDay/RainDayProvider';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { useChart } from '../../ChartContext';
+import { isPressSuppressed } from '../../gestures/touchState';
+import { getBarBox } from '../../model/barExtent';
+import { BAR_RADIUS } from '../../model/metrics';
+import { getTimeUnit, isUnitStart, listColumnDays } from '../../model/timeScale';
+import type { ColumnProps } from './GridColumn';
+
+/** Lets each day or week of one header column open the rain day, on its first working day. */
+export const DateTargets = memo(function DateTargets({
+  column,
+  scale,
+}: ColumnProps): ReactElement[] {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatDate } = useDateFormatter();
+  const { model, touch } = useChart();
+  const openRainDay = useOpenRainDay();
+  const unit = getTimeUnit(scale.dayWidth);
+  if (unit !== 'day' && unit !== 'week') return [];
+
+  return listColumnDays(column, scale.dayWidth)
+    .filter((day) => isUnitStart(day, unit))
+    .flatMap((startDay) => {
+      const endDay = startDay + (unit === 'day' ? 1 : 7);
+      const date = model.schedule.workingCalendar.addWorkingDays(fromDayNumber(startDay), 0);
+      if (date >= fromDayNumber(endDay)) return [];
+      return (
+        <Pressable
+          key={startDay}
+          role="button"
+          aria-label={`${t('status.rainDay.title')}: ${formatDate(date)}`}
+          // Keyboard focus on an off-screen date would scroll the header away from the bars.
+          tabIndex={-1}
+          onPress={() => !isPressSuppressed(touch) && openRainDay({ date, weather: 'rain' })}
+          style={({ pressed }) => [
+            styles.target,
+            getBarBox(scale, { startDay, endDay }),
+            pressed && styles.pressed,
+          ]}
+        />
+      );
+    });
+});
+
+const useStyles = createStyles(({ colors }) => ({
+  target: { position: 'absolute', top: 0, bottom: 0, borderRadius: BAR_RADIUS },
+  pressed: { opacity: 0.2, backgroundColor: colors.primaryText },
+}));

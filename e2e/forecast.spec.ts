@@ -1,0 +1,61 @@
+import { buildDependency, buildProject, buildTask, TODAY } from '@test/records';
+
+import { expect, launchApp, rotatePhone, test } from './support/fixtures';
+import { expectBarDates, launchGantt } from './support/gantt';
+
+const project = buildProject();
+/** At 25% after 10 of its 20 working days. */
+const rebar = buildTask(project, {
+  name: 'Rebar',
+  start: '2027-01-06',
+  durationDays: 20,
+  progress: 25,
+});
+const slab = buildTask(project, { name: 'Slab' });
+const records = [project, rebar, slab, buildDependency(rebar, slab)];
+
+test('a rain day takes three touches from the daily report @forecast', async ({ page }) => {
+  await launchApp(page, { records, path: `/sites/${project.id}/daily-reports/${TODAY}` });
+  const controls = [
+    page.getByRole('radio', { name: 'Rain' }),
+    page.getByRole('button', { name: 'Make this a rain day' }),
+    page.getByRole('button', { name: 'Close this day' }),
+  ];
+
+  for (const control of controls) {
+    await expect(control).toBeInViewport();
+    await control.tap();
+  }
+
+  await expect(page.getByText('Site closed: Rain')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await expect(page.getByText('Ends 10 Feb')).toBeVisible();
+});
+
+test('a rain day from the Gantt header is undone in one step @forecast', async ({ page }) => {
+  await launchGantt(page, records);
+
+  await page.getByRole('button', { name: 'Rain day: 21 Jan' }).tap();
+  await page.getByRole('button', { name: 'Close this day' }).tap();
+  await expectBarDates(page, 'Slab', '4 – 10 Feb');
+  await page.getByText('Undo', { exact: true }).tap();
+
+  await expectBarDates(page, 'Slab', '3 – 9 Feb');
+});
+
+test('rescheduling to the forecast shows as slip against the baseline @forecast', async ({
+  page,
+}) => {
+  await launchApp(page, { records });
+  await expect(page.getByText('Forecast 16 Feb')).toBeVisible();
+
+  await page.getByRole('button', { name: '5 days behind' }).tap();
+  await page.getByRole('button', { name: 'Save baseline' }).tap();
+  await page.getByRole('button', { name: 'Reschedule to forecast' }).tap();
+  await page.getByRole('button', { name: 'Reschedule', exact: true }).tap();
+  await page.getByRole('button', { name: /Ends 9 Feb → 16 Feb/ }).tap();
+  await rotatePhone(page, 'landscape');
+
+  await expectBarDates(page, 'Slab', '10 – 16 Feb');
+  await expect(page.getByTestId('gantt-chart').getByText('+5 d')).toHaveCount(2);
+});

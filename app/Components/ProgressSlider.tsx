@@ -17,10 +17,10 @@ interface ProgressSliderProps {
 
 const THUMB_SIZE = 28;
 const KEY_DELTAS: Partial<Record<string, number>> = {
-  ArrowLeft: -STEP,
-  ArrowDown: -STEP,
-  ArrowRight: STEP,
-  ArrowUp: STEP,
+  ArrowLeft: -PROGRESS_STEP,
+  ArrowDown: -PROGRESS_STEP,
+  ArrowRight: PROGRESS_STEP,
+  ArrowUp: PROGRESS_STEP,
   PageDown: -25,
   PageUp: 25,
   Home: -100,

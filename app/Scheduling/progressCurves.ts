@@ -2,7 +2,9 @@ import type { IsoDate } from '@Types/dates';
 import type { ProjectData } from '@Types/projectData';
 import type { BaselineTask } from '@Types/records';
 
+import { computeForecast, type Forecast } from './forecast';
 import { getSchedule, type ScheduleRow } from './schedule';
+import { isUnfinishedLeaf } from './status';
 import type { WorkingCalendar } from './workingCalendar';
 
 /** The share of all work that is done before the working day `index`. */
@@ -16,6 +18,7 @@ export interface ProgressCurves {
   planned: CurvePoint[];
   baseline: CurvePoint[];
   actual: CurvePoint[];
+  forecast: CurvePoint[];
 }
 
 /** A task's progress at the end of `date`, as a daily report gives it. */
@@ -26,6 +29,13 @@ export interface ReportedProgress {
 }
 
 type PlannedTask = Pick<BaselineTask, 'start' | 'end' | 'durationDays' | 'isSummary'>;
+
+/** `percent` of all work, done in at least one working day. */
+interface WorkInterval {
+  startIndex: number;
+  endIndex: number;
+  percent: number;
+}
 
 interface ProgressEvent {
   row: ScheduleRow;
@@ -40,18 +50,11 @@ function createShareQuery(tasks: readonly PlannedTask[]): (leaf: PlannedTask) =>
   return (leaf) => (totalDays > 0 ? leaf.durationDays / totalDays : 1 / leaves.length);
 }
 
-/** Spreads each leaf's share evenly over its working days. */
-function computePlannedCurve(
-  tasks: readonly PlannedTask[],
-  calendar: WorkingCalendar,
-): CurvePoint[] {
-  const getShare = createShareQuery(tasks);
+/** Accumulates `intervals` from `initialPercent`, each at an even rate. */
+function accumulateWork(intervals: readonly WorkInterval[], initialPercent: number): CurvePoint[] {
   const rateDeltasByIndex = new Map<number, number>();
-  for (const leaf of tasks.filter((task) => !task.isSummary)) {
-    const endIndex = calendar.getIndexAfter(leaf.end);
-    // Every day of a baseline task may have been closed since.
-    const startIndex = Math.min(calendar.getIndex(leaf.start), endIndex - 1);
-    const rate = (getShare(leaf) * 100) / (endIndex - startIndex);
+  for (const { startIndex, endIndex, percent } of intervals) {
+    const rate = percent / (endIndex - startIndex);
     rateDeltasByIndex.set(startIndex, (rateDeltasByIndex.get(startIndex) ?? 0) + rate);
     rateDeltasByIndex.set(endIndex, (rateDeltasByIndex.get(endIndex) ?? 0) - rate);
   }
@@ -59,11 +62,44 @@ function computePlannedCurve(
   const points: CurvePoint[] = [];
   let rate = 0;
   for (const [index, delta] of [...rateDeltasByIndex].sort(([left], [right]) => left - right)) {
-    const previous = points.at(-1) ?? { index, percent: 0 };
+    const previous = points.at(-1) ?? { index, percent: initialPercent };
     points.push({ index, percent: previous.percent + rate * (index - previous.index) });
     rate += delta;
   }
   return points;
+}
+
+function computePlannedCurve(
+  tasks: readonly PlannedTask[],
+  calendar: WorkingCalendar,
+): CurvePoint[] {
+  const getShare = createShareQuery(tasks);
+  const intervals = tasks
+    .filter((task) => !task.isSummary)
+    .map((leaf) => {
+      const endIndex = calendar.getIndexAfter(leaf.end);
+      // Every day of a baseline task may have been closed since.
+      const startIndex = Math.min(calendar.getIndex(leaf.start), endIndex - 1);
+      return { startIndex, endIndex, percent: getShare(leaf) * 100 };
+    });
+  return accumulateWork(intervals, 0);
+}
+
+/** Continues the actual curve from `latestPoint` with the remaining work on its forecast dates. */
+function computeForecastCurve(
+  { rows }: Forecast,
+  latestPoint: CurvePoint | undefined,
+): CurvePoint[] {
+  const leaves = rows.filter(isUnfinishedLeaf);
+  if (!latestPoint || leaves.length === 0) return [];
+  const getShare = createShareQuery(rows);
+  const intervals = leaves.map((leaf) => {
+    const startIndex = Math.max(leaf.startIndex - Number(leaf.isEndOfDay), latestPoint.index);
+    const endIndex = Math.max(leaf.endIndex, startIndex + 1);
+    return { startIndex, endIndex, percent: getShare(leaf) * (100 - leaf.progress) };
+  });
+  const points = accumulateWork(intervals, latestPoint.percent);
+  return [latestPoint, ...points.filter(({ index }) => index > latestPoint.index)];
 }
 
 /** Adds each task's current progress to `reports`. Imported progress counts from the task's end. */
@@ -120,11 +156,14 @@ export function computeProgressCurves(
   data: ProjectData,
   reports: readonly ReportedProgress[],
   today: IsoDate,
+  forecast: Forecast = computeForecast(data, today),
 ): ProgressCurves {
+  const actual = computeActualCurve(data, reports, today);
   const { rows, workingCalendar } = getSchedule(data);
   return {
     planned: computePlannedCurve(rows, workingCalendar),
     baseline: computePlannedCurve(data.baselineTasks, workingCalendar),
-    actual: computeActualCurve(data, reports, today),
+    actual,
+    forecast: computeForecastCurve(forecast, actual.at(-1)),
   };
 }

@@ -118,6 +118,14 @@ describe('computeProgressCurves', () => {
     ]);
   });
 
+  it('continues from today with the remaining work', () => {
+    const tasks = [createTask('a', { durationDays: 4, progress: 50, progressDate: TUESDAY })];
+    expect(listPoints('forecast', tasks, [], FRIDAY)).toEqual([
+      [4, 50],
+      [6, 100],
+    ]);
+  });
+
   it('stops the actual curve of a finished project at its end', () => {
     const tasks = [createTask('a', { durationDays: 4, progress: 100 })];
     expect(listPoints('actual', tasks, [], NEXT_WEDNESDAY)).toEqual([
@@ -131,6 +139,7 @@ describe('computeProgressCurves', () => {
       planned: [],
       baseline: [],
       actual: [],
+      forecast: [],
     });
   });
 

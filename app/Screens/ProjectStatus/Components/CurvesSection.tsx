@@ -5,9 +5,13 @@ import { Section } from '@Components/Section';
 import { SPACING } from '@Constants/theme';
 import { useTheme } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
-import { computeProgressCurves, getSchedule, type ReportedProgress } from '@Scheduling/index';
+import {
+  computeProgressCurves,
+  type Forecast,
+  getSchedule,
+  type ReportedProgress,
+} from '@Scheduling/index';
 import { useReportedProgress } from '@Stores/hooks/useReportedProgress';
-import type { IsoDate } from '@Types/dates';
 import type { ProjectData } from '@Types/projectData';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +22,7 @@ import { type Curve, CurveChart } from './CurveChart';
 
 interface CurvesSectionProps {
   data: ProjectData;
-  forecastFinish: IsoDate | null;
+  forecast: Forecast;
 }
 
 export function CurvesSection(props: CurvesSectionProps): ReactElement {
@@ -36,40 +40,33 @@ export function CurvesSection(props: CurvesSectionProps): ReactElement {
 /** The curves differ in their dashes too, so that none depends on colour. */
 function Curves({
   data,
-  forecastFinish,
+  forecast,
   reports,
 }: CurvesSectionProps & { reports: ReportedProgress[] }): ReactElement {
   const { t } = useTranslation();
   const { colors, getAccent } = useTheme();
   const today = useToday();
-  const { planned, baseline, actual } = useMemo(
-    () => computeProgressCurves(data, reports, today),
-    [data, reports, today],
+  const pointsByName = useMemo(
+    () => computeProgressCurves(data, reports, today, forecast),
+    [data, reports, today, forecast],
   );
   const { workingCalendar } = getSchedule(data);
   const accent = getAccent(data.project.color);
-  const latestPoint = actual.at(-1);
-  const forecast =
-    latestPoint && forecastFinish
-      ? [
-          latestPoint,
-          {
-            index: Math.max(workingCalendar.getIndexAfter(forecastFinish), latestPoint.index),
-            percent: 100,
-          },
-        ]
-      : [];
   const allCurves: Curve[] = [
     {
       name: 'baseline',
-      points: baseline,
+      points: pointsByName.baseline,
       line: { stroke: colors.secondaryText, strokeWidth: 1.5, strokeDasharray: '4 5' },
     },
-    { name: 'planned', points: planned, line: { stroke: colors.text, strokeWidth: 1.5 } },
-    { name: 'actual', points: actual, line: { stroke: accent, strokeWidth: 3 } },
+    {
+      name: 'planned',
+      points: pointsByName.planned,
+      line: { stroke: colors.text, strokeWidth: 1.5 },
+    },
+    { name: 'actual', points: pointsByName.actual, line: { stroke: accent, strokeWidth: 3 } },
     {
       name: 'forecast',
-      points: forecast,
+      points: pointsByName.forecast,
       line: { stroke: accent, strokeWidth: 2.5, strokeDasharray: '0.1 6' },
     },
   ];

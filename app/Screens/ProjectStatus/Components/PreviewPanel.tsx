@@ -3,6 +3,7 @@ import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
 import { SPACING } from '@Constants/theme';
 import { useRunEdit } from '@Hooks/useRunEdit';
+import { createStyles } from '@Hooks/useTheme';
 import { useUndoToast } from '@Hooks/useUndoToast';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { PanelHeader } from '@Screens/TaskEditor/Components/PanelHeader';
@@ -12,7 +13,6 @@ import type { Change } from '@Types/changes';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -43,6 +43,7 @@ export function PreviewPanel(props: PreviewPanelProps): ReactElement {
   } = props;
   const { data, preview } = listProps;
   const { t } = useTranslation();
+  const styles = useStyles();
   const { isShort } = useWindowLayout();
   const { bottom } = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -93,7 +94,11 @@ export function PreviewPanel(props: PreviewPanelProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   title: { flex: 1 },
-  footer: { paddingHorizontal: SPACING.page, paddingVertical: SPACING.gap },
-});
+  footer: {
+    paddingHorizontal: SPACING.page,
+    paddingVertical: SPACING.gap,
+    backgroundColor: colors.background,
+  },
+}));

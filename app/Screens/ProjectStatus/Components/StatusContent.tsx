@@ -50,7 +50,7 @@ export function StatusContent({ data, span }: { data: ProjectData; span: Span })
           <View style={[styles.column, isWide && styles.mainColumn]}>
             <ReadOnlyBanner access={access} />
             <FinishCard data={data} scheduledFinish={span.end} forecastFinish={forecast.finish} />
-            <CurvesSection data={data} forecastFinish={forecast.finish} />
+            <CurvesSection data={data} forecast={forecast} />
             <DelaySection schedule={getSchedule(data)} span={span} />
           </View>
           <View style={[styles.column, isWide && styles.sideColumn]}>

@@ -4,7 +4,7 @@ import { createStyles } from '@Hooks/useTheme';
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,6 +23,7 @@ export function SidePanel({ label, onRequestClose, children }: SidePanelProps): 
   const { top, right } = useSafeAreaInsets();
   const styles = useStyles();
   const isFocused = useIsFocused();
+  const hasMargin = useWindowDimensions().width > CONTENT_WIDTH;
 
   function handleBackdropPress(): void {
     // The number pads of iOS have no key that closes them.
@@ -49,6 +50,7 @@ export function SidePanel({ label, onRequestClose, children }: SidePanelProps): 
       <View
         style={[
           styles.panel,
+          hasMargin && styles.roundedPanel,
           { maxWidth: CONTENT_WIDTH + right, paddingTop: top, paddingRight: right },
         ]}
       >
@@ -75,9 +77,8 @@ const useStyles = createStyles(({ colors }) => ({
     flex: 1,
     width: '100%',
     overflow: 'hidden',
-    borderTopLeftRadius: RADIUS.sheet,
-    borderBottomLeftRadius: RADIUS.sheet,
     backgroundColor: colors.background,
   },
+  roundedPanel: { borderTopLeftRadius: RADIUS.sheet, borderBottomLeftRadius: RADIUS.sheet },
   content: { flex: 1 },
 }));

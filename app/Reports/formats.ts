@@ -1,4 +1,5 @@
 import type { DateRange } from '@Types/dates';
+import { roundPercent } from '@Utils/roundPercent';
 
 /** Control characters, and those that Windows or a file URI does not accept. */
 const RESERVED_CHARACTERS = /[\0-\x20\\/:*?"<>|#%[\]{}^`]+/g;
@@ -17,5 +18,5 @@ export function formatFileName(
 }
 
 export function formatPercent(percent: number): string {
-  return `${Math.round(percent)}%`;
+  return `${roundPercent(percent)}%`;
 }

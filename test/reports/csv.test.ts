@@ -19,6 +19,16 @@ function exportLines(section, source, decimalSeparator = '.') {
 }
 
 describe('tasks', () => {
+  it('does not round an unfinished summary up to 100%', () => {
+    const data = createData([
+      createTask('Frame'),
+      createTask('Columns', { parentId: 'Frame', durationDays: 20, progress: 100 }),
+      createTask('Roof', { parentId: 'Frame', durationDays: 1, progress: 95 }),
+    ]);
+
+    expect(exportLines('schedule', { data })[1]).toContain(',99%,');
+  });
+
   it('writes a byte order mark, the header and one row per task', () => {
     const data = createData(
       [

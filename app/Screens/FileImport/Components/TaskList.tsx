@@ -6,6 +6,7 @@ import type { ImportedSchedule } from '@Import/types';
 import { getSchedule, type ScheduleRow, type Span } from '@Scheduling/index';
 import { FlashList } from '@shopify/flash-list';
 import { indexById } from '@Utils/collections';
+import { roundPercent } from '@Utils/roundPercent';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -66,7 +67,7 @@ function TaskRow({ row, name, span, color, isReadOnly }: TaskRowProps): ReactEle
   const details = [
     formatRange(row.start, row.end),
     row.isMilestone ? t('fileImport.milestone') : t('common.dayCount', { count: row.durationDays }),
-    row.progress > 0 && `${Math.round(row.progress)}%`,
+    row.progress > 0 && `${roundPercent(row.progress)}%`,
   ].filter(Boolean);
   const paddingLeft = Math.min(row.depth, MAX_INDENT_DEPTH) * INDENT_WIDTH;
   return (

@@ -14,6 +14,9 @@ export interface Predecessor {
   lag: TimeSpan;
 }
 
+/** Follows the end date of a milestone that has `isEndOfDay`. */
+export const END_OF_DAY_TIME = '23:59';
+
 const LIST_SEPARATOR = '; ';
 
 /** Matches a formula, an escaped formula, and text that trimming would change. */

@@ -12,6 +12,8 @@ export interface DraftTask extends RowReference {
   start: IsoDate | null;
   end: IsoDate | null;
   duration: TimeSpan | null;
+  /** True when the file puts `end` at the end of its day. Only a milestone keeps that. */
+  isEndOfDay?: boolean;
   progress: number;
   assignees: Assignee[];
   /** Empty for none. */

@@ -11,7 +11,8 @@ export interface TimeSpan {
 
 const UNITS: readonly (TimeSpan & { pattern: RegExp })[] = [
   {
-    pattern: /^(|w?d|dys?|(work(ing)? ?)?days?|d[ií]as?|日間?|天|个?工作日|일간?)$/,
+    pattern:
+      /^(|w?d|dys?|(work(ing)? ?)?days?|d[ií]as?( h[aá]bil(es)?| laborables?)?|日間?|天|个?工作日|일간?)$/,
     amount: 1,
     unit: 'workingDays',
   },
@@ -22,7 +23,12 @@ const UNITS: readonly (TimeSpan & { pattern: RegExp })[] = [
   },
   { pattern: /^(w|wks?|weeks?|sem(ana)?s?|週間?|周|주)$/, amount: 1, unit: 'weeks' },
   { pattern: /^(mo|mons?|months?|mes(es)?|[かヶケカ个]月|개월)$/, amount: 4, unit: 'weeks' },
-  { pattern: /^([ec]d|edays?|calendar days?|d[ií]ast|暦日)$/, amount: 1, unit: 'calendarDays' },
+  {
+    pattern:
+      /^([ec]d|edays?|calendar days?|d[ií]ast|d[ií]as? (natural(es)?|calendario)|暦日|个?日历天)$/,
+    amount: 1,
+    unit: 'calendarDays',
+  },
   { pattern: /^%$/, amount: 1, unit: 'percent' },
 ];
 

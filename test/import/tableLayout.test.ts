@@ -19,6 +19,7 @@ describe('a file as it is saved', () => {
     ['mixed line ends', CLEAN_CSV.replace('\n', '\r\n')],
     ['a byte order mark', `\uFEFF${CLEAN_CSV}`],
     ['title rows', `Riverside Clinic; phase 2\n\n${CLEAN_CSV}`],
+    ['a title block', `Name,Clinic,Start,2027-03-01,End,2027-09-30,Owner,City\n\n${CLEAN_CSV}`],
     ['blank rows', CLEAN_CSV.replace('\nPour', '\n,,\n \nPour')],
     ['a total row', `${CLEAN_CSV}Total,,`],
     ['a repeated header', CLEAN_CSV.replace('\nPour', '\nname,start,end\nPour')],
@@ -126,5 +127,30 @@ describe('rows', () => {
   test('with dates above the header are listed', () => {
     const { warnings } = parseText(`Survey,2027-02-01,2027-02-02\n${CLEAN_CSV}`);
     expect(warnings).toMatchObject([{ code: 'nonTaskRow', name: 'Survey' }]);
+  });
+});
+
+describe('the headers of the trade', () => {
+  test.each([
+    'Item,Description of works,Start,Finish,Subcontractor',
+    'No.,工事内容,着工予定日,完了予定日,施工業者',
+    '序号,分部分项工程,计划开始时间,计划完成时间,施工单位',
+    '공종,세부공종,착수일,완료일,협력업체',
+    'Ítem,Descripción,F. Inicio,F. Fin,Subcontrata',
+  ])('%s are recognised', (header) => {
+    expect(parseLines([header, '1,Rebar,2027-03-01,2027-03-03,Ito'])).toMatchObject({
+      tasks: [{ name: 'Rebar', start: '2027-03-01', durationDays: 3 }],
+      assignments: [{ personName: 'Ito' }],
+    });
+  });
+
+  test('dates under a merged "actual" heading are not the plan', () => {
+    const { tasks } = parseLines([
+      '作業名,実績,,予定,',
+      ',開始,終了,開始,終了',
+      '配筋,2027/3/2,2027/3/9,2027/3/1,2027/3/3',
+    ]);
+
+    expect(tasks).toMatchObject([{ start: '2027-03-01', durationDays: 3 }]);
   });
 });

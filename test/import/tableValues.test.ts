@@ -15,6 +15,8 @@ describe('dates', () => {
     '20270302',
     '46448',
     '2-Mar-27',
+    '02-Mar-27 A',
+    '02-Mar-27*',
     '2nd March 2027',
     'Tuesday, March 2, 2027',
     'Mar 2, 2027 8:00 AM',
@@ -23,12 +25,22 @@ describe('dates', () => {
     '2 de marzo de 2027',
     '2027年3月2日(火)',
     '2027年3月2日 星期二',
+    '2027年3月2号',
     '令和９年３月２日',
     'R9.3.2',
     '2027. 3. 2.',
     '2027년 3월 2일',
   ])('%s is 2 March 2027', (text) => {
     expect(parseColumn('start', [text])).toMatchObject([{ start: '2027-03-02' }]);
+  });
+
+  test.each([
+    ['期間', '2027/3/1～2027/3/5'],
+    ['工期', '2027年3月1日至2027年3月5日'],
+    ['공사기간', '2027.03.01 ~ 2027.03.05'],
+    ['Period', '1 Mar 2027 - 5 Mar 2027'],
+  ])('a column %s may hold both dates as %s', (header, text) => {
+    expect(parseColumn(header, [text])).toMatchObject([{ start: '2027-03-01', durationDays: 5 }]);
   });
 
   test('a Japanese table may start with a two-digit year', () => {
@@ -127,5 +139,12 @@ test.each(['=1+1', '<b>', '1.10', "'=A1", '- trim', 'a, "b", c', '\uFA19田'])(
       [escapeCell(text), escapeCell(text)],
     ]);
     expect(parseText(csv).tasks).toMatchObject([{ name: text, memo: text }]);
+  },
+);
+
+test.each(['5 días hábiles', '5 días laborables', '7 días naturales', '7日历天'])(
+  'a duration of %s is five working days',
+  (text) => {
+    expect(parseColumn('duration', [text])).toMatchObject([{ durationDays: 5 }]);
   },
 );

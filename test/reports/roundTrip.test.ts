@@ -41,7 +41,7 @@ const projectArbitrary = fc
     ),
   }));
 
-/** Omits ids, and a summary's duration: that depends on `isEndOfDay`, which CSV does not carry. */
+/** Omits the ids, which an import replaces. */
 function describeSchedule(data) {
   const getTaskDetail = indexTaskDetails(data);
   const tasks = getSchedule(data).rows.map((row) => {
@@ -54,7 +54,9 @@ function describeSchedule(data) {
       task.name,
       row.start,
       row.end,
-      row.isSummary ? null : row.durationDays,
+      row.durationDays,
+      row.isEndOfDay,
+      row.totalFloat,
       row.progress,
       assignees,
       workType?.name,

@@ -57,6 +57,7 @@ export function buildTasks(
   draft.tasks.forEach((task, index) => {
     const parentIndex = draft.parentIndexes[index];
     const parent = parentIndex === null ? undefined : tasks.at(parentIndex);
+    const durationDays = summaryIndexes.has(index) ? 1 : fitDuration(task, context);
     tasks.push({
       id: formatId('task', index),
       parentId: parentIndex === null ? null : formatId('task', parentIndex),
@@ -64,8 +65,8 @@ export function buildTasks(
       name: task.name,
       start: task.start ?? parent?.start ?? defaultStart,
       propagatedStart: null,
-      durationDays: summaryIndexes.has(index) ? 1 : fitDuration(task, context),
-      isEndOfDay: false,
+      durationDays,
+      isEndOfDay: durationDays === 0 && task.isEndOfDay === true,
       workTypeId: workTypes.ids[index],
       groupId: groups.ids[index],
       progress: Math.round(task.progress),

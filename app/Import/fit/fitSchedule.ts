@@ -2,6 +2,7 @@ import { MAX_DATE, MAX_OUTLINE_DEPTH, MIN_DATE } from '@Constants/limits';
 import { getWorkingCalendar } from '@Scheduling/index';
 import { buildNetwork, type Network } from '@Scheduling/network';
 import { aggregateSummaries } from '@Scheduling/outline';
+import { getIndexOffset } from '@Scheduling/positions';
 import { getToday } from '@Utils/dates';
 
 import { createWarning, type Draft, type DraftTask, findFirstDate } from '../draft';
@@ -30,6 +31,9 @@ function getStartConstraint(
   { source, task }: Row,
   { workingCalendar }: FitContext,
 ): StartConstraint {
+  const date = source.start ?? source.end;
+  if (date && task.isEndOfDay) return { kind: 'fixed', index: workingCalendar.getIndex(date) + 1 };
+
   const kind = task.durationDays === 0 ? 'sameDay' : 'fixed';
   if (source.start) return { kind, index: workingCalendar.getIndex(source.start) };
   if (!source.end) return { kind: 'free', index: workingCalendar.getIndex(task.start) };
@@ -49,13 +53,15 @@ function setLeafStarts(
   rows.forEach(({ source, task }, rowIndex) => {
     if (outline.descendantCounts[rowIndex] > 0) return;
     const { kind, index } = constraints[rowIndex];
-    const dayIndex = kind === 'free' ? startIndexes[rowIndex] : index;
+    const dayIndex = kind === 'free' ? startIndexes[rowIndex] : index - getIndexOffset(task);
     if (dayIndex < minIndex || dayIndex + Math.max(task.durationDays, 1) > endIndex) {
       throw new ImportError('dateOutOfRange', { rowNumber: source.rowNumber, value: source.name });
     }
     task.start = workingCalendar.getDate(dayIndex);
     task.isEndOfDay = startIndexes[rowIndex] > dayIndex;
-    if (task.isEndOfDay) warnings.push(createWarning(source, { code: 'endOfDayMilestone' }));
+    if (task.isEndOfDay && !source.isEndOfDay) {
+      warnings.push(createWarning(source, { code: 'endOfDayMilestone' }));
+    }
     if (kind === 'free') {
       warnings.push(createWarning(source, { code: 'undatedTask', date: task.start }));
     }

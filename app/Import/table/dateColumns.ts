@@ -5,8 +5,8 @@ import { assertDateInRange } from '../dates';
 import { ImportError } from '../ImportError';
 import { iterateInSteps, type Steps } from '../steps';
 import type { DateOrder } from '../types';
-import { type DateText, isDateWithoutYear, parseDateText } from './dateText';
-import { getValueCell, locateCell, type SheetRow, type Table } from './sheet';
+import { type DateText, isDateWithoutYear, parseDateText, splitDateRange } from './dateText';
+import { getValueCell, hasColumn, locateCell, type SheetRow, type Table } from './sheet';
 
 const DATE_FIELDS = ['start', 'end'] as const;
 const CJK_CHARACTER = /[\u3040-\u9FFF\uAC00-\uD7AF]/;
@@ -16,6 +16,12 @@ interface DateCell extends DateText {
   text: string;
   row: SheetRow;
   field: (typeof DATE_FIELDS)[number];
+}
+
+/** Without an end column, the start column may hold both dates as a range. */
+export function getDateCell(table: Table, row: SheetRow, field: DateCell['field']): string {
+  if (hasColumn(table, 'end')) return getValueCell(table, row, field);
+  return splitDateRange(getValueCell(table, row, 'start'))[field];
 }
 
 /** Returns the orders with the highest count of `cells` that pass `isMatch`. */
@@ -62,9 +68,10 @@ export function* readDateColumns(
 ): Steps<Map<string, IsoDate>> {
   const cellsByText = new Map<string, DateCell>();
   yield* iterateInSteps(rows, (row) => {
-    for (const field of DATE_FIELDS) {
-      const text = getValueCell(table, row, field);
+    for (const dateField of DATE_FIELDS) {
+      const text = getDateCell(table, row, dateField);
       if (text === '' || cellsByText.has(text)) continue;
+      const field = hasColumn(table, dateField) ? dateField : 'start';
       const dateText = parseDateText(text);
       if (!dateText) {
         const code = isDateWithoutYear(text) ? 'dateWithoutYear' : 'invalidDate';

@@ -43,10 +43,13 @@ const SERIAL_OFFSET = 32_874;
 const MAX_DATE_TEXT_LENGTH = 60;
 
 const TIME_OF_DAY = /(?:t| (?:오[전후] |[上下]午 ?)?)\d{1,2}:\d\d.*$/;
+/** Primavera P6 marks an actual date with "A" and a constrained one with "*". */
+const DATE_MARKER = / a$| ?\*$/;
+const DATE_RANGE = /^(.+?)(?:[~～〜至]|\s[-–]\s)(.+)$/s;
 const LEADING_WORD = /^([a-zéá]+)\.?,? (.+)$/;
 const TRAILING_WORD = /^(.+?) ?(?:\((\D+)\)|((?:周|星期).|.曜日?|.요일))$/;
 const ERA_YEAR = /^(令和|平成|r|h) ?(\d{1,2}|元)/;
-const YEAR_FIRST = /^(\d{4}|\d\d(?= ?[年년])) ?[-/.年년] ?(\d\d?) ?[-/.月월] ?(\d\d?) ?[.日일]?$/;
+const YEAR_FIRST = /^(\d{4}|\d\d(?= ?[年년])) ?[-/.年년] ?(\d\d?) ?[-/.月월] ?(\d\d?) ?[.日号일]?$/;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)$/;
 const SERIAL = /^\d{5}([.,]\d+)?$/;
 const DAY_MONTH_NAME =
@@ -93,8 +96,9 @@ function parseDates(text: string): DateText['dates'] | null {
   };
 }
 
-function removeTimeOfDay(cell: string): string {
+function removeSuffixes(cell: string): string {
   return normalizeText(cell.slice(0, MAX_DATE_TEXT_LENGTH))
+    .replace(DATE_MARKER, '')
     .replace(TIME_OF_DAY, '')
     .replace(/,$/, '');
 }
@@ -110,7 +114,7 @@ function splitWeekday(text: string): { dateText: string; weekday?: IsoWeekday } 
 
 /** Parses a date as it is typed in any supported language. Returns null when `cell` is no date. */
 export function parseDateText(cell: string): DateText | null {
-  const text = removeTimeOfDay(cell);
+  const text = removeSuffixes(cell);
   const { dateText, weekday } = splitWeekday(text);
   // The whole text comes first, because "mar" is both a month and a Spanish weekday.
   const wholeDates = parseDates(text);
@@ -120,11 +124,23 @@ export function parseDateText(cell: string): DateText | null {
 }
 
 export function isDateWithoutYear(cell: string): boolean {
-  const text = removeTimeOfDay(cell);
+  const text = removeSuffixes(cell);
   return WITHOUT_YEAR.test(text) || WITHOUT_YEAR.test(splitWeekday(text).dateText);
 }
 
 /** True for a cell that is evidently a date, which a bare serial number is not. */
 export function isDateCell(cell = ''): boolean {
   return /\D/.test(cell.trim()) && parseDateText(cell) !== null;
+}
+
+/** Splits "2027/3/1～2027/3/5". Any other text is a `start` with an empty `end`. */
+export function splitDateRange(cell: string): { start: string; end: string } {
+  const [, start = cell, end = ''] = DATE_RANGE.exec(cell) ?? [];
+  return { start: start.trim(), end: end.trim() };
+}
+
+/** Also true when the end has no year, so that the import names that as the cause. */
+export function isDateRangeCell(cell = ''): boolean {
+  const { start, end } = splitDateRange(cell);
+  return isDateCell(start) && (isDateCell(end) || isDateWithoutYear(end));
 }

@@ -1,7 +1,7 @@
 import { toSingleLine } from '../text';
 import type { ColumnMapping, ImportOptions, TableLayout } from '../types';
-import { isDateCell } from './dateText';
-import { recognizeColumns } from './headers';
+import { isDateCell, isDateRangeCell } from './dateText';
+import { getHeaderField, isOtherDatesHeading, recognizeColumns } from './headers';
 import { hasContent, type Sheet, type SheetRow, type Table } from './sheet';
 
 /** How far down a sheet the header, and each column's example, is searched. */
@@ -18,19 +18,37 @@ interface Header {
 
 const NO_HEADER: Header = { rowIndex: -1, headers: [], mapping: {}, score: 0 };
 
+/** Turns "Start" and "End" below a merged "Actual" into "Actual Start" and "Actual End". */
+function qualifyDateHeader(header: string, index: number, upperCells: SheetRow['cells']): string {
+  const heading = upperCells[index]?.trim() || upperCells[index - 1]?.trim() || '';
+  const field = isOtherDatesHeading(heading) && getHeaderField(header);
+  return field === 'start' || field === 'end' ? `${heading} ${header}` : header;
+}
+
 /** An empty cell takes the one above it, because a header may span two rows. */
 function readHeaders(rows: readonly SheetRow[], rowIndex: number): string[] {
   const { rowNumber, cells } = rows[rowIndex];
   const previousRow: SheetRow | undefined = rows[rowIndex - 1];
   const upperCells = previousRow?.rowNumber === rowNumber - 1 ? previousRow.cells : [];
-  return Array.from({ length: Math.max(cells.length, upperCells.length) }, (_, index) =>
+  const headers = Array.from({ length: Math.max(cells.length, upperCells.length) }, (_, index) =>
     toSingleLine(cells[index]?.trim() || upperCells[index]?.trim() || ''),
+  );
+  const isBelowTitle = upperCells.filter(hasContent).length === 1;
+  if (isBelowTitle) return headers;
+  return headers.map((header, index) => qualifyDateHeader(header, index, upperCells));
+}
+
+/** In a title block each label is followed by its value: "Start, 2027-03-01, Owner, City". */
+function isTitleBlock({ headers }: Header): boolean {
+  const fields = headers.filter(hasContent).map(getHeaderField);
+  return fields.every(
+    (field, index) => !field || (index + 1 < fields.length && !fields[index + 1]),
   );
 }
 
-/** Returns the first of the top rows that has the most recognised headers. */
+/** Returns the first of the top rows with the most recognised headers; a title block comes last. */
 export function findHeader(rows: readonly SheetRow[]): Header {
-  let bestHeader = NO_HEADER;
+  const candidates: Header[] = [];
   for (let rowIndex = 0; rowIndex < Math.min(rows.length, HEADER_SEARCH_ROW_COUNT); rowIndex++) {
     const headers = readHeaders(rows, rowIndex);
     const mapping = recognizeColumns(headers);
@@ -38,9 +56,11 @@ export function findHeader(rows: readonly SheetRow[]): Header {
     // One match alone may be a task that is called "Start" or "Work".
     const isHeader =
       score > 1 || (mapping.name !== undefined && !rows[rowIndex].cells.some(isDateCell));
-    if (isHeader && score > bestHeader.score) bestHeader = { rowIndex, headers, mapping, score };
+    if (isHeader) candidates.push({ rowIndex, headers, mapping, score });
   }
-  return bestHeader;
+  candidates.sort((left, right) => right.score - left.score || left.rowIndex - right.rowIndex);
+  const tableHeader = candidates.find((header) => header.score > 1 && !isTitleBlock(header));
+  return tableHeader ?? candidates.at(0) ?? NO_HEADER;
 }
 
 /** Reads the first row that has a date as a name, a start and an end. */
@@ -63,6 +83,20 @@ function guessHeader(rows: readonly SheetRow[]): Header {
   };
 }
 
+/** In a table without date columns, makes a column of ranges such as "2027/3/1～2027/3/5" the start. */
+function mapRangeColumn(mapping: ColumnMapping, rows: readonly SheetRow[]): ColumnMapping {
+  if (mapping.start !== undefined || mapping.end !== undefined) return mapping;
+  const { duration, ...otherColumns } = mapping;
+  const mappedIndexes = Object.values(otherColumns);
+  for (const { cells } of rows.slice(0, HEADER_SEARCH_ROW_COUNT)) {
+    const start = cells.findIndex(
+      (cell, index) => !mappedIndexes.includes(index) && isDateRangeCell(cell),
+    );
+    if (start !== -1) return { ...(start === duration ? otherColumns : mapping), start };
+  }
+  return mapping;
+}
+
 function findTitle(rowsAboveHeader: readonly SheetRow[]): string {
   const cells = rowsAboveHeader.at(0)?.cells.filter(hasContent) ?? [];
   return cells.length === 1 ? toSingleLine(cells[0].trim()) : '';
@@ -76,14 +110,15 @@ export function findTable(sheets: readonly Sheet[], options: ImportOptions): Tab
     .reduce((best, next) => (next.header.score > best.header.score ? next : best));
   const { rowIndex, headers, mapping } = header.score > 0 ? header : guessHeader(sheet.rows);
   const rowsAboveHeader = sheet.rows.slice(0, Math.max(rowIndex, 0));
+  const rows = sheet.rows.slice(rowIndex + 1);
   return {
     sheetName: sheet.name,
     title: findTitle(rowsAboveHeader),
     rowsAboveHeader,
     headers,
     headerRowNumber: rowIndex === -1 ? 0 : sheet.rows[rowIndex].rowNumber,
-    rows: sheet.rows.slice(rowIndex + 1),
-    mapping: { ...mapping, ...options.columns },
+    rows,
+    mapping: { ...mapRangeColumn(mapping, rows), ...options.columns },
     isGuessed: header.score === 0 && !options.columns,
   };
 }

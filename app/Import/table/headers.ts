@@ -7,8 +7,10 @@ const HEADERS: Record<ColumnField, readonly string[]> = {
   name: [
     'task name, activity name, name, task, tasks, activity, activities, task title, work item',
     '作業名, タスク名, 工程名, 作業名称, 作業項目, 名称, 名前, 項目名, 作業, タスク, 作業内容',
+    '工事内容, 工事項目',
     '任务名称, 工作名称, 作业名称, 工序名称, 任务名, 任务, 工序, 工作内容, 施工内容',
-    '작업명, 작업 이름, 공정명, 작업, 이름, 명칭, 작업 내용',
+    '施工项目, 分部分项工程, 分部分项工程名称, 分项工程, 分项工程名称',
+    '작업명, 작업 이름, 공정명, 작업, 이름, 명칭, 작업 내용, 세부 공종, 세부 공정',
     'nombre de tarea, nombre de la tarea, nombre de actividad, tarea, actividad, nombre',
   ],
   start: [
@@ -16,14 +18,14 @@ const HEADERS: Record<ColumnField, readonly string[]> = {
     '開始, 着工, 着手',
     '开始, 开工',
     '시작, 착수, 착공',
-    'comienzo, inicio, desde',
+    'comienzo, inicio, f. inicio, desde',
   ],
   end: [
     'finish, end, ends, early finish, due, deadline, completion date, to',
     '終了, 完了日, 完了予定日, 竣工, 期限, 完了',
     '结束, 完成日期, 完成时间, 完工, 截止, 完成',
     '종료, 완료일, 완료 날짜, 준공, 마감, 완료',
-    'fin, final, finalización, término, hasta',
+    'fin, f. fin, final, finalización, término, hasta',
   ],
   duration: [
     'duration, duration days, original duration, working days, work days, days, dur',
@@ -69,10 +71,12 @@ const HEADERS: Record<ColumnField, readonly string[]> = {
   ],
   assignees: [
     'assignees, assignee, assigned to, resource names, resources, resource, responsible, owner',
-    '担当者, 担当, リソース名, 担当業者, 業者, 業者名, 協力会社',
-    '负责人, 责任人, 资源名称, 执行人, 施工人员',
-    '담당자, 담당, 자원 이름',
+    'subcontractor, contractor, crew',
+    '担当者, 担当, リソース名, 担当業者, 業者, 業者名, 協力会社, 施工業者',
+    '负责人, 责任人, 资源名称, 执行人, 施工人员, 施工单位, 班组',
+    '담당자, 담당, 자원 이름, 협력업체, 업체명',
     'responsables, responsable, asignados, asignado a, nombres de los recursos, recursos',
+    'subcontrata, subcontratista, contratista, cuadrilla',
   ],
   workType: [
     'work type, type of work, trade, discipline, task type, category, type',
@@ -99,8 +103,11 @@ const HEADERS: Record<ColumnField, readonly string[]> = {
 
 /** These hold the task names only in a table that has no better column for them. */
 const WEAK_NAME_HEADERS = [
-  'title, task description, activity description, description, work, item, subject',
+  'title, task description, activity description, description, work, subject',
+  'description of work, description of works, scope of work, descripción de la actividad',
   '工程, 項目, 内容, 工事名, 项目名称, 项目, 공정, 항목, descripción, concepto, partida',
+  // Last, because it usually numbers the rows.
+  'item',
 ];
 
 /** Words that a date's header may add without changing its meaning. */
@@ -165,6 +172,17 @@ export function recognizeColumns(headers: readonly string[]): ColumnMapping {
   return isListedByWorkType && /工[種种]|공종/.test(headers[workType ?? 0])
     ? { ...otherColumns, name: workType }
     : mapping;
+}
+
+/** True for a heading such as "Actual" or "実績", which spans a start and an end column. */
+export function isOtherDatesHeading(heading: string): boolean {
+  const key = toHeaderKey(heading).replace(DATE_QUALIFIERS, '');
+  return OTHER_DATE_QUALIFIERS.exec(key)?.[0] === key;
+}
+
+/** Returns the field that `header` names. */
+export function getHeaderField(header: string): ColumnField | undefined {
+  return matchHeader(header)?.field;
 }
 
 /** Returns the text in a header's brackets: "weeks" for "Duration (weeks)". */

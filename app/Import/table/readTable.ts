@@ -1,6 +1,6 @@
 import { MAX_TEXT_LENGTH } from '@Constants/limits';
 
-import { parseAssignees } from '../cellNotation';
+import { END_OF_DAY_TIME, parseAssignees } from '../cellNotation';
 import { createWarning, type Draft, type DraftTask } from '../draft';
 import { ImportError } from '../ImportError';
 import { assertTaskCount } from '../limits';
@@ -8,7 +8,7 @@ import { iterateInSteps, scaleSteps, type Steps } from '../steps';
 import { toSingleLine } from '../text';
 import { COLUMN_FIELDS, type DateOrder, type ImportWarning, type RowReference } from '../types';
 import { normalizeCode } from './codes';
-import { readDateColumns } from './dateColumns';
+import { getDateCell, readDateColumns } from './dateColumns';
 import { isDateCell } from './dateText';
 import { createDurationReader, readProgressColumn } from './numberColumns';
 import { readDependencies } from './readDependencies';
@@ -97,9 +97,10 @@ export function* readTable(table: Table, dateOrder: DateOrder | undefined): Step
     tasks.push({
       rowNumber: row.rowNumber,
       name: toSingleLine(getCell(table, row, 'name')),
-      start: datesByText.get(getValueCell(table, row, 'start')) ?? null,
-      end: datesByText.get(getValueCell(table, row, 'end')) ?? null,
+      start: datesByText.get(getDateCell(table, row, 'start')) ?? null,
+      end: datesByText.get(getDateCell(table, row, 'end')) ?? null,
       duration: readDuration(row),
+      isEndOfDay: getValueCell(table, row, 'end').includes(END_OF_DAY_TIME),
       progress: progressValues[index],
       assignees: parseAssignees(getValueCell(table, row, 'assignees')),
       workType: readCategory(table, row, 'workType'),

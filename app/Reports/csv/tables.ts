@@ -1,5 +1,10 @@
 // Every cell that holds a user's text passes through `escapeCell`.
-import { escapeCell, formatAssignees, formatPredecessors } from '@Import/cellNotation';
+import {
+  END_OF_DAY_TIME,
+  escapeCell,
+  formatAssignees,
+  formatPredecessors,
+} from '@Import/cellNotation';
 import { getSchedule } from '@Scheduling/index';
 import type { IsoDateTime } from '@Types/dates';
 import { groupBy } from '@Utils/collections';
@@ -49,7 +54,7 @@ export function buildTaskTable({ data, t }: CsvInput): string[][] {
       escapeCell(row.wbs),
       escapeCell(task.name || t('common.untitledTask')),
       row.start,
-      row.end,
+      row.isEndOfDay ? `${row.end} ${END_OF_DAY_TIME}` : row.end,
       String(row.durationDays),
       formatPercent(row.progress),
       escapeCell(formatAssignees(assignments)),

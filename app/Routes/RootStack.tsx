@@ -25,6 +25,7 @@ import { TodoEditorScreen } from '@Screens/TodoEditor/TodoEditorScreen';
 import { WorkloadScreen } from '@Screens/Workload/WorkloadScreen';
 import type { ReactElement } from 'react';
 
+import { AccountBoundary } from './Components/AccountBoundary';
 import { ProjectGuard } from './Components/ProjectGuard';
 import { SideRailLayout } from './Components/SideRail';
 import { Unavailable } from './Components/Unavailable';
@@ -44,7 +45,16 @@ export function RootStack(): ReactElement {
     <Stack.Navigator
       screenOptions={SCREEN_OPTIONS}
       layout={({ state, children }) => <SideRailLayout state={state}>{children}</SideRailLayout>}
-      screenLayout={({ route, children }) => <ProjectGuard route={route}>{children}</ProjectGuard>}
+      screenLayout={({ route, children }) =>
+        // Sign-in changes the account, and then has a further step.
+        route.name === 'SignIn' ? (
+          children
+        ) : (
+          <AccountBoundary>
+            <ProjectGuard route={route}>{children}</ProjectGuard>
+          </AccountBoundary>
+        )
+      }
     >
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="NewProject" component={NewProjectScreen} />

@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 
 import { enterText, pressControl } from '../phone/actions';
 import { flushUpdates, getRouteName, openScreen, renderApp } from '../phone/renderApp';
-import { buildProject, buildTask } from '../records';
+import { buildProject, buildTask, buildUser } from '../records';
 import { MemoryServer } from './MemoryServer';
 
 // A route whose content each test supplies.
@@ -66,6 +66,20 @@ describe('sign-in', () => {
     await requestCode();
 
     expect(screen.getByText('Too many attempts. Try again in 12 minutes.')).toBeOnTheScreen();
+  });
+
+  test("another account does not inherit the previous one's open screens", async () => {
+    await renderWithServer();
+    await openScreen('TodoEditor');
+    await enterText('What needs doing?', 'Call the bank');
+    await openScreen('SignIn');
+    server.user = buildUser({ email: 'next@example.com' });
+
+    await enterText('E-mail address', server.user.email);
+    await pressControl('Send code');
+    await enterCode();
+
+    expect(screen.queryByDisplayValue('Call the bank', { includeHiddenElements: true })).toBeNull();
   });
 
   test('a wrong code can be entered again', async () => {

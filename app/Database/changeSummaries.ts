@@ -1,14 +1,17 @@
+import type { ReportDraft } from '@Types/dailyReports';
 import type { RecordMap, RecordType } from '@Types/records';
 import type { ChangeSummary } from '@Types/sync';
+import { deriveDailyReportId, deriveReportEntryId } from '@Utils/ids';
 import { getFieldValue } from '@Utils/records';
 import { EMPTY_TIMESTAMP } from '@Utils/timestamps';
 
 import type { PendingRecord } from './pendingQueue';
 import { selectStoredRecords, type StoredRecord } from './records';
+import type { ReportKey } from './reportDrafts';
 import type { SqlConnection } from './SqlConnection';
 
-/** A record's title is the first of these fields that it has. */
-const TITLE_FIELDS = ['name', 'subject', 'taskName', 'personName', 'date', 'text'];
+/** A record's title is the first of these fields that it has, or else the names of its tasks. */
+const TITLE_FIELDS = ['name', 'subject', 'taskName', 'date', 'text'];
 
 export async function summarizeChanges(
   sql: SqlConnection,
@@ -33,6 +36,29 @@ export async function summarizeChanges(
       ),
     };
   });
+}
+
+/** Describes the typed fields of `draft` and each of its moved sliders. */
+export async function summarizeReportDraft(
+  sql: SqlConnection,
+  { projectId, date }: ReportKey,
+  { fields, progressByTaskId }: ReportDraft,
+): Promise<ChangeSummary[]> {
+  const reportId = deriveDailyReportId(projectId, date);
+  const projects = await selectStoredRecords(sql, 'project', [projectId]);
+  const tasks = await selectStoredRecords(sql, 'task', Object.keys(progressByTaskId));
+  const projectName = projects.get(projectId)?.record.name ?? null;
+  const common = { projectId, projectName, action: 'edited' } as const;
+  return [
+    { ...common, type: 'dailyReport', recordId: reportId, title: date, fields },
+    ...[...tasks.values()].map(({ record: task }): ChangeSummary => ({
+      ...common,
+      type: 'reportEntry',
+      recordId: deriveReportEntryId(reportId, task.id),
+      title: task.name,
+      fields: { progress: progressByTaskId[task.id] },
+    })),
+  ];
 }
 
 function listReferencedTaskIds(record: RecordMap[RecordType]): string[] {

@@ -35,9 +35,3 @@ export async function selectAllLocalValues(sql: SqlConnection): Promise<Map<stri
   );
   return new Map(rows.map(({ key, value }) => [key, JSON.parse(value)]));
 }
-
-/** A draft is a value whose key contains "draft". Unlike view settings, it outlives a sign-out. */
-export async function hasDrafts(sql: SqlConnection): Promise<boolean> {
-  const rows = await sql.getAllAsync("SELECT 1 FROM local_values WHERE key LIKE '%draft%'", []);
-  return rows.length > 0;
-}

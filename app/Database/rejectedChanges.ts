@@ -1,9 +1,22 @@
-import type { ChangeCounts, RejectedChange, RejectionReason } from '@Types/sync';
+import type { ChangeCounts, ChangeSummary, RejectedChange, RejectionReason } from '@Types/sync';
 
-import { summarizeChanges } from './changeSummaries';
+import { summarizeChanges, summarizeReportDraft } from './changeSummaries';
 import type { PendingRecord } from './pendingQueue';
 import { selectJsonRows } from './records';
+import { selectReportDraft, selectReportDraftKeys, writeReportDraft } from './reportDrafts';
 import type { SqlConnection } from './SqlConnection';
+
+async function insertSummaries(
+  sql: SqlConnection,
+  summaries: readonly ChangeSummary[],
+  reason: RejectionReason,
+): Promise<void> {
+  await sql.runAsync(
+    `INSERT INTO rejected_changes (project_id, reason, summary)
+     SELECT value ->> 'projectId', ?, value FROM json_each(?)`,
+    [reason, JSON.stringify(summaries)],
+  );
+}
 
 /** Keeps the pending values of `pendingRecords` readable after they leave the queue. */
 export async function insertRejectedChanges(
@@ -12,11 +25,21 @@ export async function insertRejectedChanges(
   reason: RejectionReason,
 ): Promise<void> {
   if (pendingRecords.length === 0) return;
-  await sql.runAsync(
-    `INSERT INTO rejected_changes (project_id, reason, summary)
-     SELECT value ->> 'projectId', ?, value FROM json_each(?)`,
-    [reason, JSON.stringify(await summarizeChanges(sql, pendingRecords))],
-  );
+  await insertSummaries(sql, await summarizeChanges(sql, pendingRecords), reason);
+}
+
+/** Replaces the project's report drafts, which can no longer be saved, with rejected changes. */
+export async function rejectReportDrafts(
+  sql: SqlConnection,
+  projectId: string,
+  reason: RejectionReason,
+): Promise<void> {
+  for (const key of await selectReportDraftKeys(sql)) {
+    const draft = key.projectId === projectId && (await selectReportDraft(sql, key));
+    if (!draft) continue;
+    await insertSummaries(sql, await summarizeReportDraft(sql, key, draft), reason);
+    await writeReportDraft(sql, key, null);
+  }
 }
 
 /** A push answers `forbidden` to a viewer and to a removed member alike; only a pull tells which. */

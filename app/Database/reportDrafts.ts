@@ -1,7 +1,9 @@
 import type { ReportDraft } from '@Types/dailyReports';
 import type { IsoDate } from '@Types/dates';
+import { indexById } from '@Utils/collections';
 
 import { selectLocalValue, writeLocalValue } from './localValues';
+import { selectRecords } from './records';
 import type { SqlConnection } from './SqlConnection';
 
 export interface ReportKey {
@@ -37,4 +39,10 @@ export async function selectReportDraftKeys(sql: SqlConnection): Promise<ReportK
     const [, projectId, date] = key.split(':');
     return { projectId, date };
   });
+}
+
+/** Ignores the drafts of deleted projects, which no screen can open. */
+export async function hasReportDrafts(sql: SqlConnection): Promise<boolean> {
+  const projectsById = indexById(await selectRecords(sql, 'project'));
+  return (await selectReportDraftKeys(sql)).some(({ projectId }) => projectsById.has(projectId));
 }

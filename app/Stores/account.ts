@@ -2,8 +2,8 @@
 import { Api } from '@Api/Api';
 import { ApiError } from '@Api/ApiError';
 import { createMemoryTokenStorage } from '@Api/TokenStorage';
-import { hasDrafts } from '@Database/localValues';
 import { selectChangeCounts } from '@Database/rejectedChanges';
+import { hasReportDrafts } from '@Database/reportDrafts';
 import type { AccountServices } from '@Services/AccountServices';
 import type { DeviceServices } from '@Services/DeviceServices';
 import { adoptGuestData } from '@Sync/adoptGuestData';
@@ -80,7 +80,7 @@ export async function signOutAccount(services: SessionServices, account: Account
   await account.sync.stop();
   await revokeTokens(services, account.userId);
   const hasUnsentWork = await account.workspace.database.read(
-    async (sql) => (await selectChangeCounts(sql)).size > 0 || hasDrafts(sql),
+    async (sql) => (await selectChangeCounts(sql)).size > 0 || hasReportDrafts(sql),
   );
   await (hasUnsentWork ? closeAccount(account) : eraseAccount(services, account));
 }

@@ -3,7 +3,11 @@ import type { Transaction } from '@Database/Database';
 import { deleteQueueEntries, selectPendingRecords } from '@Database/pendingQueue';
 import { removeRecords, selectStoredProjectRecords, type StoredRecord } from '@Database/records';
 import { RECORD_TYPES } from '@Database/recordTables';
-import { insertRejectedChanges, markRejectionsAsAccessLost } from '@Database/rejectedChanges';
+import {
+  insertRejectedChanges,
+  markRejectionsAsAccessLost,
+  rejectReportDrafts,
+} from '@Database/rejectedChanges';
 import type { RecordType, Role } from '@Types/records';
 import type { RejectionReason } from '@Types/sync';
 
@@ -29,6 +33,7 @@ export async function evictRecords(
 
 export async function evictProject(transaction: Transaction, projectId: string): Promise<void> {
   await markRejectionsAsAccessLost(transaction.sql, projectId);
+  await rejectReportDrafts(transaction.sql, projectId, 'accessLost');
   // Children first: the summary of an unsent edit reads the names of its project and tasks.
   for (const type of [...RECORD_TYPES].reverse()) {
     const storedRecords = await selectStoredProjectRecords(transaction.sql, type, projectId);
@@ -47,6 +52,7 @@ export async function evictRecordsHiddenFromRole(
   await evictRecords(transaction, 'membership', invites, 'forbidden');
 
   if (role === 'editor') return;
+  await rejectReportDrafts(transaction.sql, projectId, 'forbidden');
   for (const type of TYPES_HIDDEN_FROM_VIEWERS) {
     const storedRecords = await selectStoredProjectRecords(transaction.sql, type, projectId);
     await evictRecords(transaction, type, storedRecords, 'forbidden');

@@ -1,17 +1,20 @@
-import { selectLocalValue, writeLocalValue } from '@Database/localValues';
-import { getDatabaseName } from '@Stores/storedSession';
+import { selectReportDraft } from '@Database/reportDrafts';
+import { EMPTY_DRAFT, storeReportDraft } from '@Stores/dailyReports/drafts';
+import { getDatabaseName, readStoredSession } from '@Stores/storedSession';
+import { createId } from '@Utils/ids';
 
-import { buildUser } from '../records';
+import { buildUser, TODAY } from '../records';
 import { launchGuest, launchSyncedDevice } from './memoryServerSetUp';
 
-const DRAFT_KEY = 'reportDraft:site:2027-01-20';
+const DRAFT = { ...EMPTY_DRAFT, fields: { notes: 'Rain' } };
 
-function writeDraft(device) {
-  return device.workspace.database.write(({ sql }) => writeLocalValue(sql, DRAFT_KEY, 'Rain'));
+function writeDraft(device, project) {
+  return storeReportDraft(device.workspace, { projectId: project.id, date: TODAY }, DRAFT);
 }
 
-function readDraft(device) {
-  return device.workspace.database.read((sql) => selectLocalValue(sql, DRAFT_KEY));
+function readDraft(device, project) {
+  const key = { projectId: project.id, date: TODAY };
+  return device.workspace.database.read((sql) => selectReportDraft(sql, key));
 }
 
 /** Fails every write to a SQLite file, until `mockRestore` is called on the result. */
@@ -66,12 +69,12 @@ describe('adoption', () => {
   });
 
   test('moves drafts', async () => {
-    const { device, signIn } = await launchGuest();
-    await writeDraft(device);
+    const { device, project, signIn } = await launchGuest();
+    await writeDraft(device, project);
 
     await signIn();
 
-    expect(await readDraft(device)).toBe('Rain');
+    expect(await readDraft(device, project)).toEqual(DRAFT);
   });
 
   test("leaves the guest's data in place when the copy fails", async () => {
@@ -157,13 +160,24 @@ describe('sign-out', () => {
   });
 
   test('keeps a draft for the account', async () => {
-    const { device, signIn } = await launchSyncedDevice();
-    await writeDraft(device);
+    const { device, project, signIn } = await launchSyncedDevice();
+    await writeDraft(device, project);
 
     await device.session.signOut();
     await signIn();
 
-    expect(await readDraft(device)).toBe('Rain');
+    expect(await readDraft(device, project)).toEqual(DRAFT);
+  });
+
+  test('erases the file when its only draft is of a deleted project', async () => {
+    const { device, project } = await launchSyncedDevice();
+    await writeDraft(device, project);
+    await device.editRecord(project, { deleted: true });
+    await device.syncNow();
+
+    await device.session.signOut();
+
+    expect(readStoredSession(device.services.preferenceStorage).databaseUserIds).toEqual([]);
   });
 
   test("shows none of the account's data to the guest or the next user", async () => {
@@ -207,12 +221,45 @@ describe('sign-out', () => {
 });
 
 test('deleting the account erases its file, drafts included', async () => {
-  const { device, signIn } = await launchSyncedDevice();
-  await writeDraft(device);
+  const { device, project, signIn } = await launchSyncedDevice();
+  await writeDraft(device, project);
 
   await device.session.deleteAccount();
   await signIn();
 
-  expect(await readDraft(device)).toBeNull();
+  expect(await readDraft(device, project)).toBeNull();
   expect(await device.readRecords('task')).toEqual([]);
+});
+
+describe('a report draft', () => {
+  test.each([
+    ['accessLost', (projectId) => ({ lostProjectIds: [projectId] })],
+    ['forbidden', (projectId) => ({ roleChanges: [{ projectId, role: 'viewer' }] })],
+  ])('that can no longer be saved stays readable as %s', async (reason, buildPage) => {
+    const { server, device, project } = await launchSyncedDevice();
+    await writeDraft(device, project);
+
+    server.publishPage(buildPage(project.id));
+    await jest.advanceTimersByTimeAsync(0);
+    await device.syncNow();
+
+    expect(await device.readRejectedChanges()).toMatchObject([
+      { reason, summary: { projectName: 'Riverside Clinic', title: TODAY, fields: DRAFT.fields } },
+    ]);
+    expect(await readDraft(device, project)).toBeNull();
+  });
+});
+
+test('a refused assignment names its task and its person', async () => {
+  const { server, device, project } = await launchSyncedDevice();
+  const [task] = await device.readRecords('task');
+  const fields = { projectId: project.id, taskId: task.id, personName: 'Ito', hoursPerDay: 8 };
+  server.getPushResult = () => ({ status: 'rejected', code: 'forbidden', isAbsent: true });
+
+  await device.commitChanges({ type: 'assignment', id: createId(), fields });
+  await device.syncNow();
+
+  expect(await device.readRejectedChanges()).toMatchObject([
+    { summary: { title: task.name, fields: { personName: 'Ito' } } },
+  ]);
 });

@@ -32,8 +32,11 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
   return error instanceof ApiError && codes.includes(error.code);
 }
 
-/** Converts an axios error, and returns any other error as it is. */
-export function toApiError(error: unknown): unknown {
+/**
+ * Converts an axios error, and returns any other error as it is. Android reports a timeout as a
+ * network error, so only `isPastDeadline` distinguishes the two there.
+ */
+export function toApiError(error: unknown, isPastDeadline: boolean): unknown {
   if (!isAxiosError<Partial<Schemas['ErrorBody']> | null>(error)) return error;
   if (error.response?.status) {
     // A body without a code comes from a proxy, so even its 401 or 403 is no refusal by the server.
@@ -42,5 +45,5 @@ export function toApiError(error: unknown): unknown {
   }
   if (error.code === AxiosError.ERR_CANCELED) return new ApiError('cancelled', error.message);
   const isTimeout = error.code === AxiosError.ECONNABORTED || error.code === AxiosError.ETIMEDOUT;
-  return new ApiError(isTimeout ? 'timeout' : 'offline', error.message);
+  return new ApiError(isTimeout || isPastDeadline ? 'timeout' : 'offline', error.message);
 }

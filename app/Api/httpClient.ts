@@ -19,9 +19,10 @@ export async function sendRequest<Body>(
   if (!client.defaults.baseURL) {
     throw new ApiError('server_not_configured', 'EXPO_PUBLIC_API_URL was not set for this build.');
   }
+  const deadlineMillis = Date.now() + (config.timeout ?? REQUEST_TIMEOUT_MILLIS);
   try {
     return (await client.request<Body>(config)).data;
   } catch (error) {
-    throw toApiError(error);
+    throw toApiError(error, Date.now() >= deadlineMillis);
   }
 }

@@ -10,10 +10,10 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-print', () => ({
   Orientation: { landscape: 'landscape' },
   printAsync: jest.fn(),
-  printToFileAsync: jest.fn(async ({ html }) => {
-    mockFiles.set('cache/Print/1.pdf', html);
-    return { uri: 'cache/Print/1.pdf' };
-  }),
+  printToFileAsync: jest.fn(async ({ html, base64 }) => ({
+    uri: 'inaccessible/Print/1.pdf',
+    base64: base64 ? btoa(html) : undefined,
+  })),
 }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'cache' },
@@ -22,8 +22,8 @@ jest.mock('expo-file-system', () => ({
     return {
       uri,
       create: () => mockFiles.set(uri, null),
-      write: (content) => mockFiles.set(uri, content),
-      move: async (destination) => mockFiles.set(destination.uri, mockFiles.get(uri)),
+      write: (content, options) =>
+        mockFiles.set(uri, options?.encoding === 'base64' ? atob(content) : content),
     };
   }),
 }));

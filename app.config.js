@@ -2,8 +2,10 @@ const path = require('node:path');
 
 const { version } = require('./package.json');
 const englishTexts = require('./assets/native-texts/en.json');
+const withAndroidAccentColor = require('./plugins/withAndroidAccentColor');
 
 const BRAND_COLOR = '#405DF0';
+const BRAND_COLOR_ON_DARK = '#A3B2FF';
 const APPLICATION_ID = 'app.mizuito';
 const NATIVE_LOCALES = ['en', 'ja', 'zh-Hans', 'ko', 'es'];
 
@@ -36,6 +38,7 @@ module.exports = function createAppConfig({ projectRoot }) {
         backgroundColor: BRAND_COLOR,
       },
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
@@ -48,9 +51,11 @@ module.exports = function createAppConfig({ projectRoot }) {
       'expo-font',
       'expo-sqlite',
       '@react-native-community/datetimepicker',
+      [withAndroidAccentColor, { light: BRAND_COLOR, dark: BRAND_COLOR_ON_DARK }],
       ['expo-localization', { supportedLocales: NATIVE_LOCALES }],
       ['expo-screen-orientation', { initialOrientation: 'DEFAULT' }],
-      ['expo-secure-store', { faceIDPermission: false }],
+      // The plugin's backup rules would exclude the SQLite files, a guest's only copy.
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       [
         'expo-splash-screen',
         { image: resolveAsset('mark.png'), imageWidth: 240, backgroundColor: BRAND_COLOR },
@@ -61,7 +66,8 @@ module.exports = function createAppConfig({ projectRoot }) {
           locationWhenInUsePermission: englishTexts.ios.NSLocationWhenInUseUsageDescription,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // Never requested, but App Store Connect requires it: expo-location links CoreMotion.
+          motionUsagePermission: englishTexts.ios.NSMotionUsageDescription,
         },
       ],
     ],

@@ -15,7 +15,8 @@ import { ChartText } from '../ChartText';
 export function ProjectTitle(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data, schedule } = useChart().model;
+  const { model, selectedRow } = useChart();
+  const { data, schedule } = model;
   const { label, tone } = useDelayLabel(computeProjectStatus(schedule, useToday()).delayDays);
   return (
     <Touchable
@@ -23,7 +24,7 @@ export function ProjectTitle(): ReactElement {
       onPress={() =>
         navigation.navigate('ProjectStatus', { projectId: data.project.id }, { pop: true })
       }
-      style={styles.title}
+      style={[styles.title, selectedRow && styles.narrowTitle]}
     >
       <ChartText role="heading" weight="semibold">
         {data.project.name}
@@ -51,6 +52,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginRight: 4,
   },
+  // Leaves room for every row tool on a small phone.
+  narrowTitle: { flexBasis: 54, minWidth: 54 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   delay: { flexShrink: 1, textDecorationLine: 'underline' },
 });

@@ -1,18 +1,9 @@
-import { buildDependency, buildProject, buildTask, TODAY } from '@test/records';
+import { buildLateSite, TODAY } from '@test/records';
 
 import { expect, launchApp, rotatePhone, test } from './support/fixtures';
 import { expectBarDates, launchGantt } from './support/gantt';
 
-const project = buildProject();
-/** At 25% after 10 of its 20 working days. */
-const rebar = buildTask(project, {
-  name: 'Rebar',
-  start: '2027-01-06',
-  durationDays: 20,
-  progress: 25,
-});
-const slab = buildTask(project, { name: 'Slab' });
-const records = [project, rebar, slab, buildDependency(rebar, slab)];
+const { project, records } = buildLateSite();
 
 test('a rain day takes three touches from the daily report @forecast', async ({ page }) => {
   await launchApp(page, { records, path: `/sites/${project.id}/daily-reports/${TODAY}` });

@@ -136,3 +136,24 @@ export function buildMembership(
     },
   };
 }
+
+/** Returns the changes that give `project` another owner and make `user` its viewer. */
+export function buildViewerAccess(project: Reference, user: User): Change[] {
+  return [
+    { type: 'project', id: project.id, fields: { ownerId: createId() } },
+    buildMembership(project, user, { role: 'viewer' }),
+  ];
+}
+
+/** On TODAY, Rebar is at 25% after 10 of its 20 working days. Slab follows it, until 9 February. */
+export function buildLateSite() {
+  const project = buildProject();
+  const rebar = buildTask(project, {
+    name: 'Rebar',
+    start: '2027-01-06',
+    durationDays: 20,
+    progress: 25,
+  });
+  const slab = buildTask(project, { name: 'Slab' });
+  return { project, rebar, slab, records: [project, rebar, slab, buildDependency(rebar, slab)] };
+}

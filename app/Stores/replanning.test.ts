@@ -1,9 +1,9 @@
 import {
   buildDependency,
-  buildMembership,
   buildProject,
   buildTask,
   buildUser,
+  buildViewerAccess,
   MONDAY,
   TODAY,
 } from '@test/records';
@@ -51,11 +51,10 @@ test.each(EDITS)('one undo reverts all of %s', async (_name, runEdit) => {
 
 test.each(EDITS)('%s refuses a viewer', async (_name, runEdit) => {
   const viewer = buildUser();
-  const sharing = [
-    { ...project, fields: { ownerId: createId() } },
-    buildMembership(project, viewer, { role: 'viewer' }),
-  ];
-  const workspace = await createWorkspace([...records, ...sharing], viewer);
+  const workspace = await createWorkspace(
+    [...records, ...buildViewerAccess(project, viewer)],
+    viewer,
+  );
 
   await expect(runEdit(workspace)).rejects.toMatchObject({ code: 'readOnlyRole' });
 });

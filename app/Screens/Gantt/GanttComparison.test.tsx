@@ -4,13 +4,12 @@ import { getRouteName } from '@test/phone/renderApp';
 import {
   buildBaselineTask,
   buildDependency,
-  buildMembership,
   buildProject,
   buildTask,
   buildUser,
+  buildViewerAccess,
 } from '@test/records';
 import { screen } from '@testing-library/react-native';
-import { createId } from '@Utils/ids';
 
 const HIDDEN = { includeHiddenElements: true };
 
@@ -86,11 +85,7 @@ test('the delay opens the site status', async () => {
 
 test('a viewer sees the baseline and cannot close a day', async () => {
   const viewer = buildUser();
-  const sharing = [
-    { ...project, fields: { ownerId: createId() } },
-    buildMembership(project, viewer, { role: 'viewer' }),
-  ];
-  await renderGantt([...records, ...sharing], { user: viewer });
+  await renderGantt([...records, ...buildViewerAccess(project, viewer)], { user: viewer });
 
   expect(screen.getByTestId('gantt-baseline-bar')).toBeOnTheScreen();
   expect(screen.queryAllByRole('button', { name: /Rain day/ })).toEqual([]);

@@ -3,26 +3,15 @@ import { enterText, pressControl } from '@test/phone/actions';
 import { getRouteName, openScreen, renderApp } from '@test/phone/renderApp';
 import {
   buildBaselineTask,
-  buildDependency,
-  buildMembership,
-  buildProject,
+  buildLateSite,
   buildTask,
   buildUser,
+  buildViewerAccess,
   TODAY,
 } from '@test/records';
 import { screen } from '@testing-library/react-native';
-import { createId } from '@Utils/ids';
 
-const project = buildProject();
-/** At 25% after 10 of its 20 working days. It ends on 2 February, and `slab` on the 9th. */
-const rebar = buildTask(project, {
-  name: 'Rebar',
-  start: '2027-01-06',
-  durationDays: 20,
-  progress: 25,
-});
-const slab = buildTask(project, { name: 'Slab' });
-const lateRecords = [project, rebar, slab, buildDependency(rebar, slab)];
+const { project, rebar, slab, records: lateRecords } = buildLateSite();
 
 async function renderStatus(records, user?) {
   const app = await renderApp({ records, user });
@@ -123,11 +112,10 @@ describe('Site status', () => {
 
   test('a viewer sees the figures and no edit control', async () => {
     const viewer = buildUser();
-    const sharing = [
-      { ...project, fields: { ownerId: createId() } },
-      buildMembership(project, viewer, { role: 'viewer' }),
-    ];
-    await renderStatus([...lateRecords, ...sharing, buildBaselineTask(slab)], viewer);
+    await renderStatus(
+      [...lateRecords, ...buildViewerAccess(project, viewer), buildBaselineTask(slab)],
+      viewer,
+    );
 
     expectTexts('Tue 16 Feb', 'Fri 22 Jan');
     expect(screen.queryByRole('button', { name: /Reschedule|Replace|Save/ })).toBeNull();

@@ -4,7 +4,7 @@ import { useServices } from '@Contexts/RuntimeContext';
 import { createStyles } from '@Hooks/useTheme';
 import Slider from '@react-native-community/slider';
 import { type ReactElement, useState } from 'react';
-import { type NativeSyntheticEvent, Platform, View } from 'react-native';
+import { type NativeSyntheticEvent, Platform, View, type ViewProps } from 'react-native';
 
 import { ProgressBar } from './ProgressBar';
 
@@ -40,11 +40,15 @@ export function ProgressSlider(props: ProgressSliderProps): ReactElement {
     onChange(nextValue);
   }
 
+  function stepValue(delta: number): void {
+    handleValueChange(Math.min(100, Math.max(0, value + delta)));
+  }
+
   function handleKeyDown(event: NativeSyntheticEvent<{ key: string }>): void {
     const delta = KEY_DELTAS[event.nativeEvent.key];
     if (delta === undefined) return;
     event.preventDefault();
-    handleValueChange(Math.min(100, Math.max(0, value + delta)));
+    stepValue(delta);
   }
 
   // The library passes these to its view, but its types omit `onKeyDown`.
@@ -55,8 +59,19 @@ export function ProgressSlider(props: ProgressSliderProps): ReactElement {
     onBlur: () => setIsFocused(false),
   } as const;
 
+  // VoiceOver cannot adjust the library's slider, so the container does, under the slider's label.
+  const voiceOverProps: ViewProps = {
+    accessible: true,
+    accessibilityRole: 'adjustable',
+    accessibilityValue: { text: `${value}%` },
+    onAccessibilityAction: ({ nativeEvent: { actionName } }) => {
+      if (actionName === 'increment') stepValue(PROGRESS_STEP);
+      if (actionName === 'decrement') stepValue(-PROGRESS_STEP);
+    },
+  };
+
   return (
-    <View style={styles.container}>
+    <View {...(Platform.OS === 'ios' && voiceOverProps)} style={styles.container}>
       <ProgressBar percent={value} color={color} style={styles.track} />
       <View style={styles.thumbRange}>
         <View style={[styles.thumb, isFocused && styles.focusedThumb, { left: `${value}%` }]} />

@@ -5,7 +5,8 @@ import { buildDailyReport, buildReportEntry } from '@test/dailyRecords';
 import { enterText, moveSlider, pickDate, pressControl } from '@test/phone/actions';
 import { flushUpdates, openScreen, renderApp } from '@test/phone/renderApp';
 import { buildMembership, buildProject, buildTask, buildUser, MONDAY, TODAY } from '@test/records';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 const project = buildProject();
@@ -37,6 +38,18 @@ describe('the report editor', () => {
 
     expect(await screen.findByLabelText('Rebar, 18 – 22 Jan, 60% done')).toBeOnTheScreen();
   });
+
+  if (Platform.OS === 'ios') {
+    test('VoiceOver raises a slider by one step', async () => {
+      await openEditor();
+      const slider = await screen.findByRole('adjustable');
+
+      fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+      await flushUpdates();
+
+      expect(slider).toHaveAccessibilityValue({ text: '45%' });
+    });
+  }
 
   test('a missing required field is named, and nothing is saved', async () => {
     const app = await openEditor([buildProject({ requiredReportFields: ['weather'] })]);

@@ -30,6 +30,10 @@ export function Dialog(props: DialogProps): ReactElement {
   const styles = useStyles();
   const confirmButtonRef = useRef<View>(null);
   const canConfirm = !props.isConfirmDisabled && !props.isBusy;
+  const margins = {
+    marginTop: insets.top + SPACING.gap,
+    marginBottom: insets.bottom + SPACING.gap,
+  };
 
   /** Enter then answers a question with yes. A destructive one starts on Cancel. */
   function focusConfirmButton(): void {
@@ -47,8 +51,12 @@ export function Dialog(props: DialogProps): ReactElement {
       onShow={focusConfirmButton}
       onRequestClose={onCancel}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <View style={[styles.dialog, { marginTop: insets.top + SPACING.gap }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.backdrop}
+      >
+        <View style={[styles.dialog, margins]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <AppText role="heading" variant="heading">
               {title}
@@ -93,7 +101,6 @@ const useStyles = createStyles(({ colors }) => ({
     width: '100%',
     maxWidth: 400,
     flexShrink: 1,
-    marginBottom: SPACING.gap,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.background,
   },

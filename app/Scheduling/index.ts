@@ -57,7 +57,7 @@ export { closeGaps } from './edits/closeGaps';
 export { rescheduleToForecast } from './edits/rescheduleToForecast';
 export { computeForecast, type Forecast } from './forecast';
 export { type ForecastStep, getLateFinish, summarizeForecast } from './forecastSummary';
-export { getPace, getProgressLineDay } from './pace';
+export { getProgressLineDay } from './pace';
 export {
   computeProgressCurves,
   type CurvePoint,

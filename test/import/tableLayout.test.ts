@@ -154,3 +154,13 @@ describe('the headers of the trade', () => {
     expect(tasks).toMatchObject([{ start: '2027-03-01', durationDays: 3 }]);
   });
 });
+
+test('a "Level" column of storeys nests no row', () => {
+  expect(
+    getWbsNumbers([
+      'Activity,Level,Start,Finish',
+      'Slab,1,2027-03-01,2027-03-05',
+      'Slab,2,2027-03-08,2027-03-12',
+    ]),
+  ).toEqual(['1 Slab', '2 Slab']);
+});

@@ -1,11 +1,13 @@
 import { MAX_OUTLINE_DEPTH } from '@Constants/limits';
 
-import { createWarning, findParentsByLevel } from '../draft';
+import { createWarning, type DraftTask, findParentsByLevel } from '../draft';
 import type { ImportWarning, RowReference } from '../types';
 import { parseCellNumber } from './numberColumns';
 import { getRawCell, getValueCell, hasColumn, type SheetRow, type Table } from './sheet';
 
 type ParentIndexes = (number | null)[];
+
+const STOREY_HEADER = /^(level|nivel)$/i;
 
 function hasHierarchy(parentIndexes: ParentIndexes): boolean {
   return parentIndexes.some((parentIndex) => parentIndex !== null);
@@ -77,18 +79,37 @@ function readIndentationLevels(table: Table, rows: readonly SheetRow[]): number[
   return widths.map((width) => Math.floor((width - minWidth) / 2));
 }
 
+/** On a site, "Level" is often the storey: each row would then follow its parent, not lie in it. */
+function isStoreyColumn(
+  table: Table,
+  tasks: readonly DraftTask[],
+  parentIndexes: ParentIndexes,
+): boolean {
+  if (!STOREY_HEADER.test(table.headers[table.mapping.level ?? -1] ?? '')) return false;
+  return parentIndexes.every((parentIndex, index) => {
+    if (parentIndex === null) return true;
+    return (['start', 'end'] as const).every((field) => {
+      const date = tasks[index][field];
+      const parentDate = tasks[parentIndex][field];
+      return date !== null && parentDate !== null && date > parentDate;
+    });
+  });
+}
+
 /** Takes the outline from the first of WBS numbers, levels and indentation that has one. */
 export function readOutline(
   table: Table,
   rows: readonly SheetRow[],
   wbsCodes: readonly string[],
-  references: readonly RowReference[],
+  tasks: readonly DraftTask[],
   warnings: ImportWarning[],
 ): ParentIndexes {
-  if (hasColumn(table, 'wbs')) reportMissingParents(wbsCodes, references, warnings);
+  if (hasColumn(table, 'wbs')) reportMissingParents(wbsCodes, tasks, warnings);
   const parentsByWbs = findParentsByWbs(wbsCodes);
   if (hasHierarchy(parentsByWbs)) return parentsByWbs;
-  const parentsByLevel = findParentsByLevel(readLevels(table, rows, references, warnings));
-  if (hasHierarchy(parentsByLevel)) return parentsByLevel;
+  const parentsByLevel = findParentsByLevel(readLevels(table, rows, tasks, warnings));
+  if (hasHierarchy(parentsByLevel) && !isStoreyColumn(table, tasks, parentsByLevel)) {
+    return parentsByLevel;
+  }
   return findParentsByLevel(readIndentationLevels(table, rows));
 }

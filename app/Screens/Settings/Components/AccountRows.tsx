@@ -29,8 +29,8 @@ export function AccountRows(): ReactElement {
       )}
       <ListRow
         icon={BadgeCheck}
-        title={t('settings.plan.title')}
-        subtitle={t(isPaid ? 'settings.plan.paid' : 'settings.plan.free')}
+        title={t('account.plan.title')}
+        subtitle={t(isPaid ? 'account.plan.paid' : 'account.plan.free')}
         onPress={() => navigation.navigate('Plan')}
       />
     </RowGroup>

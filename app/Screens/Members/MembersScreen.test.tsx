@@ -155,3 +155,14 @@ test('leaving returns to Sites', async () => {
   expect(server.listRequests(`/projects/${project.id}/leave`)).toHaveLength(1);
   expect(getRouteName()).toBe('Sites');
 });
+
+test("a member leaves from the site's menu", async () => {
+  const server = await openMembers(editor);
+  await pressControl('Back');
+
+  await pressControl('Menu: Riverside Clinic');
+  await pressControl('Leave site');
+  await pressControl('Leave');
+
+  expect(server.listRequests(`/projects/${project.id}/leave`)).toHaveLength(1);
+});

@@ -1,10 +1,12 @@
 import { ActionGrid, type GridAction } from '@Components/ActionGrid';
 import { ListRow } from '@Components/ListRow';
 import { Sheet } from '@Components/Sheet';
+import { useMemberActions } from '@Hooks/useMemberActions';
 import { useTheme } from '@Hooks/useTheme';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
-import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
+import { useActiveMembers, useProjectAccess, useUser } from '@Stores/hooks/useWorkspaceState';
 import type { Project } from '@Types/records';
+import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +27,9 @@ export function ProjectMenu({ project, onClose, children }: ProjectMenuProps): R
   const { isShort } = useWindowLayout();
   const { role } = useProjectAccess(project);
   const { shortcuts, screens, management } = useProjectActions(project);
+  const { leaveProject } = useMemberActions(project);
+  const user = useUser();
+  const ownMembership = useActiveMembers(project.id).find(({ userId }) => userId === user?.id);
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
 
   if (isDeleteDialogOpen) return <DeleteProjectDialog project={project} onClose={onClose} />;
@@ -50,7 +55,16 @@ export function ProjectMenu({ project, onClose, children }: ProjectMenuProps): R
     color: colors.danger,
     onPress: () => setIsDeleteDialogOpen(true),
   };
-  if (role === 'owner') managementItems.push(deleteItem);
+  if (role === 'owner') {
+    managementItems.push(deleteItem);
+  } else if (ownMembership) {
+    const leaveAction = {
+      label: t('members.actions.leave.label'),
+      icon: LogOut,
+      onPress: () => leaveProject(ownMembership),
+    };
+    managementItems.push(toMenuItem(leaveAction, colors.danger));
+  }
 
   return (
     <Sheet title={project.name} onClose={onClose}>
@@ -66,7 +80,7 @@ export function ProjectMenu({ project, onClose, children }: ProjectMenuProps): R
               key={item.label}
               title={item.label}
               icon={item.icon}
-              tone={item === deleteItem ? 'danger' : 'text'}
+              tone={item.color === colors.danger ? 'danger' : 'text'}
               trailing={null}
               onPress={item.onPress}
             />

@@ -1,13 +1,13 @@
 import { ListRow } from '@Components/ListRow';
 import { RowGroup } from '@Components/RowGroup';
 import { Section } from '@Components/Section';
+import { useMemberActions } from '@Hooks/useMemberActions';
 import { useProjectAccess, useUser } from '@Stores/hooks/useWorkspaceState';
 import type { Membership, Project } from '@Types/records';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMemberActions } from '../hooks/useMemberActions';
 import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
 

@@ -1,5 +1,6 @@
 import { ListRow } from '@Components/ListRow';
 import { Sheet } from '@Components/Sheet';
+import type { MemberActions } from '@Hooks/useMemberActions';
 import { getMemberName } from '@Stores/members';
 import type { Membership } from '@Types/records';
 import Send from 'lucide-react-native/icons/send';
@@ -7,7 +8,6 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MemberActions } from '../hooks/useMemberActions';
 import { ROLE_ICONS } from '../roleIcons';
 
 interface MemberSheetProps {

@@ -1,6 +1,5 @@
 import { showToast } from '@Components/Toast';
 import { useConfirm } from '@Contexts/ConfirmProvider';
-import { useRequest } from '@Hooks/useRequest';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useSyncSummary } from '@Stores/hooks/useSync';
 import { getMemberName, leaveProject, type MemberRole } from '@Stores/members';
@@ -8,6 +7,8 @@ import { ApiError, type Session } from '@Stores/session';
 import type { Membership, Project } from '@Types/records';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { useRequest } from './useRequest';
 
 /** Each has a title, a message, a confirm label and a success text under `members.actions`. */
 type ActionName = 'editor' | 'viewer' | 'transfer' | 'remove' | 'resend' | 'cancel' | 'leave';
@@ -81,7 +82,9 @@ export function useMemberActions(project: Project): MemberActions {
     leaveProject: (ownMembership) =>
       runAction('leave', ownMembership, async (session) => {
         await leaveProject(session, project.id);
-        if (navigation.isFocused()) navigation.dispatch(StackActions.popToTop());
+        if (navigation.isFocused()) {
+          navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Sites' }));
+        }
       }),
   };
 }

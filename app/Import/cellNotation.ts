@@ -1,9 +1,10 @@
 // The notation of spreadsheet cells, in both directions. The CSV export loads this module with the
 // app, so it must not import a file library.
+import { DEFAULT_HOURS_PER_DAY } from '@Constants/fields';
 import type { Assignment, DependencyType } from '@Types/records';
 import { parseNumber } from '@Utils/parseNumber';
 
-import { DEFAULT_HOURS_PER_DAY, parseTimeSpan, type TimeSpan } from './timeSpan';
+import { parseTimeSpan, type TimeSpan } from './timeSpan';
 
 export type Assignee = Pick<Assignment, 'personName' | 'hoursPerDay'>;
 

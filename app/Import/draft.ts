@@ -6,8 +6,6 @@ import type { Assignee } from './cellNotation';
 import type { TimeSpan } from './timeSpan';
 import type { ImportedException, ImportWarning, RowReference, RowWarning } from './types';
 
-export const DEFAULT_WORK_WEEK: readonly IsoWeekday[] = [1, 2, 3, 4, 5];
-
 export interface DraftTask extends RowReference {
   start: IsoDate | null;
   end: IsoDate | null;

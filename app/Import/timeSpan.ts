@@ -1,7 +1,6 @@
+import { DEFAULT_HOURS_PER_DAY } from '@Constants/fields';
 import { parseNumber } from '@Utils/parseNumber';
 import { normalizeText } from '@Utils/text';
-
-export const DEFAULT_HOURS_PER_DAY = 8;
 
 /** A duration or lag as a file states it. `percent` refers to the predecessor's duration. */
 export interface TimeSpan {

@@ -1,4 +1,5 @@
 import { hasErrorCode } from '@Api/ApiError';
+import { MAX_PUSH_RECORD_COUNT } from '@Constants/limits';
 import { updateSyncState } from '@Database/syncState';
 import { createStore } from 'zustand/vanilla';
 
@@ -15,7 +16,6 @@ import {
   type SyncStatus,
 } from './syncStatus';
 
-const MAX_PUSH_RECORD_COUNT = 1000;
 const MAX_PULL_RECORD_COUNT = 2500;
 const POLL_WAIT_SECONDS = 20;
 

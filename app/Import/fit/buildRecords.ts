@@ -1,3 +1,4 @@
+import { MAX_HOURS_PER_DAY } from '@Constants/fields';
 import { ORDER_STEP } from '@Scheduling/index';
 import type { IsoDate } from '@Types/dates';
 import { normalizeText } from '@Utils/text';
@@ -11,8 +12,6 @@ import type {
   ImportedTask,
 } from '../types';
 import { type FitContext, fitDuration, toWorkingDays } from './durations';
-
-const MAX_HOURS_PER_DAY = 24;
 
 /** The ids sort in file order, so the last dependency of a cycle is the one that is dropped. */
 function formatId(prefix: string, index: number): string {

@@ -1,8 +1,9 @@
+import { DEFAULT_WORK_WEEK } from '@Constants/fields';
 import { getWorkingCalendar } from '@Scheduling/index';
 import type { IsoDate } from '@Types/dates';
 import type { Calendar } from '@Types/schedule';
 
-import { createWarning, DEFAULT_WORK_WEEK, type Draft, type DraftTask } from '../draft';
+import { createWarning, type Draft, type DraftTask } from '../draft';
 import type { ImportedException, ImportedSchedule, ImportOptions, ImportWarning } from '../types';
 
 function addExceptions(calendar: Calendar, exceptions: readonly ImportedException[]): Calendar {

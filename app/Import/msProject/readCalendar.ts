@@ -1,8 +1,9 @@
+import { DEFAULT_WORK_WEEK } from '@Constants/fields';
 import { MAX_DATE, MIN_DATE } from '@Constants/limits';
 import { fromDayNumber, toDayNumber } from '@Scheduling/index';
 import type { IsoDate, IsoWeekday } from '@Types/dates';
 
-import { DEFAULT_WORK_WEEK, type Draft } from '../draft';
+import { type Draft } from '../draft';
 import { ImportError } from '../ImportError';
 import { toSingleLine } from '../text';
 import type { ImportedException } from '../types';

@@ -1,3 +1,5 @@
+import { DEFAULT_HOURS_PER_DAY } from '@Constants/fields';
+
 import type { Predecessor } from '../cellNotation';
 import {
   createWarning,
@@ -10,7 +12,6 @@ import {
 import { assertDependencyCount, assertTaskCount } from '../limits';
 import type { Steps } from '../steps';
 import { toSingleLine } from '../text';
-import { DEFAULT_HOURS_PER_DAY } from '../timeSpan';
 import type { ImportWarning } from '../types';
 import { readCalendar } from './readCalendar';
 import { readDurationMinutes, readPredecessors, readRowReference, readTask } from './readTask';

@@ -4,6 +4,7 @@ import { FormScrollView } from '@Components/FormScrollView';
 import { FormTextField } from '@Components/FormTextField';
 import { ReadOnlyBanner } from '@Components/ReadOnlyBanner';
 import { Screen } from '@Components/Screen';
+import { MAX_NAME_LENGTH } from '@Constants/fields';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
 import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
 import type { ReactElement } from 'react';
@@ -13,7 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { RecipientSuggestions } from './Components/RecipientSuggestions';
 import { useInstructionForm } from './hooks/useInstructionForm';
 
-const NAME_RULES = { isRequired: true, maxLength: 80 };
+const NAME_RULES = { isRequired: true, maxLength: MAX_NAME_LENGTH };
 const SUBJECT_RULES = { isRequired: true, maxLength: 200 };
 
 export function NewInstructionScreen(): ReactElement {

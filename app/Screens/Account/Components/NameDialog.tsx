@@ -1,9 +1,8 @@
 import { Dialog } from '@Components/Dialog';
 import { FormTextField } from '@Components/FormTextField';
+import { useNameForm } from '@Hooks/useNameForm';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { useNameForm } from '../hooks/useNameForm';
 
 interface NameDialogProps {
   displayName: string;

@@ -1,6 +1,7 @@
 import { ColorField } from '@Components/ColorField';
 import { Dialog } from '@Components/Dialog';
 import { FormTextField } from '@Components/FormTextField';
+import { MAX_NAME_LENGTH } from '@Constants/fields';
 import { useRunEdit } from '@Hooks/useRunEdit';
 import {
   type CategoryFields,
@@ -15,7 +16,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-const NAME_RULES = { isRequired: true, maxLength: 80 };
+const NAME_RULES = { isRequired: true, maxLength: MAX_NAME_LENGTH };
 
 interface CategoryDialogProps {
   projectId: string;

@@ -1,7 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { ListRow } from '@Components/ListRow';
+import { useFormatInstant } from '@Hooks/useFormatInstant';
 import { STATUS_STYLES } from '@Screens/Instructions/Components/InstructionStatusChip';
-import { useFormatInstant } from '@Screens/Instructions/hooks/useFormatInstant';
 import type { IsoDateTime } from '@Types/dates';
 import type { Instruction } from '@Types/records';
 import { getInstructionStatus } from '@Utils/instructionStatus';

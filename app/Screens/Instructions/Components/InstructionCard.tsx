@@ -2,6 +2,7 @@ import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACING } from '@Constants/theme';
+import { useFormatInstant } from '@Hooks/useFormatInstant';
 import { createStyles } from '@Hooks/useTheme';
 import type { IsoDateTime } from '@Types/dates';
 import type { Instruction } from '@Types/records';
@@ -10,7 +11,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormatInstant } from '../hooks/useFormatInstant';
 import { useInstructionActions } from '../hooks/useInstructionActions';
 import { InstructionParties } from './InstructionParties';
 import { InstructionStatusChip } from './InstructionStatusChip';

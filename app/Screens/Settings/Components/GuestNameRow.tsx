@@ -1,13 +1,14 @@
 import { Dialog } from '@Components/Dialog';
 import { FormTextField } from '@Components/FormTextField';
 import { ListRow } from '@Components/ListRow';
+import { MAX_NAME_LENGTH } from '@Constants/fields';
 import { usePreference } from '@Stores/hooks/usePreference';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-const NAME_RULES = { maxLength: 80 };
+const NAME_RULES = { maxLength: MAX_NAME_LENGTH };
 
 export function GuestNameRow(): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { FormTextField } from '@Components/FormTextField';
-import { useNameForm } from '@Screens/Account/hooks/useNameForm';
+import { useNameForm } from '@Hooks/useNameForm';
 import { usePreference } from '@Stores/hooks/usePreference';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';

@@ -1,9 +1,9 @@
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { RADIUS, SPACING } from '@Constants/theme';
+import { useFormatInstant } from '@Hooks/useFormatInstant';
 import { useSyncIndicator } from '@Hooks/useSyncIndicator';
 import { useTheme } from '@Hooks/useTheme';
-import { useFormatInstant } from '@Screens/Instructions/hooks/useFormatInstant';
 import { useLastSyncedAt, useSyncSummary } from '@Stores/hooks/useSync';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { useDateFormatter } from '@Hooks/useDateFormatter';
-import { useFormatInstant } from '@Screens/Instructions/hooks/useFormatInstant';
+import { useFormatInstant } from '@Hooks/useFormatInstant';
 import type { Weather } from '@Types/records';
 import type { ChangeSummary } from '@Types/sync';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { FormNumberField } from '@Components/FormNumberField';
 import { IconButton } from '@Components/IconButton';
+import { MAX_HOURS_PER_DAY } from '@Constants/fields';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ interface AssigneeFieldsProps {
   onAdd: () => void;
 }
 
-const HOURS_RULES = { min: 0, max: 24, isRequired: true };
+const HOURS_RULES = { min: 0, max: MAX_HOURS_PER_DAY, isRequired: true };
 
 export function AssigneeFields({ form, onAdd }: AssigneeFieldsProps): ReactElement {
   const { control, assignments } = form;

@@ -1,3 +1,4 @@
+import { DEFAULT_HOURS_PER_DAY } from '@Constants/fields';
 import { type Assignee, useAssigneeSuggestions } from '@Stores/hooks/useAssigneeSuggestions';
 import { createId } from '@Utils/ids';
 import { normalizeText } from '@Utils/text';
@@ -5,8 +6,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type FormPickerProps, PickerPage } from './PickerPage';
-
-const DEFAULT_HOURS_PER_DAY = '8';
 
 function isSamePerson(left: Assignee, right: Assignee): boolean {
   if (left.memberId && right.memberId) return left.memberId === right.memberId;
@@ -24,7 +23,11 @@ export function AssigneePicker({ task, form, onClose }: FormPickerProps): ReactE
 
   function addAssignee(assignee: Assignee): void {
     if (isUnassigned(assignee)) {
-      const values = { ...assignee, recordId: createId(), hoursPerDay: DEFAULT_HOURS_PER_DAY };
+      const values = {
+        ...assignee,
+        recordId: createId(),
+        hoursPerDay: String(DEFAULT_HOURS_PER_DAY),
+      };
       assignments.append(values, { shouldFocus: false });
     }
     onClose();

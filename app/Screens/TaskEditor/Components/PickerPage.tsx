@@ -5,6 +5,7 @@ import { IconButton } from '@Components/IconButton';
 import { ListRow } from '@Components/ListRow';
 import type { Option } from '@Components/OptionSheet';
 import { SearchField } from '@Components/SearchField';
+import { MAX_NAME_LENGTH } from '@Constants/fields';
 import { SIZE, SPACING } from '@Constants/theme';
 import { useHardwareBack } from '@Hooks/useHardwareBack';
 import { createStyles, useTheme } from '@Hooks/useTheme';
@@ -47,7 +48,7 @@ interface PickerPageProps<Value> {
   onClose: () => void;
 }
 
-const NAME_RULES = { maxLength: 80 };
+const NAME_RULES = { maxLength: MAX_NAME_LENGTH };
 
 /** A searchable list that covers the form, which keeps its values and scroll position below it. */
 export function PickerPage<Value>(props: PickerPageProps<Value>): ReactElement {

@@ -1,8 +1,9 @@
-import { useDateFormatter } from '@Hooks/useDateFormatter';
-import { useToday } from '@Hooks/useToday';
 import type { IsoDateTime } from '@Types/dates';
 import { toLocalIsoDate } from '@Utils/dates';
 import { useTranslation } from 'react-i18next';
+
+import { useDateFormatter } from './useDateFormatter';
+import { useToday } from './useToday';
 
 /** Returns a formatter: "Today 08:05", "18 Jan 16:20", and with the year when it is another. */
 export function useFormatInstant(): (instant: IsoDateTime) => string {

@@ -1,10 +1,10 @@
 import type { FormTextField } from '@Components/FormTextField';
-import { useRequest } from '@Hooks/useRequest';
+import { MAX_NAME_LENGTH } from '@Constants/fields';
 import type { ComponentProps } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-const MAX_NAME_LENGTH = 80;
+import { useRequest } from './useRequest';
 
 interface NameForm {
   fieldProps: ComponentProps<typeof FormTextField<{ displayName: string }>>;

@@ -257,11 +257,12 @@ describe('project menu', () => {
     'Site settings',
     'Name and colour',
     'Duplicate',
+    'Leave site',
   ];
 
   test.each([
     ['editor', EDITOR_LABELS],
-    ['viewer', ['Daily reports', 'Instructions', 'Report', 'Site status', 'Members']],
+    ['viewer', ['Daily reports', 'Instructions', 'Report', 'Site status', 'Members', 'Leave site']],
   ])('has only the items for the role %s', async (role, expectedLabels) => {
     await renderSharedProject(role);
 

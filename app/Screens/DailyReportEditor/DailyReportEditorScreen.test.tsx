@@ -143,6 +143,21 @@ describe('the report editor', () => {
     expect(await app.readRecords('dailyReport')).toEqual([]);
   });
 
+  test('a report can be deleted on a site past the free limit', async () => {
+    const newestProject = buildProject({ createdAt: '2027-01-05T00:00:00.000Z' });
+    const olderProjects = [buildProject(), buildProject(), buildProject()];
+    const app = await openEditor([
+      newestProject,
+      ...olderProjects,
+      buildDailyReport(newestProject),
+    ]);
+
+    await pressControl('Delete report');
+    await pressControl('Delete');
+
+    expect(await app.readRecords('dailyReport')).toEqual([]);
+  });
+
   test('a viewer reads the report without edit controls', async () => {
     const user = buildUser();
     const sharedProject = buildProject({ ownerId: buildUser().id });
@@ -155,6 +170,7 @@ describe('the report editor', () => {
 
     expect(screen.getByText('25%')).toBeOnTheScreen();
     expect(screen.queryByLabelText(/Progress: |Save report|Add a task|Notes/)).toBeNull();
+    expect(screen.queryByText('Delete report')).toBeNull();
   });
 });
 

@@ -15,14 +15,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useReportActions } from '../hooks/useReportActions';
 import type { ReportProps } from '../types';
+import { DeleteReportRow } from './DeleteReportRow';
 import { ReportFrame } from './ReportFrame';
 import { ReportTaskList } from './ReportTaskList';
 
-export function ReadOnlyReport(props: ReportProps): ReactElement {
+/** On a site that only the plan makes read-only, the report can still be deleted. */
+export function ReadOnlyReport({
+  onFinish,
+  ...props
+}: ReportProps & { onFinish: () => void }): ReactElement {
   const { source, access, today } = props;
   const { report } = source;
   const { t } = useTranslation();
+  const { confirmDelete } = useReportActions(source, onFinish);
   return (
     <ReportFrame source={source} today={today}>
       {report ? (
@@ -36,13 +43,16 @@ export function ReadOnlyReport(props: ReportProps): ReactElement {
             </View>
           }
           footer={
-            report.notes ? (
-              <Section title={t('dailyReports.fields.notes')}>
-                <Card>
-                  <AppText selectable>{report.notes}</AppText>
-                </Card>
-              </Section>
-            ) : null
+            <View style={styles.footer}>
+              {report.notes !== '' && (
+                <Section title={t('dailyReports.fields.notes')}>
+                  <Card>
+                    <AppText selectable>{report.notes}</AppText>
+                  </Card>
+                </Section>
+              )}
+              {access.role !== 'viewer' && <DeleteReportRow onPress={confirmDelete} />}
+            </View>
           }
         />
       ) : (
@@ -80,6 +90,7 @@ function ConditionsCard({ report }: { report: DailyReport }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.gap, paddingBottom: 4 },
+  footer: { gap: 8 },
   empty: { flexGrow: 1 },
   conditions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.page },
   conditionTexts: { flex: 1 },

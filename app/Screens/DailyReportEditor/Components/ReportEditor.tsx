@@ -29,7 +29,9 @@ export function ReportEditor({ onFinish }: { onFinish: () => void }): ReactEleme
     );
   }
   const props = { source: query.data, access, today };
-  if (!access.canEdit) return <ReadOnlyReport key={query.data.reportId} {...props} />;
+  if (!access.canEdit) {
+    return <ReadOnlyReport key={query.data.reportId} {...props} onFinish={onFinish} />;
+  }
   return (
     <RainDayProvider data={query.data.data}>
       <ReportForm key={query.data.reportId} {...props} onFinish={onFinish} />

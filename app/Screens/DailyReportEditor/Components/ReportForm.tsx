@@ -7,7 +7,6 @@ import { findUnseenNotes, isDraftEmpty } from '@Stores/dailyReports/drafts';
 import type { ReportFormValues } from '@Types/dailyReports';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useRef, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +17,7 @@ import { useReportDraft } from '../hooks/useReportDraft';
 import type { ListItem } from '../listItems';
 import type { ReportProps } from '../types';
 import { ConditionFields } from './ConditionFields';
+import { DeleteReportRow } from './DeleteReportRow';
 import { NotesField } from './NotesField';
 import { RainDayEntry } from './RainDayEntry';
 import { ReportFrame } from './ReportFrame';
@@ -90,15 +90,7 @@ export function ReportForm({
           onPress={confirmDiscard}
         />
       )}
-      {source.report && (
-        <ListRow
-          icon={Trash}
-          tone="danger"
-          title={t('dailyReports.delete.action')}
-          trailing={null}
-          onPress={confirmDelete}
-        />
-      )}
+      {source.report && <DeleteReportRow onPress={confirmDelete} />}
     </View>
   );
 

@@ -5,7 +5,7 @@ import type { Timestamp } from '@Utils/timestamps';
 import type { Transaction } from './Database';
 import { selectJsonRows, selectStoredRecords, type StoredRecord } from './records';
 import { RECORD_TYPES } from './recordTables';
-import type { SqlConnection } from './SqlConnection';
+import type { SqlConnection, SqlValue } from './SqlConnection';
 
 export interface RecordKey {
   type: RecordType;
@@ -25,11 +25,14 @@ export interface StoredQueueEntry extends QueueEntry {
 
 export type PendingRecord = StoredQueueEntry & StoredRecord;
 
-const KEY_LIST_CONDITION =
-  '(record_type, record_id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))';
+const KEY_LIST_CONDITION = 'record_type = ? AND record_id IN (SELECT value FROM json_each(?))';
 
-function serializeKeys(keys: readonly RecordKey[]): string {
-  return JSON.stringify(keys.map(({ type, id }) => [type, id]));
+/** Returns the parameters of `KEY_LIST_CONDITION`, once for each record type in `keys`. */
+function serializeKeys(keys: readonly RecordKey[]): SqlValue[][] {
+  return [...groupBy(keys, ({ type }) => type)].map(([type, typeKeys]) => [
+    type,
+    JSON.stringify(typeKeys.map(({ id }) => id)),
+  ]);
 }
 
 /** Adds `entries` to the queue. A field that is already pending keeps its base timestamp. */
@@ -54,9 +57,24 @@ export async function deleteQueueEntries(
   sql: SqlConnection,
   keys: readonly RecordKey[],
 ): Promise<void> {
-  await sql.runAsync(`DELETE FROM pending_changes WHERE ${KEY_LIST_CONDITION}`, [
-    serializeKeys(keys),
-  ]);
+  for (const params of serializeKeys(keys)) {
+    await sql.runAsync(`DELETE FROM pending_changes WHERE ${KEY_LIST_CONDITION}`, params);
+  }
+}
+
+/** Deletes those of `entries` whose record has not been edited since they were read. */
+export async function deleteUnchangedQueueEntries(
+  sql: SqlConnection,
+  entries: readonly StoredQueueEntry[],
+): Promise<void> {
+  for (const [revision, keys] of groupBy(entries, ({ localRevision }) => localRevision)) {
+    for (const params of serializeKeys(keys)) {
+      await sql.runAsync(
+        `DELETE FROM pending_changes WHERE ${KEY_LIST_CONDITION} AND local_revision = ?`,
+        [...params, revision],
+      );
+    }
+  }
 }
 
 /** Returns the keys of all queued records, parents first. */
@@ -67,17 +85,18 @@ export async function selectQueueKeys(sql: SqlConnection): Promise<RecordKey[]> 
   return RECORD_TYPES.flatMap((type) => keysByType.get(type) ?? []);
 }
 
-export function selectQueueEntries(
+export async function selectQueueEntries(
   sql: SqlConnection,
   keys: readonly RecordKey[],
 ): Promise<StoredQueueEntry[]> {
-  return selectJsonRows(
-    sql,
-    `json_object('type', record_type, 'id', record_id, 'projectId', project_id,
-       'baseTimestamps', json(base_timestamps), 'localRevision', local_revision)`,
-    `pending_changes WHERE ${KEY_LIST_CONDITION}`,
-    [serializeKeys(keys)],
-  );
+  const expression = `json_object('type', record_type, 'id', record_id, 'projectId', project_id,
+    'baseTimestamps', json(base_timestamps), 'localRevision', local_revision)`;
+  const source = `pending_changes WHERE ${KEY_LIST_CONDITION}`;
+  const entries: StoredQueueEntry[][] = [];
+  for (const params of serializeKeys(keys)) {
+    entries.push(await selectJsonRows(sql, expression, source, params));
+  }
+  return entries.flat();
 }
 
 /** Returns the queued records among `keys`. Record types keep the order that they have in `keys`. */
@@ -95,7 +114,7 @@ export async function selectPendingRecords(
     );
     for (const entry of entries) {
       const stored = storedRecords.get(entry.id);
-      if (stored) pendingRecords.push({ ...entry, ...stored });
+      if (stored) pendingRecords.push(Object.assign(entry, stored));
     }
   }
   return pendingRecords;

@@ -1,16 +1,18 @@
 // Records cross into SQLite as one JSON text per statement: one native call for any row count.
 import type { TypedRecord } from '@Types/changes';
 import type { RecordMap, RecordType } from '@Types/records';
-import { getProjectId } from '@Utils/records';
-import type { Timestamp } from '@Utils/timestamps';
+import { getFieldValue, getProjectId } from '@Utils/records';
 
 import type { Transaction } from './Database';
+import {
+  type FieldTimestamps,
+  type PackedTimestamps,
+  packTimestamps,
+  unpackTimestamps,
+} from './packedTimestamps';
 import { type FieldDefinition, getFieldDefinitions, RECORD_TABLES } from './recordTables';
 import { invalidateScheduleCache } from './scheduleCache';
 import type { SqlConnection, SqlValue } from './SqlConnection';
-
-/** A field that was never written has no entry. */
-export type FieldTimestamps = Partial<Record<string, Timestamp>>;
 
 export interface StoredRecord<Type extends RecordType = RecordType> {
   record: RecordMap[Type];
@@ -21,6 +23,10 @@ const ID_LIST_CONDITION = 'id IN (SELECT value FROM json_each(?))';
 
 function toColumnName(field: string): string {
   return `"${field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)}"`;
+}
+
+function listFieldsWithoutId(type: RecordType): string[] {
+  return Object.keys(getFieldDefinitions(type)).filter((field) => field !== 'id');
 }
 
 function buildValueExpression(field: string, { encoding }: FieldDefinition): string {
@@ -69,18 +75,20 @@ export function selectProjectRecords<Type extends Exclude<RecordType, 'project'>
   return selectRecords(sql, type, 'project_id = ?', [projectId]);
 }
 
-function selectStoredRows<Type extends RecordType>(
+async function selectStoredRows<Type extends RecordType>(
   sql: SqlConnection,
   type: Type,
   condition: string,
   params: SqlValue[],
 ): Promise<StoredRecord<Type>[]> {
-  return selectJsonRows(
+  const rows = await selectJsonRows<[RecordMap[Type], PackedTimestamps]>(
     sql,
-    `json_object('record', ${buildRecordExpression(type)}, 'timestamps', json(field_timestamps))`,
+    `json_array(${buildRecordExpression(type)}, json(field_timestamps))`,
     `${RECORD_TABLES[type].name} WHERE ${condition}`,
     params,
   );
+  const fields = listFieldsWithoutId(type);
+  return rows.map(([record, packed]) => ({ record, timestamps: unpackTimestamps(packed, fields) }));
 }
 
 /** Returns the records with `ids`, deleted ones included, by id. */
@@ -109,15 +117,19 @@ export async function writeStoredRecords<Type extends RecordType>(
   type: Type,
   storedRecords: readonly StoredRecord<Type>[],
 ): Promise<void> {
-  const fields = Object.keys(getFieldDefinitions(type));
-  const columns = fields.map(toColumnName).join(', ');
-  const values = fields.map((field) => `value ->> '$.record.${field}'`).join(', ');
-  // Without MATERIALIZED, SQLite serializes each record again for every column.
+  const fields = listFieldsWithoutId(type);
+  const columns = ['id', 'field_timestamps', ...fields.map(toColumnName)];
+  const rows = storedRecords.map(({ record, timestamps }) => {
+    const row: unknown[] = [record.id, packTimestamps(timestamps, fields)];
+    for (const field of fields) row.push(getFieldValue(record, field));
+    return row;
+  });
+  // Without MATERIALIZED, SQLite serializes each row again for every column.
   await transaction.sql.runAsync(
     `WITH input AS MATERIALIZED (SELECT value FROM json_each(?))
-     INSERT OR REPLACE INTO ${RECORD_TABLES[type].name} (${columns}, field_timestamps)
-     SELECT ${values}, value ->> '$.timestamps' FROM input`,
-    [JSON.stringify(storedRecords)],
+     INSERT OR REPLACE INTO ${RECORD_TABLES[type].name} (${columns.join(', ')})
+     SELECT ${columns.map((_, index) => `value ->> '$[${index}]'`).join(', ')} FROM input`,
+    [JSON.stringify(rows)],
   );
   await registerWrite(
     transaction,

@@ -2,12 +2,12 @@ import type { PushResult } from '@Api/types';
 import type { Transaction } from '@Database/Database';
 import {
   deleteQueueEntries,
+  deleteUnchangedQueueEntries,
   enqueueEntries,
   type PendingRecord,
   type QueueEntry,
   type RecordKey,
   selectPendingRecords,
-  selectQueueEntries,
 } from '@Database/pendingQueue';
 import { insertRejectedChanges } from '@Database/rejectedChanges';
 import type { RejectionReason } from '@Types/sync';
@@ -60,16 +60,17 @@ async function clearPushedFields(
   outcomes: readonly PushOutcome[],
 ): Promise<void> {
   const { sql } = transaction;
-  const keys = outcomes.map(({ pushed }) => pushed);
+  const pushedRecords = outcomes.map(({ pushed }) => pushed);
+  await deleteUnchangedQueueEntries(sql, pushedRecords);
+  const editedRecords = await selectPendingRecords(sql, pushedRecords);
+  if (editedRecords.length === 0) return;
+
   const outcomesByKey = new Map(outcomes.map((outcome) => [formatKey(outcome.pushed), outcome]));
-  const editedEntries = (await selectQueueEntries(sql, keys)).filter(
-    (entry) => entry.localRevision !== outcomesByKey.get(formatKey(entry))?.pushed.localRevision,
-  );
-  const remainingEntries = (await selectPendingRecords(sql, editedEntries)).flatMap((edited) => {
+  const remainingEntries = editedRecords.flatMap((edited) => {
     const outcome = outcomesByKey.get(formatKey(edited));
     return outcome ? buildRemainingEntry(edited, outcome) : [];
   });
-  await deleteQueueEntries(sql, keys);
+  await deleteQueueEntries(sql, editedRecords);
   await enqueueEntries(transaction, remainingEntries);
 }
 

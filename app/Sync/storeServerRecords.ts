@@ -1,12 +1,8 @@
 import type { SyncRecord } from '@Api/types';
 import type { Transaction } from '@Database/Database';
+import type { FieldTimestamps } from '@Database/packedTimestamps';
 import { selectQueueEntries } from '@Database/pendingQueue';
-import {
-  type FieldTimestamps,
-  selectStoredRecords,
-  type StoredRecord,
-  writeStoredRecords,
-} from '@Database/records';
+import { selectStoredRecords, type StoredRecord, writeStoredRecords } from '@Database/records';
 import { listSyncedFields, RECORD_TYPES } from '@Database/recordTables';
 import { groupBy, indexById } from '@Utils/collections';
 import { getFieldValue } from '@Utils/records';

@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
 
-import { parseScheduleFile } from '@Import/index';
+import { openScheduleFile, parseScheduleFile } from '@Import/index';
 import { zipSync } from 'fflate';
 
 import { buildProjectXml } from './fixtures';
-import { getFailure, parseLines, parseText } from './parsing';
+import { buildWorkbookWithRows, getFailure, parseLines, parseText } from './parsing';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -25,6 +25,17 @@ test('a workbook is refused by its declared unpacked size', () => {
   const unpackedSizeOffset = archive.indexOf('PK\x01\x02') + 24;
   archive.writeUInt32LE(100 * MEGABYTE + 1, unpackedSizeOffset);
   expect(getFailureCode('plan.xlsx', archive)).toBe('unpackedTooLarge');
+});
+
+test('a sheet of 200,000 filled rows is refused before it is parsed', () => {
+  const bytes = buildWorkbookWithRows('<row><c><v>1</v></c></row>'.repeat(200_000));
+  const steps = openScheduleFile({ fileName: 'plan.xlsx', bytes });
+  expect(getFailure(() => steps.next()).code).toBe('taskLimit');
+});
+
+test('rows that are only formatted do not count towards the limit', () => {
+  const bytes = buildWorkbookWithRows('<row><c s="0"/></row>'.repeat(200_000));
+  expect(parseScheduleFile({ fileName: 'plan.xlsx', bytes }).tasks).toHaveLength(1);
 });
 
 test.each([

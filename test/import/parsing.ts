@@ -2,6 +2,7 @@ import { utils, write } from '@e965/xlsx';
 import { ImportError } from '@Import/ImportError';
 import { parseScheduleFile } from '@Import/index';
 import { computeSchedule } from '@Scheduling/index';
+import { unzipSync, zipSync } from 'fflate';
 
 export function parseText(text: string, options = {}) {
   return parseScheduleFile({ fileName: 'plan', bytes: new TextEncoder().encode(text), ...options });
@@ -48,4 +49,15 @@ export function getFailure(operation: () => unknown) {
     throw error;
   }
   throw new Error('The import did not fail.');
+}
+
+/** Returns a workbook of one task, followed by the `<row>` elements of `rowMarkup`. */
+export function buildWorkbookWithRows(rowMarkup: string) {
+  const parts = unzipSync(buildWorkbook({ Plan: [['Name'], ['Formwork']] }));
+  const sheetPath = 'xl/worksheets/sheet1.xml';
+  const sheet = Buffer.from(parts[sheetPath])
+    .toString()
+    .replace(/<dimension .*?>/, '')
+    .replace('</sheetData>', `${rowMarkup}</sheetData>`);
+  return zipSync({ ...parts, [sheetPath]: Buffer.from(sheet) }, { level: 1 });
 }

@@ -47,6 +47,8 @@ export function readDelimitedText(fileText: string): Sheet {
   Papa.parse<string[]>(removeSpaceBeforeQuotes(text, delimiter), {
     delimiter,
     newline: '\n',
+    // Fast mode splits the whole text into lines before the first step can refuse it.
+    fastMode: false,
     step: ({ data: cells, errors }) => {
       rowNumber++;
       if (errors.length > 0) throw new ImportError('unbalancedQuote', { rowNumber });

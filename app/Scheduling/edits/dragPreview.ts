@@ -2,7 +2,7 @@ import type { ScheduleInput } from '@Types/schedule';
 
 import { UNBOUNDED } from '../graph';
 import { getPositions } from '../memoization';
-import { aggregateSummaries } from '../outline';
+import { aggregateSummaries, NO_PARENT, type Outline } from '../outline';
 import type { Positions } from '../positions';
 import type { ScheduleRow } from '../schedule';
 import { type ClampedDrag, createDragClamp, type DragMode } from './drag';
@@ -40,6 +40,29 @@ export function computeDragBounds(
   return graph.runForwardPass(movableNodes, nodeValues).subarray(0, rowCount);
 }
 
+/** Returns `leafRows` and all their ancestors, in outline order. */
+function listWithAncestors({ parentRows }: Outline, leafRows: readonly number[]): Int32Array {
+  const rows = new Set(leafRows);
+  for (const row of rows) if (parentRows[row] !== NO_PARENT) rows.add(parentRows[row]);
+  return Int32Array.from(rows).sort();
+}
+
+/** Returns positions in which each summary spans only its leaves outside `movableRows`. */
+function computeFixedSpans(
+  { network, startIndexes, endIndexes }: Positions,
+  movableRows: Int32Array,
+): { fixedStarts: Int32Array; fixedEnds: Int32Array } {
+  const fixedStarts = startIndexes.slice();
+  const fixedEnds = endIndexes.slice();
+  for (const row of movableRows) {
+    fixedStarts[row] = UNBOUNDED;
+    fixedEnds[row] = -UNBOUNDED;
+  }
+  aggregateSummaries(network.outline, fixedStarts, Math.min);
+  aggregateSummaries(network.outline, fixedEnds, Math.max);
+  return { fixedStarts, fixedEnds };
+}
+
 /** Prepares a drag once. The result gives the positions that `dragTask` would commit. */
 export function createDragPreview(
   input: ScheduleInput,
@@ -51,31 +74,40 @@ export function createDragPreview(
   const clampDrag = createDragClamp(input, draggedRow, mode);
   const positions = getPositions(input);
   const { network, startIndexes: initialStarts, endIndexes: initialEnds } = positions;
-  const { outline, rowCount } = network;
+  const { outline } = network;
   const dragBounds = computeDragBounds(positions, draggedLeaves, mode);
   const successorRows = [...dragBounds.keys()].filter(
     (row) => dragBounds[row] !== -UNBOUNDED && outline.descendantCounts[row] === 0,
   );
+  const movableRows = listWithAncestors(
+    outline,
+    successorRows.concat(draggedLeaves.map(({ rowIndex }) => rowIndex)),
+  );
+  const { fixedStarts, fixedEnds } = computeFixedSpans(positions, movableRows);
 
   return (requestedDays) => {
     const { deltaDays, blockingTaskId } = clampDrag(requestedDays);
-    const startIndexes = initialStarts.slice();
-    const endIndexes = initialEnds.slice();
+    const startIndexes = fixedStarts.slice();
+    const endIndexes = fixedEnds.slice();
     for (const row of successorRows) {
-      const shiftDays = dragBounds[row] + deltaDays - startIndexes[row];
-      if (shiftDays <= 0) continue;
-      startIndexes[row] += shiftDays;
-      endIndexes[row] += shiftDays;
+      const shiftDays = Math.max(dragBounds[row] + deltaDays - initialStarts[row], 0);
+      startIndexes[row] = initialStarts[row] + shiftDays;
+      endIndexes[row] = initialEnds[row] + shiftDays;
     }
     for (const { rowIndex, startIndex, endIndex } of draggedLeaves) {
-      if (mode !== 'resizeEnd') startIndexes[rowIndex] = startIndex + deltaDays;
-      if (mode !== 'resizeStart') endIndexes[rowIndex] = endIndex + deltaDays;
+      startIndexes[rowIndex] = mode === 'resizeEnd' ? startIndex : startIndex + deltaDays;
+      endIndexes[rowIndex] = mode === 'resizeStart' ? endIndex : endIndex + deltaDays;
     }
-    aggregateSummaries(outline, startIndexes, Math.min);
-    aggregateSummaries(outline, endIndexes, Math.max);
+    for (let index = movableRows.length - 1; index > 0; index--) {
+      const row = movableRows[index];
+      const parentRow = outline.parentRows[row];
+      if (parentRow === NO_PARENT) continue;
+      startIndexes[parentRow] = Math.min(startIndexes[parentRow], startIndexes[row]);
+      endIndexes[parentRow] = Math.max(endIndexes[parentRow], endIndexes[row]);
+    }
 
     const movedRows: MovedRow[] = [];
-    for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+    for (const rowIndex of movableRows) {
       const startIndex = startIndexes[rowIndex];
       const endIndex = endIndexes[rowIndex];
       if (startIndex === initialStarts[rowIndex] && endIndex === initialEnds[rowIndex]) continue;

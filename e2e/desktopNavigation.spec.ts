@@ -108,3 +108,14 @@ test('the keyboard moves a progress slider', TAG, async ({ page, phonePage, serv
 
   await expect(page.getByText('70%', { exact: true })).toBeVisible();
 });
+
+test('Enter picks a typed date', TAG, async ({ page }) => {
+  await launchDesktop(page, '/new-site');
+  await page.getByRole('button', { name: /Start date/ }).press('Enter');
+
+  await page.locator('input:focus').fill('2027-03-01');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByText('Mon 1 Mar 2027')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -1,5 +1,6 @@
 import { RADIUS, SIZE, SPACING } from '@Constants/theme';
 import { useTheme } from '@Hooks/useTheme';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -35,15 +36,16 @@ export function Chip({ label, onPress, isSelected, icon: Icon }: ChipProps): Rea
   );
 }
 
-/** A row of chips that scrolls from edge to edge of the screen. */
+/** A row of chips that scrolls from edge to edge of a phone. In a wide window it wraps, for a mouse. */
 export function ChipRow({ children }: PropsWithChildren): ReactElement {
+  const { isWide } = useWindowLayout();
   return (
     <ScrollView
-      horizontal
+      horizontal={!isWide}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
+      style={[styles.row, isWide && styles.wideRow]}
+      contentContainerStyle={[styles.rowContent, isWide && styles.wideRowContent]}
     >
       {children}
     </ScrollView>
@@ -69,5 +71,7 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0 },
-  rowContent: { gap: 8, paddingHorizontal: SPACING.page },
+  rowContent: { columnGap: 8, paddingHorizontal: SPACING.page },
+  wideRow: { maxHeight: SIZE.touchTarget * 3.5 },
+  wideRowContent: { flexDirection: 'row', flexWrap: 'wrap' },
 });

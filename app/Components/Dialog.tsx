@@ -1,5 +1,6 @@
 import { RADIUS, SPACING } from '@Constants/theme';
 import { createStyles } from '@Hooks/useTheme';
+import { useUnloadGuard } from '@Hooks/useUnloadGuard';
 import { type PropsWithChildren, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
@@ -34,10 +35,12 @@ export function Dialog(props: DialogProps): ReactElement {
     marginTop: insets.top + SPACING.gap,
     marginBottom: insets.bottom + SPACING.gap,
   };
+  const isForm = Boolean(children);
+  useUnloadGuard(isForm);
 
   /** Enter then answers a question with yes. A destructive one starts on Cancel. */
   function focusConfirmButton(): void {
-    if (!children && !props.isDestructive) confirmButtonRef.current?.focus();
+    if (!isForm && !props.isDestructive) confirmButtonRef.current?.focus();
   }
 
   return (

@@ -53,7 +53,8 @@ export function Screen(props: ScreenProps): ReactElement {
   const pane = useContext(PaneContext);
   const styles = useStyles();
   const isCard = isWide && !isFullWidth && pane === null;
-  const heightStyle = isCard && card !== 'list' ? styles.contentHeight : styles.fullHeight;
+  const hasContentHeight = isCard && card !== 'list';
+  const heightStyle = hasContentHeight ? styles.contentHeight : styles.fullHeight;
   return (
     <SafeAreaView style={[styles.screen, isCard && styles.cardBackdrop]}>
       <View
@@ -88,7 +89,12 @@ export function Screen(props: ScreenProps): ReactElement {
           <SubmitContext value={isWide ? onSubmit : undefined}>{children}</SubmitContext>
         </View>
         {footer ? (
-          <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.footer}>
+          <KeyboardStickyView
+            // A footer that is not at the bottom would rise over the fields.
+            enabled={!hasContentHeight}
+            offset={{ opened: insets.bottom }}
+            style={styles.footer}
+          >
             <View
               style={[styles.footerContent, isWide && pane !== 'list' && styles.wideFooterContent]}
             >

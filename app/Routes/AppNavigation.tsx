@@ -14,7 +14,6 @@ import { useWindowTitle } from './useWindowTitle';
 export function AppNavigation(): ReactElement {
   const { linking, lockOrientation, reportError } = useServices();
   const { colors, isDark } = useTheme();
-  const getWindowTitle = useWindowTitle();
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -24,6 +23,7 @@ export function AppNavigation(): ReactElement {
     [colors, isDark],
   );
   usePlanExpiry();
+  useWindowTitle();
 
   function updateOrientation(): void {
     const isGantt = navigationRef.getCurrentRoute()?.name === 'Gantt';
@@ -35,7 +35,7 @@ export function AppNavigation(): ReactElement {
       ref={navigationRef}
       linking={linking}
       theme={navigationTheme}
-      documentTitle={{ formatter: (_options, route) => getWindowTitle(route) }}
+      documentTitle={{ enabled: false }}
       onReady={updateOrientation}
       onStateChange={updateOrientation}
     >

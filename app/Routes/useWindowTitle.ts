@@ -1,8 +1,11 @@
+import { useServices } from '@Contexts/RuntimeContext';
 import { useWorkspace } from '@Contexts/WorkspaceContext';
 import type { Route } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { navigationRef } from './navigationRef';
 import type { RouteName } from './types';
 
 /** A screen without a key is titled by its site alone. */
@@ -39,14 +42,32 @@ const TITLE_KEYS = {
   NotFound: 'navigation.missingPage.title',
 } as const satisfies Record<RouteName, ParseKeys | null>;
 
-/** Returns a function that gives the title of a PC window: screen, site and app. */
-export function useWindowTitle(): (route: Route<string> | undefined) => string {
+/** Keeps the title of a PC window on the current screen, its site and the app's name. */
+export function useWindowTitle(): void {
   const { t } = useTranslation();
+  const { setWindowTitle } = useServices();
   const { store } = useWorkspace();
-  return (route) => {
-    const key = route && TITLE_KEYS[route.name as RouteName];
-    const { projectId = '' }: { projectId?: string } = route?.params ?? {};
-    const projectName = store.getState().projects.get(projectId)?.name;
-    return [key && t(key), projectName, t('settings.about.appName')].filter(Boolean).join(' · ');
-  };
+
+  useEffect(() => {
+    if (!setWindowTitle) return undefined;
+    const updateTitle = (): void => {
+      const route: Route<string> | undefined = navigationRef.isReady()
+        ? navigationRef.getCurrentRoute()
+        : undefined;
+      const key = route && TITLE_KEYS[route.name as RouteName];
+      const { projectId = '' }: { projectId?: string } = route?.params ?? {};
+      const projectName = store.getState().projects.get(projectId)?.name;
+      const parts = [key && t(key), projectName, t('settings.about.appName')];
+      setWindowTitle(parts.filter(Boolean).join(' · '));
+    };
+    updateTitle();
+    const subscriptions = [
+      navigationRef.addListener('ready', updateTitle),
+      navigationRef.addListener('state', updateTitle),
+      store.subscribe((state, previousState) => {
+        if (state.projects !== previousState.projects) updateTitle();
+      }),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [setWindowTitle, store, t]);
 }

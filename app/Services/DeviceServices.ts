@@ -40,6 +40,7 @@ export interface DeviceServices {
   linking?: LinkingOptions<ReactNavigation.RootParamList>;
   /** Sets the address bar to the first screen, so that a restart does not reopen a crashed one. */
   resetUrl?: () => void;
+  setWindowTitle?: (title: string) => void;
   /** Asks before the window closes or reloads, until the returned function is called. */
   preventUnload?: () => () => void;
   lockOrientation: (orientation: Orientation) => Promise<void>;

@@ -33,6 +33,11 @@ body {
   box-shadow: inset 0 0 0 4px var(--background);
 }
 
+/* The date dialog shows its own month. */
+::-webkit-calendar-picker-indicator {
+  display: none;
+}
+
 .splash {
   display: grid;
   gap: 24px;

@@ -25,6 +25,9 @@ export function createDesktopServices(
     DatePicker: DesktopDatePicker,
     linking,
     resetUrl: () => history.replaceState(null, '', '/'),
+    setWindowTitle: (title) => {
+      document.title = title;
+    },
     preventUnload,
     // A PC window has no orientation and no vibration motor.
     lockOrientation: async () => undefined,

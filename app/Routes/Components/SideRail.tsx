@@ -68,7 +68,12 @@ function SideRail({ state }: SideRailProps): ReactElement {
 const useStyles = createStyles(({ colors }) => ({
   layout: { flex: 1, flexDirection: 'row' },
   screens: { flex: 1 },
-  rail: { width: SIDE_RAIL_WIDTH, backgroundColor: colors.tabBar },
+  rail: {
+    width: SIDE_RAIL_WIDTH,
+    borderRightWidth: 1,
+    borderRightColor: `${colors.tabBarText}1F`,
+    backgroundColor: colors.tabBar,
+  },
   content: { alignItems: 'center', paddingBottom: SPACING.page },
   mark: { width: 80, height: 80, marginVertical: 2 },
   tabs: { alignSelf: 'stretch', gap: 6, marginTop: 24, paddingHorizontal: 8 },

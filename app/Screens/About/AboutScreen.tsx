@@ -24,7 +24,7 @@ export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Screen title={t('settings.about.title')}>
+    <Screen card="form" title={t('settings.about.title')}>
       <FormScrollView>
         <View style={styles.identity}>
           <Image aria-hidden source={require('../../../assets/icon.png')} style={styles.icon} />

@@ -58,7 +58,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
   }
 
   return (
-    <Screen title={t('account.title')}>
+    <Screen card="form" title={t('account.title')}>
       <FormScrollView>
         <ProfileCard user={user} />
         {syncIndicator.state === 'sessionExpired' && (

@@ -41,6 +41,7 @@ export function DuplicateProjectScreen(): ReactElement {
 
   return (
     <Screen
+      card="form"
       title={t('sites.duplicate.title')}
       subtitle={project.name}
       footer={

@@ -38,6 +38,8 @@ export function EditProjectScreen({ navigation }: ScreenProps<'EditProject'>): R
 
   return (
     <Screen
+      card="form"
+      onSubmit={isSubmitting ? undefined : submitForm}
       title={t('sites.edit.title')}
       subtitle={project.name}
       footer={

@@ -46,6 +46,7 @@ function ImportFlow({ target }: { target?: AppendTarget }): ReactElement {
   }
   return (
     <Screen
+      card="form"
       title={t('fileImport.title')}
       subtitle={state.fileName ?? target?.data.project.name}
       footer={<SourceButtons actions={actions} />}

@@ -32,7 +32,12 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
     <Button label={t('members.invite.title')} onPress={() => setIsInviting(true)} />
   );
   return (
-    <Screen title={t('sites.menu.members')} subtitle={project.name} footer={isOwner && mainButton}>
+    <Screen
+      card="form"
+      title={t('sites.menu.members')}
+      subtitle={project.name}
+      footer={isOwner && mainButton}
+    >
       <FormScrollView>
         {failure === 'offline' && <Banner icon={CloudOff} message={t('members.offline')} />}
         {isOwner && memberships.length <= 1 ? (

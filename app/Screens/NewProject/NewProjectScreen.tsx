@@ -26,6 +26,8 @@ export function NewProjectScreen({ navigation }: ScreenProps<'NewProject'>): Rea
 
   return (
     <Screen
+      card="form"
+      onSubmit={formState.isSubmitting ? undefined : submitForm}
       title={t('sites.new.title')}
       actions={
         <Button

@@ -1,5 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { Banner } from '@Components/Banner';
+import { Columns } from '@Components/Columns';
 import { FormScrollView } from '@Components/FormScrollView';
 import { Screen } from '@Components/Screen';
 import type { ScreenProps } from '@Routes/types';
@@ -24,14 +25,20 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>): ReactElement {
   // On a PC the parameter comes from the address bar.
   const reason = PLAN_REASONS.find((knownReason) => knownReason === route.params?.reason);
   return (
-    <Screen title={t('account.plan.title')} footer={<BillingActions isPaid={isPaid} />}>
+    <Screen
+      card="columns"
+      title={t('account.plan.title')}
+      footer={<BillingActions isPaid={isPaid} />}
+    >
       <FormScrollView>
         {reason && !isPaid && (
           <Banner icon={Lock} tone="warning" message={t(`plan.reasons.${reason}`, FREE_LIMITS)} />
         )}
         {failure === 'offline' && <Banner icon={CloudOff} message={t('plan.offline')} />}
-        <TierCard isPaid={isPaid} />
-        <ComparisonTable reason={isPaid ? undefined : reason} />
+        <Columns>
+          <TierCard isPaid={isPaid} />
+          <ComparisonTable reason={isPaid ? undefined : reason} />
+        </Columns>
         <AppText variant="caption" tone="secondaryText">
           {t('plan.footnote')}
         </AppText>

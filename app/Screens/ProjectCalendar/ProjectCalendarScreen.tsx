@@ -32,6 +32,7 @@ export function ProjectCalendarScreen(): ReactElement {
   const [editedDate, setEditedDate] = useState<IsoDate | null>(null);
   return (
     <Screen
+      card="form"
       title={t('projectSettings.calendar.title')}
       subtitle={project.name}
       footer={

@@ -1,3 +1,4 @@
+import { Columns } from '@Components/Columns';
 import { FormScrollView } from '@Components/FormScrollView';
 import { QueryView } from '@Components/QueryView';
 import { ReadOnlyBanner } from '@Components/ReadOnlyBanner';
@@ -20,17 +21,23 @@ export function ProjectSettingsScreen(): ReactElement {
   const query = useProjectData(project.id);
   const { canEdit } = access;
   return (
-    <Screen title={t('projectSettings.title')} subtitle={project.name}>
+    <Screen card="columns" title={t('projectSettings.title')} subtitle={project.name}>
       <QueryView query={query}>
         {(data) => (
           <FormScrollView>
             <ReadOnlyBanner access={access} />
-            <ProjectLinks data={data} canEdit={canEdit} />
-            <FeatureSection project={project} canEdit={canEdit} />
-            {project.featureToggles.dailyReports && (
-              <RequiredFieldSection project={project} canEdit={canEdit} />
-            )}
-            <LocationSection project={project} canEdit={canEdit} />
+            <Columns>
+              <>
+                <ProjectLinks data={data} canEdit={canEdit} />
+                <FeatureSection project={project} canEdit={canEdit} />
+              </>
+              <>
+                {project.featureToggles.dailyReports && (
+                  <RequiredFieldSection project={project} canEdit={canEdit} />
+                )}
+                <LocationSection project={project} canEdit={canEdit} />
+              </>
+            </Columns>
           </FormScrollView>
         )}
       </QueryView>

@@ -21,6 +21,7 @@ export function ProjectTodosScreen(): ReactElement {
   const query = useTodoItems();
   return (
     <Screen
+      isFullWidth
       title={t('common.features.todos')}
       subtitle={project.name}
       actions={access.canEdit && <NewMemoButton projectId={project.id} />}

@@ -1,3 +1,4 @@
+import { Columns } from '@Components/Columns';
 import { IconTile } from '@Components/IconTile';
 import { ListRow } from '@Components/ListRow';
 import { PRESET_ICONS } from '@Components/presetIcons';
@@ -28,33 +29,39 @@ export function SettingsScreen(): ReactElement {
   return (
     <TabScreen title={t('navigation.tabs.Settings')} caption={t('settings.about.appName')}>
       <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-        <AccountCard />
-        <AccountRows />
-        <Section title={t('settings.app')}>
-          <RowGroup>
-            <LanguageRow />
-            <ThemeRow />
-            <ListRow
-              icon={Info}
-              title={t('settings.about.title')}
-              onPress={() => navigation.navigate('About')}
-            />
-          </RowGroup>
-        </Section>
-        {projects.length > 0 && (
-          <Section title={t('projectSettings.title')}>
-            <RowGroup>
-              {projects.map(({ id, name, color, industryPreset }) => (
+        <Columns gap={SPACING.gap}>
+          <>
+            <AccountCard />
+            <AccountRows />
+          </>
+          <>
+            <Section title={t('settings.app')}>
+              <RowGroup>
+                <LanguageRow />
+                <ThemeRow />
                 <ListRow
-                  key={id}
-                  title={name}
-                  leading={<IconTile icon={PRESET_ICONS[industryPreset]} color={color} />}
-                  onPress={() => navigation.navigate('ProjectSettings', { projectId: id })}
+                  icon={Info}
+                  title={t('settings.about.title')}
+                  onPress={() => navigation.navigate('About')}
                 />
-              ))}
-            </RowGroup>
-          </Section>
-        )}
+              </RowGroup>
+            </Section>
+            {projects.length > 0 && (
+              <Section title={t('projectSettings.title')}>
+                <RowGroup>
+                  {projects.map(({ id, name, color, industryPreset }) => (
+                    <ListRow
+                      key={id}
+                      title={name}
+                      leading={<IconTile icon={PRESET_ICONS[industryPreset]} color={color} />}
+                      onPress={() => navigation.navigate('ProjectSettings', { projectId: id })}
+                    />
+                  ))}
+                </RowGroup>
+              </Section>
+            )}
+          </>
+        </Columns>
       </ScrollView>
     </TabScreen>
   );
@@ -62,7 +69,7 @@ export function SettingsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: {
-    maxWidth: SIZE.contentMaxWidth,
+    maxWidth: 2 * SIZE.contentMaxWidth,
     gap: SPACING.gap,
     paddingHorizontal: SPACING.page,
     paddingTop: 6,

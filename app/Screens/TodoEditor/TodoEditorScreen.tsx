@@ -34,7 +34,7 @@ function StoredItemEditor({ type, itemId }: StoredItemEditorProps): ReactElement
     return <TodoForm item={item} initialValues={{ type, projectId, text, dueDate }} />;
   }
   return (
-    <Screen title={t(`todos.${type}.title`)}>
+    <Screen card="form" title={t(`todos.${type}.title`)}>
       <QueryView query={query}>
         {() => (
           <EmptyState

@@ -12,7 +12,7 @@ export function SignInPrompt({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Screen title={title}>
+    <Screen card="form" title={title}>
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyState
           icon={HardDrive}

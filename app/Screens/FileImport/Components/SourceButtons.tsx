@@ -1,4 +1,5 @@
 import { Button } from '@Components/Button';
+import { ButtonGroup } from '@Components/ButtonGroup';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
@@ -9,7 +10,7 @@ import type { SourceActions } from '../hooks/useImportSource';
 export function SourceButtons({ actions }: { actions: SourceActions }): ReactElement {
   const { t } = useTranslation();
   return (
-    <>
+    <ButtonGroup isMainActionFirst>
       <Button icon={FolderOpen} label={t('fileImport.chooseFile')} onPress={actions.chooseFile} />
       <Button
         variant="secondary"
@@ -17,6 +18,6 @@ export function SourceButtons({ actions }: { actions: SourceActions }): ReactEle
         label={t('fileImport.pasteCells')}
         onPress={actions.pasteCells}
       />
-    </>
+    </ButtonGroup>
   );
 }

@@ -1,7 +1,9 @@
+import { AppText } from '@Components/AppText';
 import { EmptyState } from '@Components/EmptyState';
 import { ListRow } from '@Components/ListRow';
 import { RowGroup } from '@Components/RowGroup';
 import { SPACING } from '@Constants/theme';
+import { useServices } from '@Contexts/RuntimeContext';
 import ChartGantt from 'lucide-react-native/icons/chart-gantt';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileInput from 'lucide-react-native/icons/file-input';
@@ -18,6 +20,7 @@ const FORMATS = [
 
 export function SupportedFormats(): ReactElement {
   const { t } = useTranslation();
+  const { subscribeToTransfer } = useServices();
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
@@ -36,6 +39,11 @@ export function SupportedFormats(): ReactElement {
           />
         ))}
       </RowGroup>
+      {subscribeToTransfer && (
+        <AppText variant="caption" tone="secondaryText">
+          {t('desktop.transferHint')}
+        </AppText>
+      )}
     </ScrollView>
   );
 }

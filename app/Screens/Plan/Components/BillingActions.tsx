@@ -1,6 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
+import { ButtonGroup } from '@Components/ButtonGroup';
 import { useServices } from '@Contexts/RuntimeContext';
 import { useToday } from '@Hooks/useToday';
 import { useNavigation } from '@react-navigation/native';
@@ -59,23 +60,25 @@ export function BillingActions({ isPaid }: { isPaid: boolean }): ReactElement {
           </View>
         )
       )}
-      {isPaid && !isRenewalDue ? (
-        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
-      ) : (
+      <ButtonGroup isMainActionFirst>
+        {isPaid && !isRenewalDue ? (
+          <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+        ) : (
+          <Button
+            label={t(isPaid ? 'plan.actions.renew' : 'plan.actions.upgrade')}
+            isBusy={pendingAction === 'purchase'}
+            isDisabled={pendingAction !== null}
+            onPress={() => runAction('purchase')}
+          />
+        )}
         <Button
-          label={t(isPaid ? 'plan.actions.renew' : 'plan.actions.upgrade')}
-          isBusy={pendingAction === 'purchase'}
+          variant="text"
+          label={t('plan.actions.restore')}
+          isBusy={pendingAction === 'restore'}
           isDisabled={pendingAction !== null}
-          onPress={() => runAction('purchase')}
+          onPress={() => runAction('restore')}
         />
-      )}
-      <Button
-        variant="text"
-        label={t('plan.actions.restore')}
-        isBusy={pendingAction === 'restore'}
-        isDisabled={pendingAction !== null}
-        onPress={() => runAction('restore')}
-      />
+      </ButtonGroup>
     </>
   );
 }

@@ -25,6 +25,7 @@ export function StepLayout(props: StepLayoutProps): ReactElement {
   const styles = useStyles();
   return (
     <Screen
+      card="form"
       title={t('account.signIn.title')}
       footer={<Button label={submitLabel} isBusy={isBusy} onPress={onSubmit} />}
     >

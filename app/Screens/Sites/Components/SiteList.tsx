@@ -5,6 +5,7 @@ import { TAB_BAR_CLEARANCE } from '@Components/TabScreen';
 import { SPACING } from '@Constants/theme';
 import { useLanguage } from '@Hooks/useLanguage';
 import { usePlanGate } from '@Hooks/usePlanGate';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { ProjectMenu } from '@Screens/ProjectMenu/ProjectMenu';
 import { FlashList } from '@shopify/flash-list';
 import {
@@ -19,7 +20,7 @@ import { matchesQuery } from '@Utils/text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SiteCard } from './SiteCard';
 import { SiteListControls } from './SiteListControls';
@@ -33,8 +34,6 @@ interface SiteListProps {
   onSearchTextChange: (searchText: string | null) => void;
 }
 
-const MIN_COLUMN_WIDTH = 420;
-
 /** FlashList would otherwise follow the first card to its new position after a sort. */
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
@@ -46,7 +45,7 @@ export function SiteList({
 }: SiteListProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { width } = useWindowDimensions();
+  const { cardColumnCount } = useWindowLayout();
   const { isPaid } = usePlanGate();
   const [filter, setFilter] = useState<SiteFilter>('all');
   const [sortKey, setSortKey] = useState<SiteSortKey>('delay');
@@ -89,7 +88,7 @@ export function SiteList({
       />
       <FlashList
         data={listedSites}
-        numColumns={Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH))}
+        numColumns={cardColumnCount}
         keyExtractor={({ project }) => project.id}
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         keyboardShouldPersistTaps="handled"

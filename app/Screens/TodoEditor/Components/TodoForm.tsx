@@ -40,6 +40,7 @@ export function TodoForm({ initialValues, item }: TodoFormProps): ReactElement {
   const canEdit = access?.canEdit ?? true;
   return (
     <Screen
+      card="form"
       title={t(`todos.${type}.${item ? 'title' : 'new'}`)}
       subtitle={item && (project?.name ?? t('todos.personal'))}
       actions={

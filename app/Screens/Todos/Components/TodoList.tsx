@@ -1,6 +1,7 @@
 import { EmptyState } from '@Components/EmptyState';
 import { SIZE, SPACING } from '@Constants/theme';
 import { useToday } from '@Hooks/useToday';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useEditableProjects } from '@Stores/hooks/useEditableProjects';
@@ -31,8 +32,19 @@ export function TodoList(props: TodoListProps): ReactElement {
   const today = useToday();
   const projects = useProjects();
   const editableProjects = useEditableProjects('todos');
+  const { isWide } = useWindowLayout();
   const [isDoneExpanded, setIsDoneExpanded] = useState(false);
-  const rows = buildTodoRows(items, today, isDoneExpanded);
+  // A wide window shows the memos beside the to-dos.
+  const columns = (
+    isWide
+      ? [
+          { ...items, memos: [] },
+          { ...items, todos: [] },
+        ]
+      : [items]
+  )
+    .map((columnItems) => buildTodoRows(columnItems, today, isDoneExpanded))
+    .filter((rows) => rows.length > 0);
 
   function renderRow({ item: row }: { item: TodoListRow }): ReactElement {
     if (row.type === 'header') {
@@ -58,7 +70,7 @@ export function TodoList(props: TodoListProps): ReactElement {
     return <TodoCard {...cardProps} todo={record} today={today} canEdit={canEdit} />;
   }
 
-  if (rows.length === 0) {
+  if (columns.length === 0) {
     return (
       <ScrollView contentContainerStyle={[styles.empty, { paddingBottom: bottomPadding }]}>
         <EmptyState
@@ -72,20 +84,28 @@ export function TodoList(props: TodoListProps): ReactElement {
     );
   }
   return (
-    <View style={styles.list}>
-      <FlashList
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={(row) => (row.type === 'header' ? row.section : row.record.id)}
-        getItemType={(row) => row.type}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: SPACING.page, paddingBottom: bottomPadding }}
-      />
+    <View style={styles.columns}>
+      {columns.map((rows, index) => (
+        <View key={index} style={styles.list}>
+          <FlashList
+            data={rows}
+            renderItem={renderRow}
+            keyExtractor={(row) => (row.type === 'header' ? row.section : row.record.id)}
+            getItemType={(row) => row.type}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{
+              paddingHorizontal: SPACING.page,
+              paddingBottom: bottomPadding,
+            }}
+          />
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1 },
+  columns: { flex: 1, flexDirection: 'row' },
   list: { flex: 1, maxWidth: SIZE.contentMaxWidth },
 });

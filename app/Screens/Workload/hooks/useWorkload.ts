@@ -1,5 +1,6 @@
 import { SIZE, SPACING } from '@Constants/theme';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import {
   computeWorkload,
   findFirstOverload,
@@ -32,10 +33,11 @@ interface Workload {
 /** Computes the whole weeks that fit the window, starting with the week of `date`. */
 export function useWorkload(dataList: readonly ProjectData[], date: IsoDate): Workload {
   const { weekdays } = useDateFormatter();
-  const { width, fontScale } = useWindowDimensions();
+  const { contentWidth } = useWindowLayout();
+  const { fontScale } = useWindowDimensions();
   const people = useMemo(() => listPeople(dataList), [dataList]);
 
-  const gridWidth = width - 2 * SPACING.page;
+  const gridWidth = contentWidth - 2 * SPACING.page;
   const daysPerWeek = new Set(dataList.flatMap((data) => data.calendar.workWeek)).size;
   const weekWidth = daysPerWeek * SIZE.touchTarget;
   const weekCount = Math.max(1, Math.floor((gridWidth - MAX_NAME_WIDTH) / weekWidth));

@@ -1,0 +1,45 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect } from '@playwright/test';
+import { buildProject, buildTask } from '@test/records';
+
+import { getButton, launchDesktop, signInOnBothClients, test } from './support/desktop';
+import { buyPlan } from './support/plan';
+
+const TAG = { tag: '@desktop' };
+const CSV_TEXT = 'Task,Start,End\nRebar,2027-02-01,2027-02-03\nPour,2027-02-04,2027-02-05';
+
+test('a dropped file is imported', TAG, async ({ page }) => {
+  await launchDesktop(page, '/import');
+  const dataTransfer = await page.evaluateHandle((text) => {
+    const transfer = new DataTransfer();
+    transfer.items.add(new File([text], 'house.csv'));
+    return transfer;
+  }, CSV_TEXT);
+
+  await page.getByRole('heading').first().dispatchEvent('drop', { dataTransfer });
+
+  await expect(page.getByText(/2 tasks/).first()).toBeVisible();
+});
+
+test('a report prints and downloads under the policy', TAG, async ({ page, phonePage, server }) => {
+  const project = buildProject();
+  await signInOnBothClients({ page, phonePage, server }, [project, buildTask(project)]);
+  await buyPlan(phonePage);
+  await page.goto('/plan');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Report: Riverside Clinic').click();
+
+  await getButton(page, 'Print').click();
+  await expect(page.frameLocator('#print-frame').locator('body')).toContainText('Formwork');
+  await page.getByRole('button', { name: /CSV/ }).click();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page
+      .getByRole('dialog')
+      .getByText(/^(Schedule|Tasks)$/)
+      .click(),
+  ]);
+
+  expect(await readFile(await download.path(), 'utf8')).toContain('Formwork');
+});

@@ -35,10 +35,7 @@ test('a report prints and downloads under the policy', TAG, async ({ page, phone
   await page.getByRole('button', { name: /CSV/ }).click();
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    page
-      .getByRole('dialog')
-      .getByText(/^(Schedule|Tasks)$/)
-      .click(),
+    page.getByRole('dialog').getByRole('button', { name: 'Schedule' }).click(),
   ]);
 
   expect(await readFile(await download.path(), 'utf8')).toContain('Formwork');

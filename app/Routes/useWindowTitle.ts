@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { navigationRef } from './navigationRef';
 import type { RouteName } from './types';
 
-/** A screen without a key is titled by its site alone. */
+/** The Gantt is titled by its site alone. */
 const TITLE_KEYS = {
   Tabs: 'navigation.tabs.Sites',
   Sites: 'navigation.tabs.Sites',
@@ -28,7 +28,7 @@ const TITLE_KEYS = {
   ProjectTodos: 'common.features.todos',
   TodoEditor: 'common.features.todos',
   Workload: 'common.features.workload',
-  ProjectStatus: null,
+  ProjectStatus: 'status.title',
   Report: 'sites.menu.report',
   Members: 'sites.menu.members',
   ProjectSettings: 'projectSettings.title',

@@ -1,3 +1,4 @@
+import type { IsoDateTime } from '@Types/dates';
 import { createId } from '@Utils/ids';
 import { createTimestampAfter, type Timestamp } from '@Utils/timestamps';
 
@@ -17,4 +18,10 @@ export async function issueTimestamp(
   const timestamp = createTimestampAfter(previous, nowMillis + state.clockOffsetMillis, deviceId);
   await updateSyncState(sql, { deviceId, lastTimestamp: timestamp });
   return timestamp;
+}
+
+/** Returns the current time, corrected by the last known offset to the server's clock. */
+export async function readCorrectedTime({ sql, nowMillis }: Transaction): Promise<IsoDateTime> {
+  const { clockOffsetMillis } = await selectSyncState(sql);
+  return new Date(nowMillis + clockOffsetMillis).toISOString();
 }

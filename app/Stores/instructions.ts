@@ -1,13 +1,15 @@
 import { applyChanges } from '@Database/applyChanges';
+import { readCorrectedTime } from '@Database/clock';
 import { selectInstruction } from '@Database/instructions';
 import type { RecordFields } from '@Types/changes';
+import type { IsoDateTime } from '@Types/dates';
 import { EditError } from '@Types/EditError';
 import type { Instruction } from '@Types/records';
 import { createId } from '@Utils/ids';
 import { getInstructionStatus } from '@Utils/instructionStatus';
 
 import { getProjectAccess } from './access';
-import { commitChanges } from './edits';
+import { applyEdit } from './edits';
 import type { Workspace } from './workspace';
 import type { WorkspaceState } from './workspaceState';
 
@@ -50,20 +52,28 @@ export async function issueInstruction(
   instruction: NewInstruction,
 ): Promise<void> {
   const fromId = workspace.store.getState().user?.id ?? null;
-  const fields = { ...instruction, fromId, issuedAt: new Date().toISOString(), deleted: false };
-  await commitChanges(workspace, [{ type: 'instruction', id: createId(), fields }]);
+  await workspace.database.write(async (transaction) => {
+    const issuedAt = await readCorrectedTime(transaction);
+    const fields = { ...instruction, fromId, issuedAt, deleted: false };
+    await applyEdit(workspace, transaction, [{ type: 'instruction', id: createId(), fields }]);
+  });
 }
 
 /** Writes the fields that `getFields` derives from the instruction as it is in the transaction. */
 function updateInstruction(
   { database, store }: Workspace,
   { id, projectId }: InstructionKey,
-  getFields: (instruction: Instruction, access: InstructionAccess) => RecordFields<'instruction'>,
+  getFields: (
+    instruction: Instruction,
+    access: InstructionAccess,
+    now: IsoDateTime,
+  ) => RecordFields<'instruction'>,
 ): Promise<void> {
   return database.write(async (transaction) => {
     const instruction = await selectInstruction(transaction.sql, projectId, id);
     if (!instruction) throw new EditError('recordMissing', `No instruction has id ${id}.`);
-    const fields = getFields(instruction, getInstructionAccess(store.getState(), instruction));
+    const access = getInstructionAccess(store.getState(), instruction);
+    const fields = getFields(instruction, access, await readCorrectedTime(transaction));
     await applyChanges(transaction, [{ type: 'instruction', id, fields }]);
   });
 }
@@ -74,8 +84,7 @@ export function receiveInstruction(
   key: InstructionKey,
   userName: string,
 ): Promise<void> {
-  const receivedAt = new Date().toISOString();
-  return updateInstruction(workspace, key, (instruction, { canReceive }) => {
+  return updateInstruction(workspace, key, (instruction, { canReceive }, receivedAt) => {
     if (instruction.receivedAt !== null) return {};
     if (!canReceive) {
       throw new EditError('readOnlyRole', `The user cannot receive instruction ${key.id}.`);
@@ -85,11 +94,11 @@ export function receiveInstruction(
 }
 
 export function withdrawInstruction(workspace: Workspace, key: InstructionKey): Promise<void> {
-  return updateInstruction(workspace, key, (instruction, { canWithdraw }) => {
+  return updateInstruction(workspace, key, (instruction, { canWithdraw }, withdrawnAt) => {
     if (instruction.withdrawnAt !== null) return {};
     if (!canWithdraw) {
       throw new EditError('readOnlyRole', `The user cannot withdraw instruction ${key.id}.`);
     }
-    return { withdrawnAt: new Date().toISOString() };
+    return { withdrawnAt };
   });
 }

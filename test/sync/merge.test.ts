@@ -2,6 +2,7 @@ import { applyChanges } from '@Database/applyChanges';
 import { preserveUnseenText } from '@Database/textConflicts';
 import { addDependency, computeSchedule, dragTask } from '@Scheduling/index';
 import { editSchedule, revertLastStep } from '@Stores/edits';
+import { issueInstruction } from '@Stores/instructions';
 import { dismissTextConflict } from '@Stores/syncActions';
 import { createId, deriveDailyReportId } from '@Utils/ids';
 
@@ -182,6 +183,18 @@ describe('a wrong clock', () => {
     await syncDevices(owner, member);
 
     expect(await owner.readRecord(formwork)).toMatchObject({ name: 'Second', durationDays: 8 });
+  });
+
+  test("a day ahead does not shift an instruction's issue time", async () => {
+    const { member, project } = await launchTeam();
+    member.getTime = () => Date.now() + DAY_MILLIS;
+    await member.syncNow();
+    const names = { fromName: 'Site office', toName: 'Rebar crew', subject: 'Add spacers' };
+
+    await issueInstruction(member.workspace, { ...names, projectId: project.id });
+
+    const [{ issuedAt }] = await member.readRecords('instruction');
+    expect(Date.parse(issuedAt)).toBeLessThanOrEqual(Date.now());
   });
 
   test('a day behind still beats the value that it has seen', async () => {

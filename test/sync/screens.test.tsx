@@ -159,6 +159,17 @@ describe('sync', () => {
     expect(screen.getByText('Synced changes from others')).toBeOnTheScreen();
   });
 
+  test('typed text stays on screen when access to the project is lost', async () => {
+    await renderWithServer();
+    await openScreen('NewInstruction', { projectId: project.id });
+    await enterText('Subject', 'Keep gate B clear');
+
+    await act(async () => server.publishPage({ lostProjectIds: [project.id] }));
+    await flushUpdates();
+
+    expect(screen.getByDisplayValue('Keep gate B clear')).toBeOnTheScreen();
+  });
+
   test('Sync now sends the listed changes', async () => {
     server.isReachable = false;
     await renderWithServer();

@@ -1,9 +1,9 @@
 import { RouteProjectContext } from '@Contexts/RouteProjectContext';
-import type { Route } from '@react-navigation/native';
+import { type Route, usePreventRemoveContext } from '@react-navigation/native';
 import { getRole, isFeatureAvailable } from '@Stores/access';
 import { useWorkspaceState } from '@Stores/hooks/useWorkspaceState';
 import type { Feature } from '@Types/records';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 
 import type { StackParamList } from '../types';
 import { Unavailable } from './Unavailable';
@@ -22,7 +22,10 @@ const ROUTE_FEATURES: Partial<Record<keyof StackParamList, Feature>> = {
   ProjectTodos: 'todos',
 };
 
-/** Provides a route's project, and replaces the screen when its project or feature is gone. */
+/**
+ * Provides a route's project, and replaces the screen when its project or feature is gone. A form
+ * with unsaved changes stays, on the last known project, so that its text is not lost.
+ */
 export function ProjectGuard({ route, children }: ProjectGuardProps): ReactNode {
   const { projectId }: { projectId?: string } = route.params ?? {};
   const project = useWorkspaceState((state) => (projectId ? state.projects.get(projectId) : null));
@@ -30,9 +33,12 @@ export function ProjectGuard({ route, children }: ProjectGuardProps): ReactNode 
   const isFeatureMissing = useWorkspaceState(
     (state) => project && feature && !isFeatureAvailable(project, getRole(state, project), feature),
   );
+  const hasUnsavedChanges = usePreventRemoveContext().preventedRoutes[route.key]?.preventRemove;
+  const [lastProject, setLastProject] = useState(project ?? null);
+  if (project !== undefined && project !== lastProject) setLastProject(project);
 
-  if (project !== undefined && !isFeatureMissing) {
-    return <RouteProjectContext value={project}>{children}</RouteProjectContext>;
+  if (hasUnsavedChanges || (project !== undefined && !isFeatureMissing)) {
+    return <RouteProjectContext value={lastProject}>{children}</RouteProjectContext>;
   }
   return <Unavailable cause={isFeatureMissing ? 'missingFeature' : 'missingProject'} />;
 }

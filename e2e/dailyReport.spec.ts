@@ -25,7 +25,7 @@ test('progress saved in a daily report shows on the Gantt bar @acceptance-5', as
   await rotatePhone(page, 'landscape');
 
   await expect(getBar(page, 'Rebar')).toHaveAccessibleName(/60% done/);
-  await expect(page.getByTestId('gantt-chart').getByText(/60%/)).toBeVisible();
+  await expect(page.getByTestId('gantt-chart').getByText('60%').last()).toBeVisible();
 });
 
 test("today's report with weather and one slider takes at most six touches from launch @daily-report", async ({

@@ -1,18 +1,18 @@
 import { expect, type Page } from '@playwright/test';
 import { buildProject } from '@test/records';
 
-import { getButton, launchDesktop, signInOnBothClients, test } from './support/desktop';
+import {
+  getButton,
+  launchDesktop,
+  signInOnBothClients,
+  test,
+  waitForPrecache,
+} from './support/desktop';
 import { buyPlan } from './support/plan';
 import { createSite, getSiteCard } from './support/sites';
 
 const TAG = { tag: '@desktop' };
 const OTHER_WINDOW_TITLE = 'Mizuito is open in another window';
-
-async function waitForPrecache(page: Page) {
-  await expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
-    .toBe('activated');
-}
 
 async function startSiteForm(page: Page) {
   await getButton(page, 'Add').click();

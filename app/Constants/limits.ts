@@ -3,6 +3,8 @@ export const MAX_DEPENDENCY_COUNT = 40_000;
 export const MAX_OUTLINE_DEPTH = 20;
 /** The percentage points between two positions of a progress slider. */
 export const PROGRESS_STEP = 5;
+/** The longest duration or lag that can be typed, in working days. */
+export const MAX_TYPED_DAY_COUNT = 9999;
 export const MIN_DATE = '1990-01-01';
 export const MAX_DATE = '2099-12-31';
 export const MAX_PROJECT_NAME_LENGTH = 80;

@@ -9,10 +9,13 @@ import {
   getSchedule,
   type OutlineCommand,
   runOutlineCommand,
+  saveTask,
   type Schedule,
   type ScheduleRow,
+  type TaskEdit,
   withPropagation,
 } from '@Scheduling/index';
+import type { Dependency } from '@Types/records';
 import { createId } from '@Utils/ids';
 
 import { editSchedule } from './edits';
@@ -54,15 +57,14 @@ export function dragRow(
   return editSchedule(workspace, projectId, (data) => dragTask(data, taskId, mode, requestedDays));
 }
 
-/** Adds a finish-to-start dependency without lag. */
+/** Adds a dependency without lag. */
 export async function connectRows(
   workspace: Workspace,
   projectId: string,
-  fromTaskId: string,
-  toTaskId: string,
+  dependency: Pick<Dependency, 'fromTaskId' | 'toTaskId' | 'type'>,
 ): Promise<void> {
   await editSchedule(workspace, projectId, (data) =>
-    addDependency(data, { id: createId(), fromTaskId, toTaskId }),
+    addDependency(data, { ...dependency, id: createId() }),
   );
 }
 
@@ -104,4 +106,15 @@ export async function renameRow(
   await editSchedule(workspace, projectId, (data) =>
     withPropagation(data, [{ type: 'task', id: taskId, fields: { name } }]),
   );
+}
+
+/** Returns the task's row as it is after the edit. */
+export async function editRow(
+  workspace: Workspace,
+  projectId: string,
+  edit: TaskEdit,
+): Promise<ScheduleRow | undefined> {
+  await editSchedule(workspace, projectId, (data) => saveTask(data, edit));
+  const savedData = workspace.store.getState().projectData.get(projectId);
+  return savedData && getSchedule(savedData).rowsByTaskId.get(edit.taskId);
 }

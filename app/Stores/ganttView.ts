@@ -16,6 +16,8 @@ export interface GanttView {
   showsProgressLine: boolean;
   isLocked: boolean;
   isPaneNarrow: boolean;
+  /** The width of a wide window's task table; null until the user resizes it. */
+  tableWidth: number | null;
 }
 
 const DEFAULT_VIEW: GanttView = {
@@ -28,6 +30,7 @@ const DEFAULT_VIEW: GanttView = {
   showsProgressLine: false,
   isLocked: false,
   isPaneNarrow: false,
+  tableWidth: null,
 };
 
 function getViewKey(projectId: string): string {

@@ -4,6 +4,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import { createDesktopAccountServices } from './createDesktopAccountServices';
 import { createDesktopExportServices } from './createDesktopExportServices';
+import { deskInput } from './deskInput';
 import { DesktopDatePicker } from './DesktopDatePicker';
 import { getCurrentLocation } from './getCurrentLocation';
 import { linking } from './linking';
@@ -35,6 +36,7 @@ export function createDesktopServices(
     pickFile,
     readClipboardText: () => navigator.clipboard.readText(),
     subscribeToTransfer,
+    deskInput,
     getCurrentLocation,
     reportError: (error) => console.error(error),
   };

@@ -70,3 +70,9 @@ export async function signInOnBothClients(
   await launchDesktop(page);
   await signIn(page, server, { email });
 }
+
+export async function waitForPrecache(page: Page) {
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
+    .toBe('activated');
+}

@@ -16,6 +16,7 @@ import sites from './sites.json';
 import status from './status.json';
 import sync from './sync.json';
 import taskEditor from './taskEditor.json';
+import taskTable from './taskTable.json';
 import today from './today.json';
 import todos from './todos.json';
 import workload from './workload.json';
@@ -39,6 +40,7 @@ export const ko = {
   status,
   sync,
   taskEditor,
+  taskTable,
   today,
   todos,
   workload,

@@ -6,7 +6,10 @@ import type { TouchState } from './gestures/touchState';
 import type { ChartModel } from './hooks/useChartModel';
 import type { ScheduleCommands } from './hooks/useScheduleCommands';
 import type { DragState } from './model/dragState';
+import type { SelectionState } from './model/selection';
 import type { ChartBounds, Viewport } from './model/viewport';
+import type { TableColumn } from './table/columns';
+import type { TaskTable } from './table/createTaskTable';
 
 export interface RowActions {
   openTask: (row: ScheduleRow) => void;
@@ -15,7 +18,7 @@ export interface RowActions {
   revealBar: (row: ScheduleRow) => void;
 }
 
-/** What every part of the chart shares. It keeps its identity through a scroll or a drag. */
+/** What every part of the chart shares. A scroll, a drag or a selection does not change it. */
 export interface Chart {
   model: ChartModel;
   bounds: ChartBounds;
@@ -24,9 +27,13 @@ export interface Chart {
   dragStore: StoreApi<DragState>;
   commands: ScheduleCommands;
   rowActions: RowActions;
-  selectedRow: ScheduleRow | null;
+  selectionStore: StoreApi<SelectionState>;
   isLocked: boolean;
   isPaneNarrow: boolean;
+  /** The columns of the task table. Empty in a narrow window, whose pane shows names only. */
+  columns: readonly TableColumn[];
+  table: TaskTable;
+  hasMouse: boolean;
 }
 
 export const [ChartContext, useChart] = createRequiredContext<Chart>('ChartContext');

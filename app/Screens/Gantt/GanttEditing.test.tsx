@@ -12,10 +12,18 @@ import {
   holdBar,
   listRowLabels,
   renderGantt,
+  rotateToLandscape,
 } from '@test/phone/gantt';
 import { flushUpdates, getRouteName, openScreen, renderApp } from '@test/phone/renderApp';
-import { buildDependency, buildProject, buildTask } from '@test/records';
+import {
+  buildDependency,
+  buildMembership,
+  buildProject,
+  buildTask,
+  buildUser,
+} from '@test/records';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createId } from '@Utils/ids';
 
 const project = buildProject();
 const formwork = buildTask(project, { name: 'Formwork', durationDays: 3 });
@@ -277,5 +285,44 @@ describe('rows', () => {
     await pressControl('Import a schedule');
 
     expect(getRouteName()).toBe('Import');
+  });
+});
+
+describe('the task table of a tablet', () => {
+  async function fireQueuedEvent(element, eventName) {
+    await act(async () => fireEvent(element, eventName));
+    await flushUpdates();
+  }
+
+  async function tapCellTwice(text) {
+    await rotateToLandscape({ width: 1180, height: 820 });
+    await finishAnimations();
+    for (let tapCount = 0; tapCount < 2; tapCount++) {
+      await fireQueuedEvent(screen.getByText(text), 'press');
+    }
+    return screen.getByTestId('task-table-input');
+  }
+
+  test('a second tap edits a cell in place', async () => {
+    await renderGantt(linkedTasks);
+    const input = await tapCellTwice('20 Jan 2027');
+    expect(input).toHaveDisplayValue('20 Jan 2027');
+
+    await fireEvent.changeText(input, '22/1');
+    await fireQueuedEvent(input, 'submitEditing');
+
+    expect(getBarDates('Rebar')).toBe('25 – 26 Jan');
+  });
+
+  test('a viewer cannot open a cell', async () => {
+    const viewer = buildUser();
+    const sharedProject = buildProject({ ownerId: createId() });
+    const membership = buildMembership(sharedProject, viewer, { role: 'viewer' });
+    await renderGantt([sharedProject, membership, buildTask(sharedProject)], { user: viewer });
+
+    const input = await tapCellTwice('Formwork');
+
+    expect(input).not.toBeVisible();
+    expect(input).toHaveProp('readOnly', true);
   });
 });

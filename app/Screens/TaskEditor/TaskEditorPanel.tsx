@@ -1,23 +1,27 @@
 import type { ProjectData } from '@Types/projectData';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, type Ref, useMemo, useState } from 'react';
 
 import { TaskDetails } from './Components/TaskDetails';
 import { TaskForm } from './Components/TaskForm';
 import { useTaskRestriction } from './hooks/useTaskRestriction';
 import { readTaskSnapshot } from './taskFormValues';
+import type { TaskEditorHandle } from './types';
 
 interface TaskEditorPanelProps {
+  /** Null while the panel is read-only. */
+  ref?: Ref<TaskEditorHandle>;
   data: ProjectData;
   taskId: string;
   onClose: () => void;
 }
 
 /**
- * A side panel that positions itself over the whole Gantt screen, open while it is mounted. Its
- * `key` must be `taskId`. An open form outlives the deletion of its task and a loss of access, so
- * that typed text stays.
+ * A side panel, open while it is mounted: over the whole Gantt screen or, in a wide window, the
+ * next item of its parent's row. Its `key` must be `taskId`. An open form outlives the deletion of
+ * its task and a loss of access, so that typed text stays.
  */
 export function TaskEditorPanel({
+  ref,
   data,
   taskId,
   onClose,
@@ -33,7 +37,7 @@ export function TaskEditorPanel({
   if (!snapshot) return null;
   const task = { ...snapshot, data, restriction };
   return hasForm ? (
-    <TaskForm task={task} onClose={onClose} />
+    <TaskForm ref={ref} task={task} onClose={onClose} />
   ) : (
     <TaskDetails task={task} onClose={onClose} />
   );

@@ -1,3 +1,4 @@
+import type { DiscardGuard } from '@Hooks/useDiscardGuard';
 import type { CategoryType } from '@Stores/categories';
 import type { ProjectData } from '@Types/projectData';
 
@@ -13,3 +14,8 @@ export interface OpenTask extends TaskSnapshot {
 }
 
 export type PickerType = CategoryType | 'assignee' | 'predecessor';
+
+/** Lets the Gantt beside an open form ask before it replaces that form. */
+export interface TaskEditorHandle extends Pick<DiscardGuard, 'confirmDiscard'> {
+  taskId: string;
+}

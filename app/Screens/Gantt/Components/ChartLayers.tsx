@@ -3,6 +3,7 @@ import { useToday } from '@Hooks/useToday';
 import { getRowExtent } from '@Scheduling/index';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useChart } from '../ChartContext';
 import { HEADER_HEIGHT, TILE_ROW_COUNT, TILE_WIDTH } from '../model/metrics';
@@ -14,8 +15,9 @@ import { ProgressLineTile } from './Bars/ProgressLineTile';
 import { TaskBar } from './Bars/TaskBar';
 import { ChartFooter } from './Rows/ChartFooter';
 import { NameRow } from './Rows/NameRow';
-import { ScrollIndicator } from './ScrollIndicator';
 import { RowLayer, TimeLayer } from './ScrollLayer';
+import { TableMarks } from './Table/TableMarks';
+import { TableRow } from './Table/TableRow';
 import { DateTargets } from './Timeline/DateTargets';
 import { GridColumn, TodayLine } from './Timeline/GridColumn';
 import { HeaderColumn, TodayPill } from './Timeline/HeaderColumn';
@@ -31,7 +33,10 @@ function listIntegers(first: number, last: number): number[] {
 export function ChartLayers({ range }: { range: MountedRange }): ReactElement {
   const styles = useStyles();
   const today = useToday();
-  const { model, bounds, touch, selectedRow, isLocked } = useChart();
+  const { model, bounds, touch, selectionStore, isLocked, columns: tableColumns } = useChart();
+  const selectedTaskId = useStore(selectionStore, ({ selection }) => selection?.taskId);
+  const hasTable = tableColumns.length > 0;
+  const PaneRow = hasTable ? TableRow : NameRow;
   const { dayWidth, firstColumn, lastColumn, firstBand, lastBand } = range;
   const originStep = ORIGIN_COLUMN_STEP * TILE_WIDTH;
   const minX = bounds.startDay * dayWidth - bounds.timelineWidth;
@@ -57,10 +62,10 @@ export function ChartLayers({ range }: { range: MountedRange }): ReactElement {
         taskId: row.taskId,
         position,
         isSummary: row.isSummary,
-        isSelected: row === selectedRow,
+        isSelected: row.taskId === selectedTaskId,
       })),
     );
-  }, [isLocked, model, rows, selectedRow, touch]);
+  }, [isLocked, model, rows, selectedTaskId, touch]);
 
   const timelineStyle = { left: bounds.paneWidth };
   return (
@@ -78,8 +83,9 @@ export function ChartLayers({ range }: { range: MountedRange }): ReactElement {
       <View style={styles.body}>
         <RowLayer>
           {rows.map(({ row, position }) => (
-            <NameRow key={row.taskId} row={row} position={position} />
+            <PaneRow key={row.taskId} row={row} position={position} />
           ))}
+          {hasTable && <TableMarks />}
           <ChartFooter />
         </RowLayer>
       </View>
@@ -138,7 +144,6 @@ export function ChartLayers({ range }: { range: MountedRange }): ReactElement {
         </View>
       )}
       <View style={styles.headerBorder} />
-      <ScrollIndicator />
     </>
   );
 }

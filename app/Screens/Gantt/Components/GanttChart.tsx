@@ -1,5 +1,6 @@
+import { useServices } from '@Contexts/RuntimeContext';
 import type { UpdateGanttView } from '@Stores/hooks/useGanttView';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -9,7 +10,12 @@ import type { Gantt } from '../hooks/useGantt';
 import { useMountedRange } from '../hooks/useMountedRange';
 import { ChartLayers } from './ChartLayers';
 import { DragOverlay } from './DragOverlay';
+import { MouseLayer } from './Mouse/MouseLayer';
 import { NameField } from './Rows/NameField';
+import { ScrollIndicator } from './ScrollIndicator';
+import { CellEditor } from './Table/CellEditor';
+import { TableHeader } from './Table/TableHeader';
+import { TableResizer } from './Table/TableResizer';
 import { HeaderCorner } from './Timeline/HeaderCorner';
 
 interface GanttChartProps {
@@ -18,7 +24,12 @@ interface GanttChartProps {
 }
 
 export function GanttChart({ gantt, updateView }: GanttChartProps): ReactElement {
-  const { model, bounds, viewport, touch, dragStore, commands, isPaneNarrow } = gantt.chart;
+  const { model, bounds, viewport, touch, dragStore, commands, isPaneNarrow, columns } =
+    gantt.chart;
+  const { revealPosition } = gantt.viewportCommands;
+  const { deskInput } = useServices();
+  const chartRef = useRef<View>(null);
+  const hasTable = columns.length > 0;
   const range = useMountedRange(viewport, bounds);
   const handlers = useDragHandlers(model, commands, dragStore, touch.dayOffsetLimits);
   const context = useMemo(
@@ -28,15 +39,22 @@ export function GanttChart({ gantt, updateView }: GanttChartProps): ReactElement
   const gesture = useMemo(() => createChartGesture(context, updateView), [context, updateView]);
 
   return (
-    <View style={styles.chart}>
+    <View ref={chartRef} style={styles.chart}>
+      {hasTable && <CellEditor revealPosition={revealPosition} />}
       <GestureDetector gesture={gesture}>
         <View collapsable={false} testID="gantt-chart" style={styles.chart}>
-          <HeaderCorner onTogglePane={() => updateView({ isPaneNarrow: !isPaneNarrow })} />
+          {hasTable ? (
+            <TableHeader />
+          ) : (
+            <HeaderCorner onTogglePane={() => updateView({ isPaneNarrow: !isPaneNarrow })} />
+          )}
           {range && <ChartLayers range={range} />}
           <DragOverlay context={context} />
         </View>
       </GestureDetector>
-      <NameField naming={gantt.naming} revealPosition={gantt.viewportCommands.revealPosition} />
+      <NameField naming={gantt.naming} revealPosition={revealPosition} />
+      {deskInput ? <MouseLayer chartRef={chartRef} updateView={updateView} /> : <ScrollIndicator />}
+      {hasTable && <TableResizer onResize={(tableWidth) => updateView({ tableWidth })} />}
     </View>
   );
 }

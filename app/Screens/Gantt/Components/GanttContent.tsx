@@ -9,11 +9,14 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChartContext } from '../ChartContext';
+import { useDeskKeyboard } from '../hooks/useDeskKeyboard';
 import { useGantt } from '../hooks/useGantt';
-import { HEADER_HEIGHT, TOOLBAR_HEIGHT, TOUCH_ROW_HEIGHT } from '../model/metrics';
+import { useTaskEditor } from '../hooks/useTaskEditor';
+import { HEADER_HEIGHT, TOOLBAR_HEIGHT } from '../model/metrics';
 import { EmptyChart } from './EmptyChart';
 import { GanttChart } from './GanttChart';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
+import { ShortcutSheet } from './Table/ShortcutSheet';
 import { GanttToolbar } from './Toolbar/GanttToolbar';
 
 interface GanttContentProps {
@@ -27,10 +30,16 @@ export function GanttContent({ data, storedView, params }: GanttContentProps): R
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const [view, updateView] = useGanttView(data.project.id, storedView);
-  const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
-  const rowHeight = TOUCH_ROW_HEIGHT;
-  const gantt = useGantt({ data, view, updateView, rowHeight, onOpenTask: setEditedTaskId });
-  const { chart, naming, keyboardHeight, selectTask } = gantt;
+  const [isShortcutListOpen, setIsShortcutListOpen] = useState(false);
+  const { editedTaskId, editorRef, requestTask, closeEditor } = useTaskEditor();
+  const gantt = useGantt({ data, view, updateView, onOpenTask: requestTask });
+  const { chart, keyboardHeight, selectTask } = gantt;
+  const showShortcuts = (): void => setIsShortcutListOpen(true);
+  useDeskKeyboard(chart.table, {
+    isTaskEditorOpen: editedTaskId !== null,
+    onCloseTaskEditor: () => requestTask(null),
+    onShowShortcuts: showShortcuts,
+  });
 
   useEffect(() => {
     if (params.taskId) selectTask(params.taskId);
@@ -38,20 +47,27 @@ export function GanttContent({ data, storedView, params }: GanttContentProps): R
 
   // On a small phone the keyboard leaves room for the row being named, but not for the toolbar too.
   const hasToolbar =
-    height - insets.top - keyboardHeight >= TOOLBAR_HEIGHT + HEADER_HEIGHT + rowHeight;
+    height - insets.top - keyboardHeight >= TOOLBAR_HEIGHT + HEADER_HEIGHT + chart.bounds.rowHeight;
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, styles.row]}>
       <ChartContext value={chart}>
         <View style={[styles.screen, { paddingTop: insets.top }]}>
-          {hasToolbar && <GanttToolbar gantt={gantt} view={view} updateView={updateView} />}
+          {hasToolbar && (
+            <GanttToolbar
+              gantt={gantt}
+              view={view}
+              updateView={updateView}
+              onShowShortcuts={showShortcuts}
+            />
+          )}
           {keyboardHeight === 0 && <ReadOnlyNotice />}
           <View style={styles.screen} onLayout={gantt.handleChartLayout}>
             {chart.model.layout.rows.length > 0 ? (
               <GanttChart gantt={gantt} updateView={updateView} />
             ) : (
               <EmptyChart
-                onAdd={() => naming.startDraft(null)}
+                onAdd={gantt.startDraft}
                 onClearFilter={() => updateView({ groupId: null })}
               />
             )}
@@ -61,15 +77,18 @@ export function GanttContent({ data, storedView, params }: GanttContentProps): R
       {editedTaskId && (
         <TaskEditorPanel
           key={editedTaskId}
+          ref={editorRef}
           data={data}
           taskId={editedTaskId}
-          onClose={() => setEditedTaskId(null)}
+          onClose={closeEditor}
         />
       )}
+      {isShortcutListOpen && <ShortcutSheet onClose={() => setIsShortcutListOpen(false)} />}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  row: { flexDirection: 'row' },
 }));

@@ -2,13 +2,9 @@ import type { UpdateGanttView } from '@Stores/hooks/useGanttView';
 import { type ComposedGesture, Gesture, type PinchGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { MAX_DAY_WIDTH, MIN_DAY_WIDTH } from '../model/timeScale';
-import { clampToLimits, zoomViewport } from '../model/viewport';
+import { stretchViewport } from '../model/viewport';
 import { createPanGesture, endPan } from './createPanGesture';
 import type { GestureContext } from './trackDrag';
-
-/** A pinch stretches the layers on the UI thread; past this ratio React lays them out again. */
-const MAX_STRETCH = 1.25;
 
 function createPinchGesture(context: GestureContext, updateView: UpdateGanttView): PinchGesture {
   const { viewport, bounds, touch } = context;
@@ -26,11 +22,9 @@ function createPinchGesture(context: GestureContext, updateView: UpdateGanttView
       // When one finger lifts, the focal point jumps to the other.
       if (event.numberOfPointers < 2) return;
       const origin = touch.pinchOrigin.get();
-      const dayWidth = clampToLimits(origin.dayWidth * event.scale, [MIN_DAY_WIDTH, MAX_DAY_WIDTH]);
+      const dayWidth = origin.dayWidth * event.scale;
       const x = event.focalX - bounds.paneWidth;
-      zoomViewport(viewport, bounds, { dayWidth, day: origin.day, x });
-      const stretch = dayWidth / viewport.layoutDayWidth.get();
-      if (Math.max(stretch, 1 / stretch) > MAX_STRETCH) viewport.layoutDayWidth.set(dayWidth);
+      stretchViewport(viewport, bounds, { dayWidth, day: origin.day, x });
     })
     .onEnd(() => {
       'worklet';

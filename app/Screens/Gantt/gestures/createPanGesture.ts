@@ -1,11 +1,16 @@
 // The helpers are worklets, and each is declared before the worklets that call it.
-import type { DragMode } from '@Scheduling/index';
 import type { Point } from '@Utils/dependencyPath';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { cancelAnimation, ReduceMotion, withDecay } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { findBarPart, type HitTarget, isDraggable } from '../model/hitTest';
+import {
+  findBarPart,
+  findMouseBarPart,
+  type HitTarget,
+  isDraggable,
+  type MouseBarPart,
+} from '../model/hitTest';
 import {
   clampToLimits,
   getPositionAt,
@@ -25,7 +30,12 @@ const FAST_FLING_SPEED = 300;
 /** A finger that rested this long is no fling, although a browser reports its last velocity. */
 const REST_MILLIS = 120;
 
-function findTouchedBar(context: GestureContext): { target: HitTarget; part: DragMode } | null {
+interface TouchedBar {
+  target: HitTarget;
+  part: MouseBarPart;
+}
+
+function findTouchedBar(context: GestureContext): TouchedBar | null {
   'worklet';
   const { viewport, bounds, touch } = context;
   const origin = touch.origin.get();
@@ -34,21 +44,31 @@ function findTouchedBar(context: GestureContext): { target: HitTarget; part: Dra
   const target = touch.hitTargets.get().find((candidate) => candidate.position === position);
   if (!target) return null;
   const x = origin.x - bounds.paneWidth + origin.scrollX;
-  const part = findBarPart(target, x, viewport.dayWidth.get());
+  const findPart = touch.isMouseOver.get() ? findMouseBarPart : findBarPart;
+  const part = findPart(target, x, viewport.dayWidth.get());
   return part ? { target, part } : null;
+}
+
+function startDrag({ touch, handlers }: GestureContext, { target, part }: TouchedBar): PanMode {
+  'worklet';
+  if (part === 'FS' || part === 'SS') {
+    touch.snapValue.set(target.position);
+    scheduleOnRN(handlers.startDependencyDrag, target.taskId, part);
+    return 'dependency';
+  }
+  touch.snapValue.set(0);
+  scheduleOnRN(handlers.startBarDrag, target.taskId, part);
+  return 'bar';
 }
 
 /** Decides what the pan does, and tells JavaScript when that is a drag. */
 function startPan(context: GestureContext, pointer: Point, isLongPress: boolean): PanMode {
   'worklet';
-  const { viewport, bounds, touch, handlers } = context;
+  const { viewport, bounds, touch } = context;
   const bar = findTouchedBar(context);
-  if (isLongPress) {
-    if (!bar) return 'scroll';
-    touch.snapValue.set(bar.target.position);
-    scheduleOnRN(handlers.startDependencyDrag, bar.target.taskId);
-    return 'dependency';
-  }
+  // A mouse has its wheel for scrolling, so it drags a bar in any direction.
+  if (bar && touch.isMouseOver.get()) return startDrag(context, bar);
+  if (isLongPress) return bar ? startDrag(context, { target: bar.target, part: 'FS' }) : 'scroll';
 
   const distanceX = Math.abs(pointer.x - touch.origin.get().x);
   const distanceY = Math.abs(pointer.y - touch.origin.get().y);
@@ -57,9 +77,7 @@ function startPan(context: GestureContext, pointer: Point, isLongPress: boolean)
   if (!bar || !isDraggable(bar.target, viewport.dayWidth.get(), bounds.timelineWidth)) {
     return 'scrollX';
   }
-  touch.snapValue.set(0);
-  scheduleOnRN(handlers.startBarDrag, bar.target.taskId, bar.part);
-  return 'bar';
+  return startDrag(context, bar);
 }
 
 function updatePan(context: GestureContext, pointer: Point): void {

@@ -18,6 +18,8 @@ interface TouchOrigin extends Point {
 export interface TouchState {
   hitTargets: SharedValue<HitTarget[]>;
   mode: SharedValue<PanMode>;
+  /** The next pan comes from a mouse. */
+  isMouseOver: SharedValue<boolean>;
   origin: SharedValue<TouchOrigin>;
   pointer: SharedValue<Point>;
   lastMoveMillis: SharedValue<number>;
@@ -40,6 +42,7 @@ export function useTouchState(): TouchState {
   const [touch] = useState<TouchState>({
     hitTargets: useSharedValue<HitTarget[]>([]),
     mode: useSharedValue<PanMode>('idle'),
+    isMouseOver: useSharedValue(false),
     origin: useSharedValue<TouchOrigin>({
       x: 0,
       y: 0,

@@ -1,5 +1,6 @@
 import { useToday } from '@Hooks/useToday';
 import { toDayNumber } from '@Scheduling/index';
+import type { GanttView } from '@Stores/ganttView';
 import { useMemo, useState } from 'react';
 import { type LayoutChangeEvent, type LayoutRectangle, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,24 +12,41 @@ import {
   TOOLBAR_HEIGHT,
   WIDE_PANE_WIDTH,
 } from '../model/metrics';
-import type { ChartBounds } from '../model/viewport';
+import { type ChartBounds, clampToLimits } from '../model/viewport';
+import { DEFAULT_TABLE_WIDTH, MIN_TABLE_WIDTH } from '../table/columns';
 import type { ChartModel } from './useChartModel';
 
-interface BoundsOptions {
+interface BoundsOptions extends Pick<GanttView, 'isPaneNarrow' | 'tableWidth'> {
   rowHeight: number;
-  isPaneNarrow: boolean;
+  hasTable: boolean;
   keyboardHeight: number;
 }
 
 const MAX_PANE_SHARE = 0.42;
+const DEFAULT_TABLE_SHARE = 0.52;
+const MIN_TIMELINE_WIDTH = 240;
 /** The days that can be scrolled to before and after the project and today. */
 const MARGIN_DAYS = 31;
+
+function getPaneWidth(chartWidth: number, options: BoundsOptions): number {
+  if (options.hasTable) {
+    const defaultWidth = Math.min(
+      DEFAULT_TABLE_WIDTH,
+      Math.round(chartWidth * DEFAULT_TABLE_SHARE),
+    );
+    const maxWidth = Math.max(chartWidth - MIN_TIMELINE_WIDTH, MIN_TABLE_WIDTH);
+    return clampToLimits(options.tableWidth ?? defaultWidth, [MIN_TABLE_WIDTH, maxWidth]);
+  }
+  if (options.isPaneNarrow) return NARROW_PANE_WIDTH;
+  return Math.min(WIDE_PANE_WIDTH, Math.round(chartWidth * MAX_PANE_SHARE));
+}
 
 /** Returns the chart's bounds and its `onLayout`. Until that fires, the window gives the size. */
 export function useChartBounds(
   { layout, projectExtent }: ChartModel,
-  { rowHeight, isPaneNarrow, keyboardHeight }: BoundsOptions,
+  options: BoundsOptions,
 ): [ChartBounds, (event: LayoutChangeEvent) => void] {
+  const { rowHeight, keyboardHeight } = options;
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const today = toDayNumber(useToday());
@@ -37,8 +55,7 @@ export function useChartBounds(
   // A screen that another one covers can be measured as empty.
   const width = frame?.width || windowSize.width;
   const height = frame?.height || windowSize.height - insets.top - TOOLBAR_HEIGHT;
-  const widePaneWidth = Math.min(WIDE_PANE_WIDTH, Math.round(width * MAX_PANE_SHARE));
-  const paneWidth = insets.left + (isPaneNarrow ? NARROW_PANE_WIDTH : widePaneWidth);
+  const paneWidth = insets.left + getPaneWidth(width, options);
   const timelineWidth = width - paneWidth;
   const bodyHeight = height - HEADER_HEIGHT - Math.max(insets.bottom, keyboardHeight);
   const contentHeight = layout.rows.length * rowHeight + FOOTER_HEIGHT;

@@ -11,6 +11,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { getMovedDates, toWorkingDayOffset } from '../model/barExtent';
 import type { DragState } from '../model/dragState';
+import type { DependencyHandleType } from '../model/hitTest';
 import type { Limits } from '../model/viewport';
 import type { ChartModel } from './useChartModel';
 import type { ScheduleCommands } from './useScheduleCommands';
@@ -21,7 +22,7 @@ export interface DragHandlers {
   /** `dayOffset` is in calendar days. */
   snapBarDrag: (dayOffset: number) => void;
   endBarDrag: (isCompleted: boolean) => void;
-  startDependencyDrag: (taskId: string) => void;
+  startDependencyDrag: (taskId: string, type: DependencyHandleType) => void;
   snapDependencyDrag: (position: number) => void;
   endDependencyDrag: (isCompleted: boolean) => void;
 }
@@ -97,27 +98,28 @@ export function useDragHandlers(
         if (store.getState().barDrag === releasedDrag) store.setState({ barDrag: null });
       },
 
-      startDependencyDrag: (taskId) => {
+      startDependencyDrag: (taskId, type) => {
         const from = latestRef.current.model.schedule.rowsByTaskId.get(taskId);
         if (!from) return;
         playHapticTick();
-        store.setState({ dependencyDrag: { from, to: null } });
+        store.setState({ dependencyDrag: { type, from, to: null } });
       },
 
       snapDependencyDrag: (position) => {
-        const from = store.getState().dependencyDrag?.from;
-        if (!from) return;
+        const { dependencyDrag } = store.getState();
+        if (!dependencyDrag) return;
         const row = latestRef.current.model.layout.rows[position];
-        const to = row && row.taskId !== from.taskId ? row : null;
+        const to = row && row.taskId !== dependencyDrag.from.taskId ? row : null;
         if (to) playHapticTick();
-        store.setState({ dependencyDrag: { from, to } });
+        store.setState({ dependencyDrag: { ...dependencyDrag, to } });
       },
 
       endDependencyDrag: (isCompleted) => {
         const { dependencyDrag } = store.getState();
         store.setState({ dependencyDrag: null });
         if (!isCompleted || !dependencyDrag?.to) return;
-        void latestRef.current.commands.createDependency(dependencyDrag.from, dependencyDrag.to);
+        const { from, to, type } = dependencyDrag;
+        void latestRef.current.commands.createDependency(from, to, type);
       },
     }),
     [dayOffsetLimits, playHapticTick, store],

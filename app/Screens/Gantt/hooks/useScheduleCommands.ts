@@ -7,6 +7,7 @@ import { revertLastStep } from '@Stores/edits';
 import { connectRows, deleteRow, dragRow, duplicateRow, relocateRow } from '@Stores/ganttEdits';
 import { commitGapClosure } from '@Stores/replanning';
 import type { History } from '@Stores/workspaceState';
+import type { DependencyType } from '@Types/records';
 import { getToday } from '@Utils/dates';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ import type { ChartModel } from './useChartModel';
 /** Each command resolves to true when it was saved. Otherwise the user has been told why not. */
 export interface ScheduleCommands {
   commitDrag: (taskId: string, mode: DragMode, requestedDays: number) => Promise<boolean>;
-  createDependency: (from: ScheduleRow, to: ScheduleRow) => Promise<boolean>;
+  createDependency: (from: ScheduleRow, to: ScheduleRow, type: DependencyType) => Promise<boolean>;
   relocateTask: (taskId: string, command: OutlineCommand) => Promise<boolean>;
   duplicateTask: (row: ScheduleRow) => Promise<boolean>;
   deleteTask: (row: ScheduleRow) => Promise<boolean>;
@@ -55,10 +56,14 @@ export function useScheduleCommands(
             showToast({ message: t('gantt.drag.blocked', { name: getName(blockingTaskId) }) });
           }
         }),
-      createDependency: (from, to) => {
+      createDependency: (from, to, type) => {
         if (!canEditRow(to)) return refuseAtRowLimit();
         return runEdit(async (workspace) => {
-          await connectRows(workspace, projectId, from.taskId, to.taskId);
+          await connectRows(workspace, projectId, {
+            fromTaskId: from.taskId,
+            toTaskId: to.taskId,
+            type,
+          });
           const names = { from: getName(from.taskId), to: getName(to.taskId) };
           showUndoToast(t('gantt.toast.dependencyAdded', names));
         });

@@ -3,11 +3,9 @@ import type { UpdateGanttView } from '@Stores/hooks/useGanttView';
 import { useEffect, useRef } from 'react';
 
 import { HIDDEN_POSITION, listAncestorIds } from '../model/rowLayout';
+import type { Selection } from '../model/selection';
 import type { ChartModel } from './useChartModel';
 import type { ViewportCommands } from './useViewportCommands';
-
-/** A new object asks for its row to be shown, even when the task is the same. */
-export type Selection = { taskId: string } | null;
 
 /** Brings each new selection into view, and returns its row for as long as that is shown. */
 export function useSelectedRow(

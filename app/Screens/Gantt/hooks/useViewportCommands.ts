@@ -27,7 +27,7 @@ export interface ViewportCommands {
   /** Scrolls sideways, unless a part of the bar is in view. */
   revealBar: (row: ScheduleRow) => void;
   /** Scrolls up or down by the least distance that shows the whole row. */
-  revealPosition: (position: number) => void;
+  revealPosition: (position: number, isAnimated?: boolean) => void;
 }
 
 const FIT_MARGIN = 20;
@@ -93,12 +93,13 @@ export function useViewportCommands(
           scrollToDay(extent.startDay, BAR_MARGIN);
         }
       },
-      revealPosition: (position) => {
+      revealPosition: (position, isAnimated = true) => {
         const top = position * bounds.rowHeight;
         const minScrollY = top + bounds.rowHeight - bounds.bodyHeight;
         const scrollY = viewport.scrollY.get();
         const nextScrollY = clampToLimits(scrollY, [minScrollY, top]);
-        if (nextScrollY !== scrollY) viewport.scrollY.set(withTiming(nextScrollY));
+        if (nextScrollY === scrollY) return;
+        viewport.scrollY.set(isAnimated ? withTiming(nextScrollY) : nextScrollY);
       },
     };
   }, [bounds, endDay, layout, updateView, safeWidth, startDay, today, viewport]);

@@ -9,6 +9,7 @@ import {
 } from '@Scheduling/index';
 
 import { getMovedDates } from './barExtent';
+import type { DependencyHandleType } from './hitTest';
 
 export interface BarDrag {
   /** The row as it was when the drag began. */
@@ -20,6 +21,7 @@ export interface BarDrag {
 }
 
 export interface DependencyDrag {
+  type: DependencyHandleType;
   from: ScheduleRow;
   /** The row under the finger. */
   to: ScheduleRow | null;

@@ -1,6 +1,6 @@
 import type { DayExtent, DragMode } from '@Scheduling/index';
 
-import { SHORT_BAR_WIDTH } from './metrics';
+import { MILESTONE_RADIUS, SHORT_BAR_WIDTH } from './metrics';
 
 /** What the UI thread knows of a mounted bar that the user may edit. */
 export interface HitTarget extends DayExtent {
@@ -9,6 +9,15 @@ export interface HitTarget extends DayExtent {
   isSummary: boolean;
   isSelected: boolean;
 }
+
+/** The dependency that the handle at a bar's start or end creates. */
+export type DependencyHandleType = 'SS' | 'FS';
+export type MouseBarPart = DragMode | DependencyHandleType;
+
+/** The distance from a bar's edge to the centre of its dependency handle. */
+export const DEPENDENCY_HANDLE_OFFSET = 14;
+/** A mouse resizes a bar within this distance of its edge. */
+const MOUSE_EDGE_DISTANCE = 6;
 
 const TOUCH_WIDTH = 44;
 const INNER_HANDLE_WIDTH = 18;
@@ -33,6 +42,33 @@ export function findBarPart(target: HitTarget, x: number, dayWidth: number): Dra
     : edgeDistance + TOUCH_WIDTH / 2;
   if (distance > handleDistance) return null;
   return centerOffset < 0 ? 'resizeStart' : 'resizeEnd';
+}
+
+export function getBarEdges({ startDay, endDay }: DayExtent, dayWidth: number): [number, number] {
+  'worklet';
+  const padding = startDay === endDay ? MILESTONE_RADIUS : 0;
+  return [startDay * dayWidth - padding, endDay * dayWidth + padding];
+}
+
+/** `findBarPart` for a mouse, which needs no margin and also reaches the dependency handles. */
+export function findMouseBarPart(
+  target: HitTarget,
+  x: number,
+  dayWidth: number,
+): MouseBarPart | null {
+  'worklet';
+  const [left, right] = getBarEdges(target, dayWidth);
+  const isStartSide = x < (left + right) / 2;
+  const outsideDistance = isStartSide ? left - x : x - right;
+  if (outsideDistance > DEPENDENCY_HANDLE_OFFSET * 2 - MOUSE_EDGE_DISTANCE) return null;
+  if (outsideDistance > MOUSE_EDGE_DISTANCE) {
+    if (!isStartSide) return 'FS';
+    return target.isSummary ? null : 'SS';
+  }
+  const isResizable = !target.isSummary && target.endDay > target.startDay;
+  const isAtEdge = -outsideDistance < Math.min(MOUSE_EDGE_DISTANCE, (right - left) / 4);
+  if (!isResizable || !isAtEdge) return 'move';
+  return isStartSide ? 'resizeStart' : 'resizeEnd';
 }
 
 /** A summary, or a bar wider than the timeline, would otherwise leave no room to scroll. */

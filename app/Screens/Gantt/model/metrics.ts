@@ -1,10 +1,13 @@
 // Sizes in points.
 export const TOUCH_ROW_HEIGHT = 44;
+export const MOUSE_ROW_HEIGHT = 32;
 export const TOOLBAR_HEIGHT = 54;
 export const HEADER_HEIGHT = 46;
 export const WIDE_PANE_WIDTH = 208;
 export const NARROW_PANE_WIDTH = 64;
 export const PANE_PADDING = 14;
+export const MOUSE_RESIZER_WIDTH = 8;
+export const SCROLLBAR_SIZE = 14;
 
 /** The space below the last row, which holds the legend and lets that row scroll above a toast. */
 export const FOOTER_HEIGHT = 96;

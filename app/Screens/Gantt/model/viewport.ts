@@ -3,6 +3,7 @@ import type { DayExtent } from '@Scheduling/index';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { HEADER_HEIGHT, TILE_ROW_COUNT, TILE_WIDTH } from './metrics';
+import { MAX_DAY_WIDTH, MIN_DAY_WIDTH } from './timeScale';
 
 /** The scroll and zoom state, which lives on the UI thread. */
 export interface Viewport {
@@ -35,10 +36,19 @@ export interface MountedRange {
   lastBand: number;
 }
 
+/** A day width, with `day` at `x` in the timeline. */
+interface Zoom {
+  dayWidth: number;
+  day: number;
+  x: number;
+}
+
 export type Limits = [min: number, max: number];
 
 /** The part of a tile that is mounted beyond each edge of the viewport. */
 const OVERSCAN = 0.75;
+/** A continuous zoom stretches the layers; past this ratio React lays them out again. */
+const MAX_STRETCH = 1.25;
 
 export function clampToLimits(value: number, limits: Limits): number {
   'worklet';
@@ -63,16 +73,20 @@ export function getPositionAt(viewport: Viewport, bounds: ChartBounds, y: number
   return Math.floor((y - HEADER_HEIGHT + viewport.scrollY.get()) / bounds.rowHeight);
 }
 
-/** Zooms to `dayWidth`, with `day` at `x` in the timeline. */
-export function zoomViewport(
-  viewport: Viewport,
-  bounds: ChartBounds,
-  zoom: { dayWidth: number; day: number; x: number },
-): void {
+export function zoomViewport(viewport: Viewport, bounds: ChartBounds, zoom: Zoom): void {
   'worklet';
   const { dayWidth, day, x } = zoom;
   viewport.dayWidth.set(dayWidth);
   viewport.scrollX.set(clampToLimits(day * dayWidth - x, getScrollXLimits(bounds, dayWidth)));
+}
+
+/** Applies one step of a pinch or a wheel zoom. */
+export function stretchViewport(viewport: Viewport, bounds: ChartBounds, zoom: Zoom): void {
+  'worklet';
+  const dayWidth = clampToLimits(zoom.dayWidth, [MIN_DAY_WIDTH, MAX_DAY_WIDTH]);
+  zoomViewport(viewport, bounds, { dayWidth, day: zoom.day, x: zoom.x });
+  const stretch = dayWidth / viewport.layoutDayWidth.get();
+  if (Math.max(stretch, 1 / stretch) > MAX_STRETCH) viewport.layoutDayWidth.set(dayWidth);
 }
 
 export function getMountedRange(viewport: Viewport, bounds: ChartBounds): MountedRange {

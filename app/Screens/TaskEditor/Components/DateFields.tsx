@@ -3,10 +3,11 @@ import { DateField } from '@Components/DateField';
 import { FieldError } from '@Components/Field';
 import { FormNumberField } from '@Components/FormNumberField';
 import { SegmentedControl } from '@Components/SegmentedControl';
+import { MAX_TYPED_DAY_COUNT } from '@Constants/limits';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useTheme } from '@Hooks/useTheme';
 import { useValidators } from '@Hooks/useValidators';
-import { getWorkingCalendar, type ScheduleRow } from '@Scheduling/index';
+import type { ScheduleRow } from '@Scheduling/index';
 import type { IsoDate } from '@Types/dates';
 import type { Calendar } from '@Types/schedule';
 import { parseNumber } from '@Utils/parseNumber';
@@ -17,6 +18,7 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getLaterStartCause } from '../getLaterStartCause';
 import type { FormPreview } from '../hooks/useTaskPreview';
 import { useFieldStyles } from '../styles';
 import type { TaskFormValues } from '../taskFormValues';
@@ -27,7 +29,7 @@ interface DateFieldsProps {
   preview: FormPreview;
 }
 
-const DURATION_RULES = { min: 0, max: 9999, isInteger: true, isRequired: true };
+const DURATION_RULES = { min: 0, max: MAX_TYPED_DAY_COUNT, isInteger: true, isRequired: true };
 
 /** Start and duration, with the dates that saving them would give. */
 export function DateFields({ control, calendar, preview }: DateFieldsProps): ReactElement {
@@ -92,8 +94,7 @@ function ResultingDates({ row, requestedStart, calendar }: ResultingDatesProps):
   const { colors } = useTheme();
   const fieldStyles = useFieldStyles();
   const Icon = row.isMilestone ? Diamond : Flag;
-  const firstWorkingDay = getWorkingCalendar(calendar).addWorkingDays(requestedStart, 0);
-  const cause = row.start > firstWorkingDay ? 'predecessors' : 'dayOff';
+  const cause = getLaterStartCause(row, requestedStart, calendar);
   return (
     <>
       {row.start !== requestedStart && (

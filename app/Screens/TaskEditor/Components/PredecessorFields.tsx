@@ -3,6 +3,7 @@ import { Field, FieldError } from '@Components/Field';
 import { FormNumberField } from '@Components/FormNumberField';
 import { IconButton } from '@Components/IconButton';
 import { SegmentedControl } from '@Components/SegmentedControl';
+import { MAX_TYPED_DAY_COUNT } from '@Constants/limits';
 import { SIZE } from '@Constants/theme';
 import { getSchedule } from '@Scheduling/index';
 import type { TaskPreview } from '@Stores/taskEditor';
@@ -28,7 +29,7 @@ interface PredecessorFieldsProps {
   onAdd: () => void;
 }
 
-const LAG_RULES = { min: -9999, max: 9999, isInteger: true };
+const LAG_RULES = { min: -MAX_TYPED_DAY_COUNT, max: MAX_TYPED_DAY_COUNT, isInteger: true };
 const DEPENDENCY_ERROR_CODES: EditErrorCode[] = [
   'cycle',
   'duplicateDependency',

@@ -3,14 +3,13 @@ import { useHardwareBack } from '@Hooks/useHardwareBack';
 import { createStyles } from '@Hooks/useTheme';
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-interface SidePanelProps extends PropsWithChildren {
-  /** Read by screen readers. Default: the Task Editor's. */
-  label?: string;
+export interface SidePanelProps extends PropsWithChildren {
+  /** Read by screen readers. */
+  label: string;
   /** Called for Android's back button and for a tap outside the panel. */
   onRequestClose: () => void;
 }
@@ -19,7 +18,6 @@ const CONTENT_WIDTH = 460;
 const FADE_IN = FadeIn.duration(150);
 
 export function SidePanel({ label, onRequestClose, children }: SidePanelProps): ReactElement {
-  const { t } = useTranslation();
   const { top, right } = useSafeAreaInsets();
   const styles = useStyles();
   const isFocused = useIsFocused();
@@ -35,7 +33,7 @@ export function SidePanel({ label, onRequestClose, children }: SidePanelProps): 
     <Animated.View
       role="dialog"
       aria-modal
-      aria-label={label ?? t('taskEditor.label')}
+      aria-label={label}
       entering={FADE_IN}
       onAccessibilityEscape={onRequestClose}
       style={styles.overlay}
@@ -61,7 +59,7 @@ export function SidePanel({ label, onRequestClose, children }: SidePanelProps): 
 }
 
 /** Mounted only while no other screen, such as Plan, covers the Gantt. */
-function HardwareBackHandler({ onBack }: { onBack: () => void }): null {
+export function HardwareBackHandler({ onBack }: { onBack: () => void }): null {
   useHardwareBack(onBack);
   return null;
 }

@@ -13,9 +13,9 @@ import type { OpenTask } from '../types';
 import { BaselineRow } from './BaselineRow';
 import { PanelBody } from './PanelBody';
 import { RestrictionBanner } from './RestrictionBanner';
-import { SidePanel } from './SidePanel';
 import { TaskFigures } from './TaskFigures';
 import { TaskHeader } from './TaskHeader';
+import { TaskPanel } from './TaskPanel';
 
 interface TaskDetailsProps {
   task: OpenTask;
@@ -30,7 +30,7 @@ export function TaskDetails({ task, onClose }: TaskDetailsProps): ReactElement {
   const getTaskLabel = useTaskLabel(task.data);
   const { ignoredDependencyIds } = getSchedule(task.data);
   return (
-    <SidePanel onRequestClose={onClose}>
+    <TaskPanel onRequestClose={onClose}>
       <TaskHeader task={task} onRequestClose={onClose} onClose={onClose} />
       <PanelBody>
         <RestrictionBanner task={task} />
@@ -75,7 +75,7 @@ export function TaskDetails({ task, onClose }: TaskDetailsProps): ReactElement {
           </Field>
         )}
       </PanelBody>
-    </SidePanel>
+    </TaskPanel>
   );
 }
 

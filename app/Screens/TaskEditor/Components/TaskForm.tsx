@@ -1,24 +1,25 @@
 import { Button } from '@Components/Button';
 import { useDiscardGuard } from '@Hooks/useDiscardGuard';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useTaskForm } from '../hooks/useTaskForm';
-import type { OpenTask, PickerType } from '../types';
+import type { OpenTask, PickerType, TaskEditorHandle } from '../types';
 import { AssigneePicker } from './AssigneePicker';
 import { CategoryPicker } from './CategoryPicker';
 import { PredecessorPicker } from './PredecessorPicker';
-import { SidePanel } from './SidePanel';
 import { TaskFields } from './TaskFields';
 import { TaskHeader } from './TaskHeader';
+import { TaskPanel } from './TaskPanel';
 
 interface TaskFormProps {
+  ref?: Ref<TaskEditorHandle>;
   task: OpenTask;
   onClose: () => void;
 }
 
-export function TaskForm({ task, onClose }: TaskFormProps): ReactElement {
+export function TaskForm({ ref, task, onClose }: TaskFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useTaskForm(task);
   const { isDirty, isSubmitting } = form.formState;
@@ -26,6 +27,7 @@ export function TaskForm({ task, onClose }: TaskFormProps): ReactElement {
   const [pickerType, setPickerType] = useState<PickerType | null>(null);
   const pickerProps = { task, form, onClose: () => setPickerType(null) };
   const isDeleted = task.restriction === 'deleted';
+  useImperativeHandle(ref, () => ({ taskId: task.row.taskId, confirmDiscard }));
 
   const submitForm = form.handleSubmit(async (values) => {
     if (await form.saveValues(values)) onClose();
@@ -44,7 +46,7 @@ export function TaskForm({ task, onClose }: TaskFormProps): ReactElement {
   }
 
   return (
-    <SidePanel onRequestClose={requestClose}>
+    <TaskPanel onRequestClose={requestClose}>
       <View aria-hidden={pickerType !== null} style={styles.form}>
         <TaskHeader task={task} onRequestClose={requestClose} onClose={onClose}>
           {(task.restriction === null || isDeleted) && (
@@ -63,7 +65,7 @@ export function TaskForm({ task, onClose }: TaskFormProps): ReactElement {
       {pickerType === 'group' && <CategoryPicker {...pickerProps} type="group" />}
       {pickerType === 'assignee' && <AssigneePicker {...pickerProps} />}
       {pickerType === 'predecessor' && <PredecessorPicker {...pickerProps} />}
-    </SidePanel>
+    </TaskPanel>
   );
 }
 

@@ -13,6 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useChart } from '../../ChartContext';
 import { usePreviewExtent } from '../../hooks/usePreviewExtent';
+import { SCROLLBAR_SIZE } from '../../model/metrics';
 import { ChartText } from '../ChartText';
 import type { RowProps } from '../Rows/NameRow';
 
@@ -44,14 +45,19 @@ function EdgeChipButton({ row, position, side }: RowProps & { side: Side }): Rea
   const { formatDate } = useDateFormatter();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { model, bounds, rowActions } = useChart();
+  const { model, bounds, rowActions, hasMouse } = useChart();
   const isLeft = side === 'left';
   const rowBox = { top: position * bounds.rowHeight, height: bounds.rowHeight };
   return (
     <Touchable
       aria-label={t('gantt.bar.scrollTo', { name: model.getName(row.taskId) })}
+      tabIndex={hasMouse ? -1 : undefined}
       onPress={() => rowActions.revealBar(row)}
-      style={[styles.target, rowBox, isLeft ? { left: 0 } : { right: insets.right }]}
+      style={[
+        styles.target,
+        rowBox,
+        isLeft ? { left: 0 } : { right: hasMouse ? SCROLLBAR_SIZE : insets.right },
+      ]}
     >
       <View style={styles.chip}>
         {isLeft && <ChevronLeft size={13} color={colors.secondaryText} />}

@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 
 import { useChart } from '../../ChartContext';
 import { useBarAccessibility } from '../../hooks/useBarAccessibility';
+import { useIsSelected } from '../../hooks/useIsSelected';
 import { usePreviewExtent } from '../../hooks/usePreviewExtent';
 import { getBarBox } from '../../model/barExtent';
 import { BAR_RADIUS } from '../../model/metrics';
@@ -33,7 +34,7 @@ const CAPTION_GAP = 17;
 export const TaskBar = memo(function TaskBar({ row, position, scale }: TaskBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { model, bounds, dragStore, rowActions, selectedRow, isLocked, isPaneNarrow } = useChart();
+  const { model, bounds, dragStore, rowActions, isLocked, isPaneNarrow, hasMouse } = useChart();
   const { taskId } = row;
   const { left, width } = getBarBox(scale, usePreviewExtent(row));
   const accessibilityProps = useBarAccessibility(row);
@@ -47,7 +48,7 @@ export const TaskBar = memo(function TaskBar({ row, position, scale }: TaskBarPr
   );
 
   const padding = Math.max((SIZE.touchTarget - width) / 2, 0);
-  const isSelected = row === selectedRow;
+  const isSelected = useIsSelected(row);
   const hasHandles = isSelected && model.canEditRow(row) && !isLocked && !isDragged;
   const hasOutsideLabel = !row.isSummary && row.progress > 0 && width < PROGRESS_LABEL_WIDTH;
   const slipDays = getTaskSlip(model.baseline, row, model.schedule.workingCalendar);
@@ -75,6 +76,7 @@ export const TaskBar = memo(function TaskBar({ row, position, scale }: TaskBarPr
       )}
       <Touchable
         {...accessibilityProps}
+        tabIndex={hasMouse ? -1 : undefined}
         onPress={() => rowActions.openTask(row)}
         style={[
           styles.target,

@@ -17,7 +17,7 @@ export const ChartFooter = memo(function ChartFooter(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
-  const { model, bounds, isLocked } = useChart();
+  const { model, bounds, isLocked, hasMouse } = useChart();
   const { data, access } = model;
   const hasHint =
     access.canEdit && !isLocked && data.tasks.length > 1 && data.dependencies.length === 0;
@@ -27,7 +27,7 @@ export const ChartFooter = memo(function ChartFooter(): ReactElement | null {
       <View style={styles.card}>
         {hasHint && (
           <ChartText variant="caption" tone="secondaryText" numberOfLines={2}>
-            {t('gantt.gestureHint')}
+            {t(hasMouse ? 'gantt.mouseHint' : 'gantt.gestureHint')}
           </ChartText>
         )}
         <Legend model={model} />

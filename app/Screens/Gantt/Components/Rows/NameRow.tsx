@@ -12,6 +12,7 @@ import { LinearTransition } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useChart } from '../../ChartContext';
+import { useIsSelected } from '../../hooks/useIsSelected';
 import { PANE_PADDING } from '../../model/metrics';
 import { ChartText } from '../ChartText';
 import { RowFrame } from './RowFrame';
@@ -34,10 +35,10 @@ export const NameRow = memo(function NameRow({ row, position }: RowProps): React
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { model, bounds, rowActions, selectedRow, isPaneNarrow } = useChart();
+  const { model, bounds, rowActions, isPaneNarrow } = useChart();
   const name = model.getName(row.taskId);
   const assignees = row.isSummary ? '' : model.getAssignees(row.taskId);
-  const isSelected = row === selectedRow;
+  const isSelected = useIsSelected(row);
   const isCollapsed = model.collapsedTaskIds.has(row.taskId);
   const wbsWidth = Math.min(WBS_WIDTH + row.depth * INDENT_WIDTH, MAX_WBS_WIDTH);
 

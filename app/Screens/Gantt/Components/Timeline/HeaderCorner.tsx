@@ -2,39 +2,17 @@ import { IconButton } from '@Components/IconButton';
 import { Touchable } from '@Components/Touchable';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useTheme } from '@Hooks/useTheme';
-import { fromDayNumber } from '@Scheduling/index';
-import type { IsoDate } from '@Types/dates';
 import PanelLeftClose from 'lucide-react-native/icons/panel-left-close';
 import PanelLeftOpen from 'lucide-react-native/icons/panel-left-open';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAnimatedReaction } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { useChart } from '../../ChartContext';
-import { BAR_MARGIN, HEADER_HEIGHT, PANE_PADDING } from '../../model/metrics';
+import { useLeadingMonth } from '../../hooks/useLeadingMonth';
+import { HEADER_HEIGHT, PANE_PADDING } from '../../model/metrics';
 import { ChartText } from '../ChartText';
-
-const DAY_ZERO_MILLIS = Date.parse(fromDayNumber(0));
-const DAY_MILLIS = 86_400_000;
-
-/** Returns the first day of the month at the timeline's left edge. */
-function useLeadingMonth(): IsoDate | null {
-  const { scrollX, dayWidth } = useChart().viewport;
-  const [monthStartDay, setMonthStartDay] = useState<number | null>(null);
-  useAnimatedReaction(
-    () => {
-      const day = Math.floor((scrollX.get() + BAR_MARGIN / 2) / dayWidth.get());
-      return day - new Date(DAY_ZERO_MILLIS + day * DAY_MILLIS).getUTCDate() + 1;
-    },
-    (next, previous) => {
-      if (next !== previous) scheduleOnRN(setMonthStartDay, next);
-    },
-  );
-  return monthStartDay === null ? null : fromDayNumber(monthStartDay);
-}
 
 export function HeaderCorner({ onTogglePane }: { onTogglePane: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -6,10 +6,11 @@ import type { GanttView } from '@Stores/ganttView';
 import type { UpdateGanttView } from '@Stores/hooks/useGanttView';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Gantt } from '../../hooks/useGantt';
@@ -24,25 +25,31 @@ interface GanttToolbarProps {
   gantt: Gantt;
   view: GanttView;
   updateView: UpdateGanttView;
+  onShowShortcuts: () => void;
 }
 
 /** Below this width the tools take a second line. */
 const ONE_LINE_MIN_WIDTH = 560;
 /** Below this width the zoom options fold into one button. */
 const FULL_ZOOM_MIN_WIDTH = 720;
+/** From this width the view's tools stay beside those of a selected row. */
+const ALL_TOOLS_MIN_WIDTH = 1240;
 
 /** The tools in the middle are for the view or, while a row is selected, for that row. */
-export function GanttToolbar({ gantt, view, updateView }: GanttToolbarProps): ReactElement {
+export function GanttToolbar(props: GanttToolbarProps): ReactElement {
+  const { gantt, view, updateView, onShowShortcuts } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const width = useWindowDimensions().width - insets.left - insets.right;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { chart, naming, viewportCommands, selectTask } = gantt;
-  const { model, selectedRow } = chart;
+  const { chart, naming, viewportCommands, selectedRow, selectTask } = gantt;
+  const { model, bounds, columns, table, hasMouse } = chart;
+  const width = bounds.paneWidth + bounds.timelineWidth - insets.left - insets.right;
   const isViewer = model.access.role === 'viewer';
+  const hasRowTools = selectedRow !== null && !isViewer;
+  const hasAllTools = width >= ALL_TOOLS_MIN_WIDTH;
   const isOneLine = width >= ONE_LINE_MIN_WIDTH;
 
   const tools = (
@@ -53,9 +60,9 @@ export function GanttToolbar({ gantt, view, updateView }: GanttToolbarProps): Re
       showsHorizontalScrollIndicator={false}
       style={isOneLine ? styles.inlineTools : styles.secondLine}
     >
-      {selectedRow && !isViewer ? (
-        <RowTools row={selectedRow} onDeselect={() => selectTask(null)} />
-      ) : (
+      {hasRowTools && <RowTools row={selectedRow} onDeselect={() => selectTask(null)} />}
+      {hasRowTools && hasAllTools && <View style={styles.toolGap} />}
+      {(!hasRowTools || hasAllTools) && (
         <ViewTools
           view={view}
           updateView={updateView}
@@ -72,23 +79,34 @@ export function GanttToolbar({ gantt, view, updateView }: GanttToolbarProps): Re
   }
 
   return (
-    <View style={[styles.toolbar, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <View
+      // A touch, unlike a click, does not blur an open cell.
+      onTouchStart={table.queue.commitEntry}
+      style={[styles.toolbar, { paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
       <View style={styles.line}>
         <IconButton
           icon={ChevronLeft}
           label={t('common.back')}
           onPress={() => navigation.goBack()}
         />
-        <ProjectTitle />
+        <ProjectTitle isNarrow={hasRowTools} />
         {isOneLine && tools}
         {!isViewer && <HistoryButtons />}
+        {hasMouse && columns.length > 0 && (
+          <IconButton
+            icon={Keyboard}
+            label={t('taskTable.shortcuts.title')}
+            onPress={onShowShortcuts}
+          />
+        )}
         <IconButton icon={Ellipsis} label={t('gantt.toolbar.more')} onPress={openMenu} />
         {model.access.canEdit && (
           <IconButton
             icon={Plus}
             label={t('gantt.toolbar.addRow')}
             color={colors.onPrimary}
-            onPress={() => naming.startDraft(selectedRow?.taskId ?? null)}
+            onPress={gantt.startDraft}
             style={styles.add}
           />
         )}
@@ -112,6 +130,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingRight: 6,
   },
   inlineTools: { flexGrow: 0 },
+  toolGap: { width: 12 },
   secondLine: { flexGrow: 0, marginHorizontal: 10, marginBottom: 6 },
   add: { backgroundColor: colors.primary },
 }));

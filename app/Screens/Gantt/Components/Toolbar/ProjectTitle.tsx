@@ -12,11 +12,10 @@ import { StyleSheet, View } from 'react-native';
 import { useChart } from '../../ChartContext';
 import { ChartText } from '../ChartText';
 
-export function ProjectTitle(): ReactElement {
+export function ProjectTitle({ isNarrow }: { isNarrow: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { model, selectedRow } = useChart();
-  const { data, schedule } = model;
+  const { data, schedule } = useChart().model;
   const { label, tone } = useDelayLabel(computeProjectStatus(schedule, useToday()).delayDays);
   return (
     <Touchable
@@ -24,7 +23,7 @@ export function ProjectTitle(): ReactElement {
       onPress={() =>
         navigation.navigate('ProjectStatus', { projectId: data.project.id }, { pop: true })
       }
-      style={[styles.title, selectedRow && styles.narrowTitle]}
+      style={[styles.title, isNarrow && styles.narrowTitle]}
     >
       <ChartText role="heading" weight="semibold">
         {data.project.name}

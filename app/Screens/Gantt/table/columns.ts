@@ -1,0 +1,70 @@
+export const VALUE_FIELDS = [
+  'name',
+  'start',
+  'end',
+  'duration',
+  'progress',
+  'predecessors',
+] as const;
+export type ValueField = (typeof VALUE_FIELDS)[number];
+
+/** The cursor on `wbs` selects the whole row. */
+export type TableField = 'wbs' | ValueField;
+
+export interface TableColumn {
+  field: TableField;
+  left: number;
+  width: number;
+}
+
+/** The name column also takes the width that the others leave. */
+const MIN_WIDTHS: Record<TableField, number> = {
+  wbs: 52,
+  name: 168,
+  start: 112,
+  end: 112,
+  duration: 56,
+  progress: 76,
+  predecessors: 108,
+};
+
+export const MIN_TABLE_WIDTH = MIN_WIDTHS.wbs + MIN_WIDTHS.name;
+export const DEFAULT_TABLE_WIDTH = 780;
+export const CELL_PADDING = 8;
+
+const TOGGLE_WIDTH = 22;
+const INDENT_WIDTH = 14;
+const MAX_INDENTED_DEPTH = 6;
+
+/** Returns the columns that fit between `left` and `right`. */
+export function layOutColumns(left: number, right: number): TableColumn[] {
+  const columns: TableColumn[] = [];
+  let x = left;
+  for (const field of ['wbs', ...VALUE_FIELDS] as const) {
+    const width = MIN_WIDTHS[field];
+    if (x + width > right) break;
+    columns.push({ field, left: x, width });
+    x += width;
+  }
+  const spareWidth = right - x;
+  const [wbs, name, ...others] = columns;
+  return [
+    wbs,
+    { ...name, width: name.width + spareWidth },
+    ...others.map((column) => ({ ...column, left: column.left + spareWidth })),
+  ];
+}
+
+/** Returns the field that typing edits: the name, when `field` is the whole row or is hidden. */
+export function getEditedField(columns: readonly TableColumn[], field: TableField): ValueField {
+  return field !== 'wbs' && columns.some((column) => column.field === field) ? field : 'name';
+}
+
+export function isNumericField(field: TableField): boolean {
+  return field === 'duration' || field === 'progress';
+}
+
+/** Returns the space before a name, which holds a summary's collapse toggle. */
+export function getNameIndent(depth: number): number {
+  return TOGGLE_WIDTH + Math.min(depth, MAX_INDENTED_DEPTH) * INDENT_WIDTH;
+}

@@ -1,0 +1,163 @@
+import { MAX_TYPED_DAY_COUNT } from '@Constants/limits';
+import { parsePredecessors } from '@Import/cellNotation';
+import { normalizeCode } from '@Import/table/codes';
+import { isDateWithoutYear, parseDateText } from '@Import/table/dateText';
+import { parseTimeSpan, type TimeSpan } from '@Import/timeSpan';
+import type { DateOrder } from '@Import/types';
+import { getSchedule, type ScheduleRow, type TaskEdit } from '@Scheduling/index';
+import type { IsoDate } from '@Types/dates';
+import type { ProjectData } from '@Types/projectData';
+import { addDays, isSupportedDate } from '@Utils/dates';
+import { createId } from '@Utils/ids';
+import { parseNumber } from '@Utils/parseNumber';
+import { normalizeText } from '@Utils/text';
+
+import { listPredecessors } from './cellText';
+import type { ValueField } from './columns';
+
+type CellErrorCode =
+  | 'invalidDate'
+  | 'endBeforeStart'
+  | 'invalidDuration'
+  | 'invalidProgress'
+  | 'invalidLag'
+  | 'unknownPredecessor'
+  | 'ambiguousPredecessor'
+  | 'calculated';
+
+/** Text that is no value for its cell. `value` is the part that is at fault. */
+export class CellError extends Error {
+  readonly code: CellErrorCode;
+  readonly value: string;
+
+  constructor(code: CellErrorCode, value: string) {
+    super(`Parsing the cell text "${value}" failed with ${code}.`);
+    this.code = code;
+    this.value = value;
+  }
+}
+
+interface CellContext {
+  data: ProjectData;
+  row: ScheduleRow;
+  /** Settles a date that is valid in several orders. */
+  dateOrder: DateOrder;
+}
+
+/** A date without a year is the first match from this many days before the row's start. */
+const LOOKBACK_DAY_COUNT = 120;
+
+/** A summary's dates and progress come from the rows below it. */
+export function isCalculatedCell(row: ScheduleRow, field: ValueField): boolean {
+  return row.isSummary && field !== 'name' && field !== 'predecessors';
+}
+
+/** Every other field needs a value, and keeps the one it has when its cell is emptied. */
+export function isClearableField(field: ValueField): boolean {
+  return field === 'progress' || field === 'predecessors';
+}
+
+function readFullDate(text: string, dateOrder: DateOrder): IsoDate | null {
+  const dates = parseDateText(text)?.dates;
+  return dates ? (dates[dateOrder] ?? dates.monthFirst ?? dates.dayFirst) : null;
+}
+
+function readDateWithoutYear(text: string, { row, dateOrder }: CellContext): IsoDate | undefined {
+  const minDate = addDays(row.start, -LOOKBACK_DAY_COUNT);
+  const minYear = Number(minDate.slice(0, 4));
+  return [minYear, minYear + 1]
+    .flatMap((year) => {
+      const yearFirst = readFullDate(`${year}/${text}`, dateOrder);
+      const yearLast = readFullDate(`${text}/${year}`, dateOrder);
+      return (dateOrder === 'yearFirst' ? (yearFirst ?? yearLast) : (yearLast ?? yearFirst)) ?? [];
+    })
+    .find((date) => date >= minDate);
+}
+
+function parseDate(text: string, context: CellContext): IsoDate {
+  const date = isDateWithoutYear(text)
+    ? readDateWithoutYear(text, context)
+    : readFullDate(text, context.dateOrder);
+  if (!date || !isSupportedDate(date)) throw new CellError('invalidDate', text);
+  return date;
+}
+
+function parseEndAsDuration(text: string, context: CellContext): number {
+  const range = { start: context.row.start, end: parseDate(text, context) };
+  if (range.end < range.start) throw new CellError('endBeforeStart', text);
+  return getSchedule(context.data).workingCalendar.countWorkingDays(range);
+}
+
+/** Returns null unless `span` is a whole number of working days within the limit. */
+function toDayCount(span: TimeSpan | null, { project }: ProjectData): number | null {
+  if (span?.unit !== 'workingDays' && span?.unit !== 'weeks') return null;
+  const dayCount = span.amount * (span.unit === 'weeks' ? project.workWeek.length : 1);
+  return Number.isInteger(dayCount) && Math.abs(dayCount) <= MAX_TYPED_DAY_COUNT ? dayCount : null;
+}
+
+function parseDuration(text: string, data: ProjectData): number {
+  const dayCount = toDayCount(parseTimeSpan(text), data);
+  if (dayCount === null || dayCount < 0) throw new CellError('invalidDuration', text);
+  return dayCount;
+}
+
+function parseProgress(text: string): number {
+  const percent = text === '' ? 0 : parseNumber(text.replace(/[%％]$/, ''));
+  if (percent === null || !Number.isInteger(percent) || percent < 0 || percent > 100) {
+    throw new CellError('invalidProgress', text);
+  }
+  return percent;
+}
+
+/** `reference` is a WBS number or a name. */
+function findTaskId(reference: string, data: ProjectData): string {
+  const code = normalizeCode(reference);
+  const numberedRow = getSchedule(data).rows.find(({ wbs }) => wbs === code);
+  if (numberedRow) return numberedRow.taskId;
+  const name = normalizeText(reference);
+  const namedTasks = data.tasks.filter((task) => normalizeText(task.name) === name);
+  if (namedTasks.length === 0) throw new CellError('unknownPredecessor', reference);
+  if (namedTasks.length > 1) throw new CellError('ambiguousPredecessor', reference);
+  return namedTasks[0].id;
+}
+
+function parsePredecessorList(text: string, { data, row }: CellContext): TaskEdit['predecessors'] {
+  const initial = listPredecessors(data, row.taskId).map(({ item }) => item);
+  const usedIds = new Set<string>();
+  const edited = parsePredecessors(text).map(({ reference, type, lag }) => {
+    const fromTaskId = findTaskId(reference, data);
+    const lagDays = toDayCount(lag, data);
+    if (lagDays === null) throw new CellError('invalidLag', reference);
+    // A dependency that stays keeps its record, so that it merges with other people's edits.
+    const id =
+      initial.find(
+        (item) => item.fromTaskId === fromTaskId && item.type === type && !usedIds.has(item.id),
+      )?.id ?? createId();
+    usedIds.add(id);
+    return { id, fromTaskId, type, lagDays };
+  });
+  return { initial, edited };
+}
+
+/** Returns the edit that the trimmed `text` stands for. Throws `CellError`. */
+export function parseCell(
+  field: ValueField,
+  text: string,
+  context: CellContext,
+): Pick<TaskEdit, 'fields' | 'predecessors'> {
+  if (isCalculatedCell(context.row, field)) throw new CellError('calculated', text);
+  switch (field) {
+    case 'name':
+      return { fields: { name: text } };
+    case 'start':
+      return { fields: { start: parseDate(text, context) } };
+    case 'end':
+      return { fields: { durationDays: parseEndAsDuration(text, context) } };
+    case 'duration':
+      return { fields: { durationDays: parseDuration(text, context.data) } };
+    case 'progress':
+      return { fields: { progress: parseProgress(text) } };
+    case 'predecessors':
+      return { fields: {}, predecessors: parsePredecessorList(text, context) };
+  }
+}

@@ -1,0 +1,53 @@
+import { useServices } from '@Contexts/RuntimeContext';
+import { createStyles } from '@Hooks/useTheme';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HardwareBackHandler, SidePanel, type SidePanelProps } from './SidePanel';
+
+const DOCKED_WIDTH = 400;
+/** A narrower window, such as a tablet in portrait, would have no room left for the chart. */
+const DOCKING_MIN_WIDTH = 1000;
+
+/** The Task Editor's frame: beside the chart where there is room, and otherwise over it. */
+export function TaskPanel(props: Omit<SidePanelProps, 'label'>): ReactElement {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const Panel = useWindowLayout().isWide && width >= DOCKING_MIN_WIDTH ? DockedPanel : SidePanel;
+  return <Panel {...props} label={t('taskEditor.label')} />;
+}
+
+function DockedPanel({ label, onRequestClose, children }: SidePanelProps): ReactElement {
+  const { deskInput } = useServices();
+  const { top, right } = useSafeAreaInsets();
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const panelRef = useRef<View>(null);
+
+  useEffect(() => {
+    if (deskInput) panelRef.current?.focus();
+  }, [deskInput]);
+
+  return (
+    <View
+      ref={panelRef}
+      role="dialog"
+      aria-label={label}
+      tabIndex={-1}
+      onAccessibilityEscape={onRequestClose}
+      style={[styles.panel, { width: DOCKED_WIDTH + right, paddingTop: top, paddingRight: right }]}
+    >
+      {isFocused && <HardwareBackHandler onBack={onRequestClose} />}
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  panel: { borderLeftWidth: 1, borderColor: colors.line, outlineStyle: 'solid', outlineWidth: 0 },
+  content: { flex: 1 },
+}));

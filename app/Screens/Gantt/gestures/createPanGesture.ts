@@ -22,6 +22,11 @@ import { type GestureContext, trackDrag } from './trackDrag';
 
 const ACTIVATION_DISTANCE = 10;
 const LONG_PRESS_MILLIS = 400;
+/**
+ * Exceeds the distance past which a long press fails. By default the two are equal, so a movement
+ * of exactly that distance would activate the long-press pan without its delay.
+ */
+const LONG_PRESS_MIN_DISTANCE = 100;
 /** A movement is along one axis when it is this many times longer than along the other. */
 const AXIS_RATIO = 2;
 /** A touch this soon after a fling of this many points per second only stops it. */
@@ -138,7 +143,10 @@ export function endPan(context: GestureContext, isCompleted: boolean): void {
 export function createPanGesture(context: GestureContext, isLongPress: boolean): PanGesture {
   const { viewport, touch } = context;
   const pan = isLongPress
-    ? Gesture.Pan().withTestId('gantt-long-press-pan').activateAfterLongPress(LONG_PRESS_MILLIS)
+    ? Gesture.Pan()
+        .withTestId('gantt-long-press-pan')
+        .activateAfterLongPress(LONG_PRESS_MILLIS)
+        .minDistance(LONG_PRESS_MIN_DISTANCE)
     : Gesture.Pan().withTestId('gantt-pan').minDistance(ACTIVATION_DISTANCE);
 
   return pan

@@ -40,7 +40,8 @@ export function TableResizer({ onResize }: { onResize: (width: number) => void }
       <GestureDetector gesture={pan}>
         <View
           accessible
-          role={hasMouse ? 'separator' : 'slider'}
+          role={hasMouse ? 'separator' : undefined}
+          accessibilityRole="adjustable"
           aria-label={t('taskTable.resize')}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={({ nativeEvent: { actionName } }) =>

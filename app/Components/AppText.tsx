@@ -22,6 +22,7 @@ export function AppText(props: AppTextProps): ReactElement {
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      lineBreakStrategyIOS="hangul-word"
       {...textProps}
       style={[fontStyle, { fontSize, lineHeight, color: color ?? colors[tone] }, style]}
     />

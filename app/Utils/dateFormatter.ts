@@ -37,7 +37,12 @@ export type DateStyle = keyof typeof ENGLISH_PATTERNS;
 
 const PATTERNS: Record<Language, Record<DateStyle, string>> = {
   en: ENGLISH_PATTERNS,
-  es: { ...ENGLISH_PATTERNS, monthYear: 'MMMM [de] YYYY', long: 'dddd, D [de] MMMM' },
+  es: {
+    ...ENGLISH_PATTERNS,
+    dayMonth: 'D\u00A0MMM',
+    monthYear: 'MMMM [de] YYYY',
+    long: 'dddd, D [de] MMMM',
+  },
   ja: {
     day: 'D日',
     month: 'M月',

@@ -3,6 +3,7 @@ import { TODAY } from '@test/records';
 import type { TFunction } from 'i18next';
 
 import { getBar } from '../support/gantt';
+import { createEmail } from '../support/serverFixtures';
 
 type Step = (page: Page, t: TFunction) => Promise<unknown>;
 
@@ -41,6 +42,17 @@ function chooseFile(name: string, content: string): Step {
 
 const openTaskEditor: Step = (page) => getBar(page, 'Underslab drains').click();
 
+const goOffline: Step = (page) => page.context().setOffline(true);
+
+const chooseRain: Step = (page, t) =>
+  page.getByRole('radio', { name: t('dailyReports.weather.rain'), exact: true }).click();
+
+const requestSignInCode: Step = async (page, t) => {
+  await page.getByLabel(t('account.email')).fill(createEmail());
+  await pressButton('account.signIn.sendCode')(page, t);
+  await page.getByLabel(t('account.signIn.code')).waitFor();
+};
+
 export const GUEST_STATES: ScreenStates = {
   sites: ['/'],
   today: ['/today'],
@@ -52,6 +64,7 @@ export const GUEST_STATES: ScreenStates = {
   'import-preview': ['/import', chooseFile('Depot.csv', SCHEDULE_CSV)],
   'import-error': ['/import', chooseFile('Depot.xml', '<Project><Tasks>')],
   'sign-in': ['/sign-in'],
+  'sign-in-code': ['/sign-in', requestSignInCode],
   plan: ['/plan?reason=criticalPath'],
   about: ['/about'],
   'missing-site': [`${SITE}/settings`],
@@ -80,6 +93,7 @@ export const OWNER_STATES: ScreenStates = {
   create: ['/today', pressButton('common.add')],
   'gantt-menu': [SITE, pressButton('gantt.toolbar.more')],
   'daily-report': [`${SITE}/daily-reports/${TODAY}`],
+  'rain-day': [`${SITE}/daily-reports/${TODAY}`, chooseRain, pressButton('status.rainDay.offer')],
   'new-instruction': [`${SITE}/new-instruction`],
   todos: ['/todos'],
   'todo-editor': ['/todos/edit'],
@@ -92,4 +106,21 @@ export const OWNER_STATES: ScreenStates = {
   account: ['/account'],
   sync: ['/sync'],
   plan: ['/plan'],
+  'sites-offline': ['/', goOffline],
+  'sync-offline': ['/sync', goOffline],
+};
+
+/** The screens that list a site's records. */
+export const LIST_STATES: ScreenStates = {
+  sites: ['/'],
+  today: ['/today'],
+  todos: ['/todos'],
+  gantt: [SITE],
+  status: [`${SITE}/status`],
+  'daily-reports': [`${SITE}/daily-reports`],
+  'daily-report': [`${SITE}/daily-reports/${TODAY}`],
+  instructions: [`${SITE}/instructions`],
+  workload: [`${SITE}/workload`],
+  report: [`${SITE}/report`],
+  'work-types': [`${SITE}/categories/workType`],
 };

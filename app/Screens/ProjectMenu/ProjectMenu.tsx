@@ -20,7 +20,7 @@ interface ProjectMenuProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** The menu of a site card and of the Gantt, open while it is mounted. `children` come first. */
+/** The menu of a site card and of the Gantt, open while it is mounted. `children` come last. */
 export function ProjectMenu({ project, onClose, children }: ProjectMenuProps): ReactElement {
   const { t } = useTranslation();
   const { colors, getAccent } = useTheme();
@@ -68,7 +68,6 @@ export function ProjectMenu({ project, onClose, children }: ProjectMenuProps): R
 
   return (
     <Sheet title={project.name} onClose={onClose}>
-      {children}
       <ActionGrid
         columnCount={3}
         actions={isShort ? [...screenItems, ...managementItems] : screenItems}
@@ -87,6 +86,7 @@ export function ProjectMenu({ project, onClose, children }: ProjectMenuProps): R
           ))}
         </View>
       )}
+      {children}
     </Sheet>
   );
 }

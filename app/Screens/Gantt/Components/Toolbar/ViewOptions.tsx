@@ -50,9 +50,9 @@ export function ViewOptions({ model, view, updateView }: ViewOptionsProps): Reac
 const useStyles = createStyles(({ colors }) => ({
   options: {
     gap: 10,
-    marginBottom: 10,
-    paddingBottom: 10,
-    borderBottomWidth: 1,
+    marginTop: 10,
+    paddingTop: 10,
+    borderTopWidth: 1,
     borderColor: colors.line,
   },
   option: { flexDirection: 'row', alignItems: 'center', gap: SPACING.page },

@@ -2,7 +2,7 @@ import { useTheme } from '@Hooks/useTheme';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 import type { TabParamList } from '../types';
 import { CREATE_BUTTON_SIZE, CreateButton } from './CreateButton';
@@ -42,6 +42,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <View style={styles.container}>
       <View role="tablist" style={[styles.bar, { height, paddingBottom: insets.bottom }]}>
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+          {/* Hides the content that scrolls behind the notch. */}
+          <Rect
+            x={width / 2 - NOTCH_HALF_WIDTH}
+            width={2 * NOTCH_HALF_WIDTH}
+            height={NOTCH_DEPTH}
+            fill={colors.background}
+          />
           <Path d={buildBarPath(width, height)} fill={colors.tabBar} />
         </Svg>
         {tabButtons.slice(0, 2)}

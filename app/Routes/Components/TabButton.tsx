@@ -46,7 +46,7 @@ export function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactE
         weight={isSelected ? 'semibold' : 'medium'}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.1}
       >
         {t(`navigation.tabs.${name}`)}
       </AppText>

@@ -5,12 +5,15 @@ import { useTheme } from '@Hooks/useTheme';
 import { FREE_PROJECT_LIMIT, FREE_ROW_LIMIT, type PlanReason } from '@Stores/access';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 /** A limit, or whether the plan includes the feature. */
 type Allowance = number | boolean;
+
+/** The plan columns are narrow on a small phone. */
+const MAX_CELL_FONT_SCALE = 1.2;
 
 const ROWS = [
   { feature: 'projectLimit', free: FREE_PROJECT_LIMIT, paid: Infinity },
@@ -21,9 +24,26 @@ const ROWS = [
   { feature: 'basics', free: true, paid: true },
 ] as const;
 
-interface AllowanceCellProps {
-  allowance: Allowance;
+interface CellProps {
   tone: 'secondaryText' | 'primaryText';
+}
+
+interface AllowanceCellProps extends CellProps {
+  allowance: Allowance;
+}
+
+function TextCell({ tone, children }: PropsWithChildren<CellProps>): ReactElement {
+  return (
+    <AppText
+      variant="caption"
+      weight="semibold"
+      tone={tone}
+      maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+      style={styles.textCell}
+    >
+      {children}
+    </AppText>
+  );
 }
 
 function AllowanceCell({ allowance, tone }: AllowanceCellProps): ReactElement {
@@ -31,16 +51,9 @@ function AllowanceCell({ allowance, tone }: AllowanceCellProps): ReactElement {
   const { colors } = useTheme();
   if (typeof allowance === 'number') {
     return (
-      <AppText
-        variant="caption"
-        weight="semibold"
-        tone={tone}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.textCell}
-      >
+      <TextCell tone={tone}>
         {allowance === Infinity ? t('plan.comparison.unlimited') : allowance}
-      </AppText>
+      </TextCell>
     );
   }
   const Icon = allowance ? Check : Minus;
@@ -65,12 +78,8 @@ export function ComparisonTable({ reason }: { reason?: PlanReason }): ReactEleme
         <AppText role="heading" variant="heading" style={styles.feature}>
           {t('plan.comparison.title')}
         </AppText>
-        <AppText weight="semibold" tone="secondaryText" style={styles.textCell}>
-          {t('account.plan.free')}
-        </AppText>
-        <AppText weight="semibold" tone="primaryText" style={styles.textCell}>
-          {t('account.plan.paid')}
-        </AppText>
+        <TextCell tone="secondaryText">{t('account.plan.free')}</TextCell>
+        <TextCell tone="primaryText">{t('account.plan.paid')}</TextCell>
       </View>
       {ROWS.map(({ feature, free, paid }) => (
         <View key={feature} style={styles.row}>

@@ -1,6 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { ProgressBar } from '@Components/ProgressBar';
-import { LoadError } from '@Components/QueryView';
+import { LoadError, LoadingIndicator } from '@Components/QueryView';
 import { SPACING } from '@Constants/theme';
 import { useTheme } from '@Hooks/useTheme';
 import { FREE_PROJECT_LIMIT, FREE_ROW_LIMIT, listOwnedProjects } from '@Stores/access';
@@ -58,8 +58,7 @@ function RowMeter({ projects, limit }: RowMeterProps): ReactElement {
   const { t } = useTranslation();
   const query = useProjectDataList(projects);
   if (query.status === 'error') return <LoadError onRetry={query.retry} />;
-  if (query.status === 'loading')
-    return <Meter label={t('common.loading')} usedCount={0} limit={limit} />;
+  if (query.status === 'loading') return <LoadingIndicator />;
 
   const [{ project, tasks }] = [...query.data].sort(
     (left, right) => right.tasks.length - left.tasks.length,

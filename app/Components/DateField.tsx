@@ -2,6 +2,7 @@ import { MAX_DATE, MIN_DATE } from '@Constants/limits';
 import { useServices } from '@Contexts/RuntimeContext';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import type { IsoDate } from '@Types/dates';
+import type { DateStyle } from '@Utils/dateFormatter';
 import { getToday } from '@Utils/dates';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactElement, useState } from 'react';
@@ -15,10 +16,18 @@ interface DateFieldProps extends FieldProps {
   onChange: (date: IsoDate) => void;
   minimumDate?: IsoDate;
   maximumDate?: IsoDate;
+  dateStyle?: DateStyle;
 }
 
 export function DateField(props: DateFieldProps): ReactElement {
-  const { value, onChange, minimumDate = MIN_DATE, maximumDate = MAX_DATE, ...fieldProps } = props;
+  const {
+    value,
+    onChange,
+    minimumDate = MIN_DATE,
+    maximumDate = MAX_DATE,
+    dateStyle = 'weekdayDayMonthYear',
+    ...fieldProps
+  } = props;
   const { t } = useTranslation();
   const { DatePicker } = useServices();
   const { formatDate } = useDateFormatter();
@@ -29,7 +38,7 @@ export function DateField(props: DateFieldProps): ReactElement {
         {...fieldProps}
         icon={Calendar}
         isEmpty={value === null}
-        valueLabel={value ? formatDate(value, 'weekdayDayMonthYear') : t('common.none')}
+        valueLabel={value ? formatDate(value, dateStyle) : t('common.none')}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (

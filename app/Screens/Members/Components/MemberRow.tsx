@@ -52,24 +52,21 @@ export function MemberRow({
   const { role, status, email, invitedAt } = member;
   const name = getMemberName(member);
   const date = formatDate(toLocalIsoDate(new Date(invitedAt)));
+  const roleName = t(`members.roles.${role}.name`);
+  const detail = status === 'invited' ? t('members.invitedOn', { date }) : email;
   const TrailingIcon = onPress ? EllipsisVertical : ROLE_ICONS[role];
   return (
     <ListRow
       leading={<Avatar member={member} />}
       title={isCurrentUser ? t('members.currentUser', { name }) : name}
-      subtitle={status === 'invited' ? t('members.invitedOn', { date }) : (email ?? undefined)}
+      subtitle={detail ? `${roleName}\n${detail}` : roleName}
       disabled={isBusy}
       trailing={
-        <View style={styles.trailing}>
-          <AppText variant="caption" weight="semibold" tone="primaryText">
-            {t(`members.roles.${role}.name`)}
-          </AppText>
-          {isBusy ? (
-            <ActivityIndicator color={colors.primaryText} />
-          ) : (
-            <TrailingIcon size={SIZE.icon} color={colors.secondaryText} />
-          )}
-        </View>
+        isBusy ? (
+          <ActivityIndicator color={colors.primaryText} />
+        ) : (
+          <TrailingIcon size={SIZE.icon} color={colors.secondaryText} />
+        )
       }
       onPress={onPress}
     />
@@ -84,5 +81,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: 12,
   },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

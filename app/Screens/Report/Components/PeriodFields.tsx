@@ -2,6 +2,7 @@ import { DateField } from '@Components/DateField';
 import { Section } from '@Components/Section';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import { SPACING } from '@Constants/theme';
+import { useToday } from '@Hooks/useToday';
 import { RANGE_PRESETS } from '@Reports/ranges';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,9 @@ export function PeriodFields({ form }: { form: ReportForm }): ReactElement {
   const { t } = useTranslation();
   const { period, setPeriod } = form;
   const { start, end } = form.options.range;
+  const currentYear = useToday().slice(0, 4);
+  const isInCurrentYear = start.startsWith(currentYear) && end.startsWith(currentYear);
+  const dateStyle = isInCurrentYear ? 'weekdayDayMonth' : 'dayMonthYear';
   return (
     <Section title={t('report.period')}>
       <SegmentedControl
@@ -27,6 +31,7 @@ export function PeriodFields({ form }: { form: ReportForm }): ReactElement {
           <DateField
             label={t('report.rangeStart')}
             value={start}
+            dateStyle={dateStyle}
             onChange={(date) => setPeriod({ start: date, end: date > end ? date : end })}
           />
         </View>
@@ -34,6 +39,7 @@ export function PeriodFields({ form }: { form: ReportForm }): ReactElement {
           <DateField
             label={t('report.rangeEnd')}
             value={end}
+            dateStyle={dateStyle}
             onChange={(date) => setPeriod({ start: date < start ? date : start, end: date })}
           />
         </View>

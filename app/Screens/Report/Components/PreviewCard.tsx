@@ -55,11 +55,10 @@ const useStyles = createStyles(({ colors }) => ({
   pageSpacer: { margin: PREVIEW_PADDING, aspectRatio: Math.SQRT2 },
   caption: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: PREVIEW_PADDING,
     paddingBottom: PREVIEW_PADDING,
   },
-  summary: { flexGrow: 1 },
+  summary: { flex: 1 },
 }));

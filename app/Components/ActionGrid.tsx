@@ -26,11 +26,12 @@ const CELL_WIDTHS = { 2: '50%', 3: '33.33%' } as const;
 /** The tiles of a menu sheet. In a short window each label is beside its icon, to save height. */
 export function ActionGrid({ actions, columnCount }: ActionGridProps): ReactElement {
   const { getTint } = useTheme();
-  const { isShort } = useWindowLayout();
+  const { isShort, isNarrow } = useWindowLayout();
+  const cellWidth = CELL_WIDTHS[isNarrow ? 2 : columnCount];
   return (
     <View style={styles.grid}>
       {actions.map(({ label, icon: Icon, color, onPress }) => (
-        <View key={label} style={[styles.cell, { width: CELL_WIDTHS[columnCount] }]}>
+        <View key={label} style={[styles.cell, { width: cellWidth }]}>
           <Touchable
             aria-label={label}
             onPress={onPress}

@@ -23,10 +23,10 @@ export function EmptyState({
   style,
   children,
 }: EmptyStateProps): ReactElement {
-  const { isShort } = useWindowLayout();
+  const { isShort, isNarrow } = useWindowLayout();
   return (
     <View style={[styles.container, style]}>
-      {!isShort && <EmptyStateDrawing icon={icon} />}
+      {!isShort && !isNarrow && <EmptyStateDrawing icon={icon} />}
       <AppText role="heading" variant="figure" style={styles.text}>
         {title}
       </AppText>

@@ -1,5 +1,6 @@
 import { RADIUS, SIZE } from '@Constants/theme';
 import { createStyles } from '@Hooks/useTheme';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
@@ -18,9 +19,14 @@ export function SegmentedControl<Value extends string>(
   props: SegmentedControlProps<Value>,
 ): ReactElement {
   const { label, options, value, onChange, style } = props;
+  const { isNarrow } = useWindowLayout();
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isNarrow && styles.wrapped, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -51,6 +57,7 @@ export function SegmentedControl<Value extends string>(
 
 const useStyles = createStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.card, backgroundColor: colors.surface },
+  wrapped: { flexWrap: 'wrap' },
   target: {
     flexGrow: 1,
     flexShrink: 1,

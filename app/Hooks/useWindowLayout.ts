@@ -4,6 +4,7 @@ export const SIDE_RAIL_WIDTH = 88;
 
 const WIDE_MIN_WIDTH = 768;
 const SHORT_MAX_HEIGHT = 500;
+const NARROW_MAX_WIDTH = 319;
 const MIN_CARD_WIDTH = 360;
 
 export interface WindowLayout {
@@ -11,6 +12,8 @@ export interface WindowLayout {
   isWide: boolean;
   /** A phone in landscape. */
   isShort: boolean;
+  /** Narrow for the system's font scale, as a phone with large text is. Rows of text stack. */
+  isNarrow: boolean;
   /** The window's width without the side rail. */
   contentWidth: number;
   /** The number of site cards that fit side by side. */
@@ -18,10 +21,11 @@ export interface WindowLayout {
 }
 
 export function useWindowLayout(): WindowLayout {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isShort = height <= SHORT_MAX_HEIGHT;
   const isWide = width >= WIDE_MIN_WIDTH && !isShort;
+  const isNarrow = width / fontScale <= NARROW_MAX_WIDTH;
   const contentWidth = isWide ? width - SIDE_RAIL_WIDTH : width;
   const cardColumnCount = Math.max(1, Math.floor(contentWidth / MIN_CARD_WIDTH));
-  return { isWide, isShort, contentWidth, cardColumnCount };
+  return { isWide, isShort, isNarrow, contentWidth, cardColumnCount };
 }

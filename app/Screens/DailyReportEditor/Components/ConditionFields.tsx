@@ -5,6 +5,7 @@ import { Section } from '@Components/Section';
 import { SPACING } from '@Constants/theme';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { formatReportNumbers } from '@Screens/DailyReports/formatReportNumbers';
 import { toFormValues } from '@Stores/dailyReports/drafts';
 import type { ReportFormValues } from '@Types/dailyReports';
@@ -35,6 +36,7 @@ export const ConditionFields = memo(function ConditionFields({
 }: ConditionFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
+  const { isNarrow } = useWindowLayout();
   const hasRequiredFields = useRouteProject().requiredReportFields.length > 0;
   const weather = useFieldRules('weather');
   const temperature = useFieldRules('tempC');
@@ -61,7 +63,7 @@ export const ConditionFields = memo(function ConditionFields({
       }
     >
       <WeatherField control={control} isRequired={weather.isRequired} />
-      <View style={styles.numbers}>
+      <View style={[styles.numbers, !isNarrow && styles.row]}>
         <FormNumberField
           control={control}
           name="tempC"
@@ -69,7 +71,7 @@ export const ConditionFields = memo(function ConditionFields({
           placeholder="°C"
           rules={{ ...TEMPERATURE_RULES, isRequired: temperature.isRequired }}
           suggestedValue={previousReport?.tempC ?? DEFAULT_TEMPERATURE}
-          containerStyle={styles.number}
+          containerStyle={!isNarrow && styles.number}
         />
         <FormNumberField
           control={control}
@@ -78,7 +80,7 @@ export const ConditionFields = memo(function ConditionFields({
           placeholder={t('dailyReports.headcountUnit')}
           rules={{ ...HEADCOUNT_RULES, isRequired: headcount.isRequired }}
           suggestedValue={previousReport?.headcount ?? undefined}
-          containerStyle={styles.number}
+          containerStyle={!isNarrow && styles.number}
         />
       </View>
       {previousReport && canCopy && (
@@ -99,7 +101,8 @@ export const ConditionFields = memo(function ConditionFields({
 
 const styles = StyleSheet.create({
   legend: { paddingRight: SPACING.gap },
-  numbers: { flexDirection: 'row', gap: SPACING.gap, marginTop: 4 },
+  numbers: { gap: SPACING.gap, marginTop: 4 },
+  row: { flexDirection: 'row' },
   number: { flex: 1 },
   copyButton: { alignSelf: 'flex-start', marginVertical: -6, paddingHorizontal: 0 },
 });

@@ -4,6 +4,7 @@ import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACING } from '@Constants/theme';
 import { useFormatInstant } from '@Hooks/useFormatInstant';
 import { createStyles } from '@Hooks/useTheme';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import type { IsoDateTime } from '@Types/dates';
 import type { Instruction } from '@Types/records';
 import { getInstructionStatus, type InstructionStatus } from '@Utils/instructionStatus';
@@ -29,6 +30,7 @@ export function InstructionCard({
   const { subject, issuedAt, receivedAt, withdrawnAt } = instruction;
   const { t } = useTranslation();
   const formatInstant = useFormatInstant();
+  const { isNarrow } = useWindowLayout();
   const styles = useStyles();
   const { access, markReceived } = useInstructionActions(instruction);
   const status = getInstructionStatus(instruction);
@@ -53,16 +55,16 @@ export function InstructionCard({
       ]}
     >
       <Touchable aria-selected={isSelected} onPress={onPress} style={styles.content}>
-        <View style={styles.row}>
+        <View style={isNarrow ? styles.stackedHeader : styles.row}>
           <AppText
             variant="heading"
             tone={withdrawnAt ? 'secondaryText' : 'text'}
             numberOfLines={3}
-            style={[styles.subject, status === 'withdrawn' && styles.withdrawn]}
+            style={[!isNarrow && styles.subject, status === 'withdrawn' && styles.withdrawn]}
           >
             {subject}
           </AppText>
-          <View style={styles.status}>
+          <View style={!isNarrow && styles.status}>
             <InstructionStatusChip status={status} />
           </View>
         </View>
@@ -97,6 +99,7 @@ const useStyles = createStyles(({ colors, getTint }) => ({
   selected: { borderColor: colors.primaryText, backgroundColor: getTint(colors.primaryText) },
   content: { gap: 8, padding: 13, borderRadius: RADIUS.card },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  stackedHeader: { flexDirection: 'column-reverse', alignItems: 'flex-start', gap: 8 },
   column: { flex: 1 },
   subject: { flex: 1, paddingTop: 2 },
   withdrawn: { textDecorationLine: 'line-through' },

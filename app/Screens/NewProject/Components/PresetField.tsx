@@ -4,6 +4,7 @@ import { PRESET_ICONS } from '@Components/presetIcons';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS } from '@Constants/theme';
 import { createStyles, useTheme } from '@Hooks/useTheme';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { INDUSTRY_PRESETS, type IndustryPreset } from '@Types/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,7 @@ interface PresetFieldProps {
 export function PresetField({ value, onChange }: PresetFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isNarrow } = useWindowLayout();
   const styles = useStyles();
   return (
     <Field label={t('presets.label')}>
@@ -31,7 +33,11 @@ export function PresetField({ value, onChange }: PresetFieldProps): ReactElement
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(preset)}
-              style={[styles.tile, isSelected && styles.selectedTile]}
+              style={[
+                styles.tile,
+                isNarrow && styles.halfWidthTile,
+                isSelected && styles.selectedTile,
+              ]}
             >
               <Icon size={24} color={color} />
               <AppText variant="caption" color={color} style={styles.label}>
@@ -61,6 +67,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
+  halfWidthTile: { flexBasis: '45%' },
   selectedTile: { backgroundColor: colors.primary },
   label: { textAlign: 'center' },
   // Two lines, so that choosing a preset does not move the fields below.

@@ -2,10 +2,11 @@ import { AppText } from '@Components/AppText';
 import { PRESET_ICONS } from '@Components/presetIcons';
 import { StatusChip } from '@Components/StatusChip';
 import { Touchable } from '@Components/Touchable';
-import { SPACING } from '@Constants/theme';
+import { SIZE, SPACING } from '@Constants/theme';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useDelayLabel } from '@Hooks/useDelayLabel';
 import { useTheme } from '@Hooks/useTheme';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { useNavigation } from '@react-navigation/native';
 import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
 import { isSiteFinished, type Site } from '@Stores/siteOverview';
@@ -33,6 +34,7 @@ export function SiteCardHeader({
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const { colors } = useTheme();
+  const { isNarrow } = useWindowLayout();
   const { readOnlyReason } = useProjectAccess(project);
   const Icon = PRESET_ICONS[project.industryPreset];
   const formatDay = (date: IsoDate): string =>
@@ -41,8 +43,8 @@ export function SiteCardHeader({
     date: formatDay(summary.span?.end ?? project.startDate),
   });
   return (
-    <View style={styles.header}>
-      <Touchable onPress={onPress} style={styles.main}>
+    <View style={!isNarrow && styles.row}>
+      <Touchable onPress={onPress} style={[styles.main, !isNarrow && styles.mainInRow]}>
         <View style={[styles.tile, { backgroundColor: accent }]}>
           <Icon size={24} color={colors.background} />
         </View>
@@ -65,7 +67,7 @@ export function SiteCardHeader({
       <Touchable
         accessibilityHint={t('status.title')}
         onPress={() => navigation.navigate('ProjectStatus', { projectId: project.id })}
-        style={styles.status}
+        style={isNarrow ? styles.stackedStatus : styles.status}
       >
         <SiteStatusChip site={site} />
       </Touchable>
@@ -84,9 +86,16 @@ function SiteStatusChip({ site }: { site: Site }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row' },
-  main: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: 14, paddingTop: 14 },
+  row: { flexDirection: 'row' },
+  main: { flexDirection: 'row', alignItems: 'center', paddingLeft: 14, paddingTop: 14 },
+  mainInRow: { flex: 1 },
   tile: { width: 48, height: 48, alignItems: 'center', justifyContent: 'center', borderRadius: 14 },
   titles: { flex: 1, marginLeft: SPACING.gap, marginRight: 6 },
   status: { maxWidth: '43%', justifyContent: 'center', paddingRight: 14, paddingTop: 14 },
+  stackedStatus: {
+    minHeight: SIZE.touchTarget,
+    alignSelf: 'flex-start',
+    paddingHorizontal: 14,
+    paddingTop: 10,
+  },
 });

@@ -100,8 +100,10 @@ function stampEdit(
 
 function createRecord({ type, id, values }: RecordEdit): RecordMap[RecordType] {
   const record: FieldValues = { id, ...values };
-  for (const [field, { defaultValue }] of Object.entries(getFieldDefinitions(type))) {
+  const definitions = getFieldDefinitions(type);
+  for (const field in definitions) {
     if (field in record) continue;
+    const { defaultValue } = definitions[field];
     if (defaultValue === undefined) {
       throw new EditError('recordMissing', `No ${type} has id ${id}; a new one needs ${field}.`);
     }

@@ -2,6 +2,7 @@ import { MAX_TEXT_LENGTH } from '@Constants/limits';
 import type { Change } from '@Types/changes';
 import { EditError } from '@Types/EditError';
 import type { RecordType } from '@Types/records';
+import { getFieldValue } from '@Utils/records';
 
 export type FieldValues = Record<string, unknown>;
 
@@ -27,7 +28,8 @@ export function normalizeChanges(
   for (const { type, id, fields } of changes) {
     const valuesById = valuesByType.get(type) ?? new Map<string, FieldValues>();
     const values = valuesById.get(id) ?? {};
-    for (const [field, value] of Object.entries(fields)) {
+    for (const field in fields) {
+      const value = getFieldValue(fields, field);
       if (field !== 'id' && value !== undefined) values[field] = normalizeValue(field, value);
     }
     if (Object.keys(values).length > 0) valuesByType.set(type, valuesById.set(id, values));

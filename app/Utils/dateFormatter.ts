@@ -89,9 +89,14 @@ export interface DateFormatter {
 export function createDateFormatter(language: Language): DateFormatter {
   const locale = MOMENT_LOCALES[language];
   const patterns = PATTERNS[language];
+  // A chart formats the same few dates for row after row.
+  const textsByKey = new Map<string, string>();
 
   function formatDate(date: IsoDate, style: DateStyle = 'dayMonth'): string {
-    return parseIsoDate(date).locale(locale).format(patterns[style]);
+    const key = `${style} ${date}`;
+    const text = textsByKey.get(key) ?? parseIsoDate(date).locale(locale).format(patterns[style]);
+    textsByKey.set(key, text);
+    return text;
   }
 
   function formatRange(start: IsoDate, end: IsoDate): string {

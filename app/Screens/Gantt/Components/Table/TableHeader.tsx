@@ -1,6 +1,6 @@
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { createStyles } from '@Hooks/useTheme';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,7 +11,7 @@ import { CELL_PADDING, getNameIndent, isNumericField } from '../../table/columns
 import { ChartText } from '../ChartText';
 
 /** The column titles and lines, below the month at the timeline's left edge. */
-export function TableHeader(): ReactElement {
+export const TableHeader = memo(function TableHeader(): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const styles = useStyles();
@@ -39,7 +39,7 @@ export function TableHeader(): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, getTint }) => ({
   table: { flex: 1, pointerEvents: 'none' },

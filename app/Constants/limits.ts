@@ -12,4 +12,3 @@ export const MAX_TEXT_LENGTH = 10_000;
 export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
 export const MAX_UNPACKED_IMPORT_BYTES = 100 * 1024 * 1024;
 export const MAX_PUSH_RECORD_COUNT = 1_000;
-export const MAX_PUSH_BYTES = 10 * 1024 * 1024;

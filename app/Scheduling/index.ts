@@ -2,7 +2,7 @@ export { applyChangesToData } from './applyChangesToData';
 export { type DayExtent, getRowExtent, toDayExtent } from './dayExtent';
 export { fromDayNumber, toDayNumber } from './dayNumbers';
 export { type CalendarEdit, changeCalendar } from './edits/changeCalendar';
-export { addDependency, changeDependency, deleteDependency } from './edits/dependencyEdits';
+export { addDependency } from './edits/addDependency';
 export { type DragMode, type DragResult, dragTask } from './edits/drag';
 export {
   createDragPreview,

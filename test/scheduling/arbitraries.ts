@@ -2,8 +2,6 @@ import {
   addDependency,
   addTask,
   changeCalendar,
-  changeDependency,
-  deleteDependency,
   deleteTask,
   dragTask,
   duplicateTask,
@@ -16,6 +14,7 @@ import { listDates } from '@Utils/dates';
 import fc from 'fast-check';
 
 import { createData, createDependency, createException, createTask, MONDAY } from './fixtures';
+import { changeDependency, deleteDependency } from './predecessorEdits';
 
 export const PROPERTY_OPTIONS = { seed: 20270301, numRuns: 400 };
 

@@ -1,4 +1,4 @@
-import { addDependency, changeDependency, deleteDependency } from '@Scheduling/index';
+import { addDependency } from '@Scheduling/index';
 
 import {
   createChain,
@@ -12,6 +12,7 @@ import {
   WEDNESDAY,
 } from './fixtures';
 import { formatId } from './largeProjects';
+import { changeDependency, deleteDependency } from './predecessorEdits';
 
 const chain = createChain();
 

@@ -25,7 +25,7 @@ export function TabScreen({ title, caption, actions, children }: TabScreenProps)
     <SafeAreaView style={styles.screen}>
       <View style={[styles.header, isWide && styles.wideHeader]}>
         <View style={styles.titles}>
-          <AppText variant="caption" tone="secondaryText" numberOfLines={1}>
+          <AppText variant="caption" tone="secondaryText" numberOfLines={2}>
             {caption}
           </AppText>
           <AppText role="heading" variant="title" numberOfLines={1}>

@@ -52,7 +52,7 @@ export function DelaySection({ schedule, span }: { schedule: Schedule; span: Spa
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.gap },
-  terms: { flexDirection: 'row', gap: SPACING.gap },
-  term: { flex: 1 },
+  terms: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
+  term: { flexGrow: 1 },
   result: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
 });

@@ -5,6 +5,7 @@ import { Touchable } from '@Components/Touchable';
 import { SIZE, SPACING } from '@Constants/theme';
 import { usePlanGate } from '@Hooks/usePlanGate';
 import { useTheme } from '@Hooks/useTheme';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import {
   filterSites,
   type Site,
@@ -33,6 +34,7 @@ export function SiteListControls(props: SiteListControlsProps): ReactElement {
   const { sites, filter: selectedFilter, sortKey, onFilterChange, onSortKeyChange } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isNarrow } = useWindowLayout();
   const { isPaid, requireFeature } = usePlanGate();
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   const SortIcon = isPaid ? ArrowDownWideNarrow : Lock;
@@ -54,8 +56,8 @@ export function SiteListControls(props: SiteListControlsProps): ReactElement {
   }
 
   return (
-    <View style={styles.row}>
-      <View style={styles.chips}>
+    <View style={!isNarrow && styles.row}>
+      <View style={!isNarrow && styles.chips}>
         <ChipRow>
           {chips.map(({ filter, siteCount }) => (
             <Chip
@@ -71,7 +73,7 @@ export function SiteListControls(props: SiteListControlsProps): ReactElement {
       <Touchable
         aria-label={`${t('sites.sort.title')}: ${sortLabel}`}
         onPress={openSortSheet}
-        style={styles.sortButton}
+        style={[styles.sortButton, isNarrow && styles.stackedSortButton]}
       >
         <SortIcon size={15} color={colors.primaryText} />
         <AppText variant="caption" tone="primaryText" numberOfLines={1} style={styles.sortLabel}>
@@ -103,5 +105,6 @@ const styles = StyleSheet.create({
     paddingLeft: 8,
     paddingRight: SPACING.page,
   },
+  stackedSortButton: { maxWidth: '100%', alignSelf: 'flex-end' },
   sortLabel: { flexShrink: 1 },
 });

@@ -41,7 +41,7 @@ export function SidePanel({ label, onRequestClose, children }: SidePanelProps): 
       {isFocused && <HardwareBackHandler onBack={onRequestClose} />}
       <Pressable
         accessible={false}
-        focusable={false}
+        tabIndex={-1}
         onPress={handleBackdropPress}
         style={StyleSheet.absoluteFill}
       />

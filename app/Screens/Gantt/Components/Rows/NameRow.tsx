@@ -102,7 +102,8 @@ export const NameRow = memo(function NameRow({ row, position }: RowProps): React
 const useStyles = createStyles(({ colors, getTint }) => ({
   row: { borderBottomWidth: 1, borderColor: getTint(colors.line, 0.6) },
   selection: { ...StyleSheet.absoluteFill, opacity: 0.1, backgroundColor: colors.primaryText },
-  cell: { flex: 1, flexDirection: 'row' },
+  // The negative margin extends the touch target over the row's border.
+  cell: { flex: 1, flexDirection: 'row', marginBottom: -1 },
   target: {
     flex: 1,
     flexDirection: 'row',

@@ -158,7 +158,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.line,
   },
   lowerTier: { top: TIER_HEIGHT, justifyContent: 'flex-start' },
-  today: { position: 'absolute', bottom: 0, width: PILL_WIDTH },
+  today: { position: 'absolute', bottom: 0, width: PILL_WIDTH, maxHeight: HEADER_HEIGHT },
   pill: {
     alignItems: 'center',
     paddingVertical: 2,
@@ -166,5 +166,11 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.primary,
   },
   pillWeekday: { marginTop: 1 },
-  stem: { alignSelf: 'center', width: 2, height: 4, backgroundColor: colors.primaryText },
+  stem: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: 2,
+    height: 4,
+    backgroundColor: colors.primaryText,
+  },
 }));

@@ -3,6 +3,7 @@ import { FormScrollView } from '@Components/FormScrollView';
 import { ListRow } from '@Components/ListRow';
 import { RowGroup } from '@Components/RowGroup';
 import { Screen } from '@Components/Screen';
+import { SignInPrompt } from '@Components/SignInPrompt';
 import { showToast } from '@Components/Toast';
 import { useConfirm } from '@Contexts/ConfirmProvider';
 import { useRequest } from '@Hooks/useRequest';
@@ -23,7 +24,6 @@ import { useTranslation } from 'react-i18next';
 import { DeleteAccountDialog } from './Components/DeleteAccountDialog';
 import { NameDialog } from './Components/NameDialog';
 import { ProfileCard } from './Components/ProfileCard';
-import { SignInPrompt } from './Components/SignInPrompt';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
   const { t } = useTranslation();

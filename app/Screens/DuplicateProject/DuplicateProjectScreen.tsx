@@ -2,16 +2,16 @@ import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { FormScrollView } from '@Components/FormScrollView';
+import { ProjectColorField } from '@Components/ProjectColorField';
+import { ProjectNameField } from '@Components/ProjectNameField';
 import { QueryView } from '@Components/QueryView';
 import { Screen } from '@Components/Screen';
+import { StartDateField } from '@Components/StartDateField';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
+import { useCreateProject } from '@Hooks/useCreateProject';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
+import { useProjectDefaults } from '@Hooks/useProjectDefaults';
 import { useTheme } from '@Hooks/useTheme';
-import { ProjectColorField } from '@Screens/NewProject/Components/ProjectColorField';
-import { ProjectNameField } from '@Screens/NewProject/Components/ProjectNameField';
-import { StartDateField } from '@Screens/NewProject/Components/StartDateField';
-import { useCreateProject } from '@Screens/NewProject/hooks/useCreateProject';
-import { useProjectDefaults } from '@Screens/NewProject/hooks/useProjectDefaults';
 import { useProjectData } from '@Stores/hooks/useProjectData';
 import {
   buildCopyChanges,

@@ -1,13 +1,13 @@
 import { Button } from '@Components/Button';
 import { FormScrollView } from '@Components/FormScrollView';
+import { ProjectColorField } from '@Components/ProjectColorField';
+import { ProjectNameField } from '@Components/ProjectNameField';
 import { ReadOnlyBanner } from '@Components/ReadOnlyBanner';
 import { Screen } from '@Components/Screen';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
 import { useDiscardGuard } from '@Hooks/useDiscardGuard';
 import { useRunEdit } from '@Hooks/useRunEdit';
 import type { ScreenProps } from '@Routes/types';
-import { ProjectColorField } from '@Screens/NewProject/Components/ProjectColorField';
-import { ProjectNameField } from '@Screens/NewProject/Components/ProjectNameField';
 import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
 import { updateProject } from '@Stores/projects';
 import type { ReactElement } from 'react';

@@ -7,12 +7,12 @@ import {
   getBar,
   getBarDates,
   getBarPoint,
-  holdBar,
   listRowLabels,
   measureInChart,
   renderGantt,
   rotateToLandscape,
 } from '@test/phone/gantt';
+import { measureGanttCosts } from '@test/phone/ganttCosts';
 import { getRouteName, openScreen } from '@test/phone/renderApp';
 import {
   buildAssignment,
@@ -29,7 +29,6 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Svg from 'react-native-svg';
 
-import * as chartContext from './ChartContext';
 import { TOUCH_ROW_HEIGHT, WIDE_PANE_WIDTH } from './model/metrics';
 
 const project = buildProject();
@@ -259,46 +258,18 @@ describe('roles and plans', () => {
 });
 
 describe('cost', () => {
-  /** Every part of the chart calls `useChart` when it renders. */
-  async function countRenders(runStep) {
-    const useChart = jest.spyOn(chartContext, 'useChart');
-    await runStep();
-    const renderCount = useChart.mock.calls.length;
-    useChart.mockRestore();
-    return renderCount;
-  }
-
-  async function measureCosts(taskCount) {
-    await renderGantt(buildChain(taskCount), { user: paidUser });
-    const viewCount = screen
-      .getByTestId('gantt-chart')
-      .findAll((node) => typeof node.type === 'string').length;
-    const finger = holdBar('Task 1');
-    await finger.moveTo(1);
-    const dragRenderCount = await countRenders(() => finger.moveTo(2));
-    await finger.cancelTouch();
-    await finishAnimations();
-    const scrollRenderCount = await countRenders(() =>
-      firePan({ x: 100, y: 330 }, { x: 100, y: 50 }),
-    );
-    screen.unmount();
-    return { viewCount, dragRenderCount, scrollRenderCount };
-  }
-
   test('5,000 tasks mount and render as much as 50', async () => {
-    const smallCosts = await measureCosts(50);
+    const smallCosts = await measureGanttCosts(buildChain(50), 'Task 1');
+    const { viewCount, dragRenderCount, scrollRenderCount } = smallCosts;
 
-    expect(Math.min(...Object.values(smallCosts))).toBeGreaterThan(0);
-    expect(await measureCosts(5000)).toEqual(smallCosts);
+    expect(Math.min(viewCount, dragRenderCount, scrollRenderCount)).toBeGreaterThan(0);
+    expect(await measureGanttCosts(buildChain(5000), 'Task 1')).toEqual(smallCosts);
   });
 
   test('nothing renders between two snaps of a drag', async () => {
-    await renderGantt(buildChain(5));
-    const finger = holdBar('Task 1');
-    await finger.moveTo(0.6);
-    await finishAnimations();
+    const { betweenSnapsRenderCount } = await measureGanttCosts(buildChain(5), 'Task 1');
 
-    expect(await countRenders(() => finger.moveTo(1.4))).toBe(0);
+    expect(betweenSnapsRenderCount).toBe(0);
   });
 
   test('a ten-year dependency needs no Svg wider than the screen', async () => {

@@ -1,7 +1,12 @@
 import { Button } from '@Components/Button';
 import { FormScrollView } from '@Components/FormScrollView';
+import { ProjectColorField } from '@Components/ProjectColorField';
+import { ProjectNameField } from '@Components/ProjectNameField';
 import { Screen } from '@Components/Screen';
+import { StartDateField } from '@Components/StartDateField';
 import { WorkWeekField } from '@Components/WorkWeekField';
+import { useCreateProject } from '@Hooks/useCreateProject';
+import { useProjectDefaults } from '@Hooks/useProjectDefaults';
 import type { ScreenProps } from '@Routes/types';
 import { buildProjectChanges } from '@Stores/projects';
 import FileInput from 'lucide-react-native/icons/file-input';
@@ -10,11 +15,6 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PresetField } from './Components/PresetField';
-import { ProjectColorField } from './Components/ProjectColorField';
-import { ProjectNameField } from './Components/ProjectNameField';
-import { StartDateField } from './Components/StartDateField';
-import { useCreateProject } from './hooks/useCreateProject';
-import { useProjectDefaults } from './hooks/useProjectDefaults';
 
 export function NewProjectScreen({ navigation }: ScreenProps<'NewProject'>): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { Button } from '@Components/Button';
 import { QueryView } from '@Components/QueryView';
 import { Screen } from '@Components/Screen';
+import { SignInPrompt } from '@Components/SignInPrompt';
 import { showToast } from '@Components/Toast';
 import { useNavigation } from '@react-navigation/native';
-import { SignInPrompt } from '@Screens/Account/Components/SignInPrompt';
 import { useSyncEngine, useSyncSummary, useUnsentChanges } from '@Stores/hooks/useSync';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useState } from 'react';

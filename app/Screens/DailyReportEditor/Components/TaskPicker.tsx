@@ -1,10 +1,10 @@
+import { PickerPage } from '@Components/PickerPage';
 import { RADIUS, SIZE } from '@Constants/theme';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
+import { useTaskLabel } from '@Hooks/useTaskLabel';
 import { createStyles } from '@Hooks/useTheme';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { getSchedule, type ScheduleRow } from '@Scheduling/index';
-import { PickerPage } from '@Screens/TaskEditor/Components/PickerPage';
-import { useTaskLabel } from '@Screens/TaskEditor/hooks/useTaskLabel';
 import type { ProjectData } from '@Types/projectData';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

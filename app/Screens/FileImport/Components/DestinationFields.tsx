@@ -1,12 +1,12 @@
 import { AppText } from '@Components/AppText';
 import { DateField } from '@Components/DateField';
 import { Field } from '@Components/Field';
+import { ProjectColorField } from '@Components/ProjectColorField';
+import { ProjectNameField } from '@Components/ProjectNameField';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import { WorkWeekField } from '@Components/WorkWeekField';
 import { useToday } from '@Hooks/useToday';
 import type { ImportedSchedule, ImportOptions } from '@Import/types';
-import { ProjectColorField } from '@Screens/NewProject/Components/ProjectColorField';
-import { ProjectNameField } from '@Screens/NewProject/Components/ProjectNameField';
 import type { ProjectValues } from '@Stores/projects';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';

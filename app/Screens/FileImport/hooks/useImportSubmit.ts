@@ -1,11 +1,11 @@
 import { showToast } from '@Components/Toast';
 import { MAX_PROJECT_NAME_LENGTH } from '@Constants/limits';
+import { useCreateProject } from '@Hooks/useCreateProject';
+import { useProjectDefaults } from '@Hooks/useProjectDefaults';
 import { useRunEdit } from '@Hooks/useRunEdit';
 import { useValidators } from '@Hooks/useValidators';
 import type { ImportedSchedule } from '@Import/types';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useCreateProject } from '@Screens/NewProject/hooks/useCreateProject';
-import { useProjectDefaults } from '@Screens/NewProject/hooks/useProjectDefaults';
 import { appendImportedSchedule, buildImportedProjectChanges } from '@Stores/importedSchedules';
 import type { ProjectValues } from '@Stores/projects';
 import { useState } from 'react';

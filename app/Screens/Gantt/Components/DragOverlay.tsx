@@ -1,3 +1,4 @@
+import { ChartText } from '@Components/ChartText';
 import { RADIUS } from '@Constants/theme';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { createStyles, useTheme } from '@Hooks/useTheme';
@@ -16,7 +17,6 @@ import { autoScroll, type GestureContext } from '../gestures/trackDrag';
 import { getMovedDates } from '../model/barExtent';
 import { HEADER_HEIGHT } from '../model/metrics';
 import { clampToLimits, getPositionAt } from '../model/viewport';
-import { ChartText } from './ChartText';
 
 const LABEL_HEIGHT = 28;
 const LABEL_MARGIN = 4;

@@ -1,3 +1,4 @@
+import { ChartText } from '@Components/ChartText';
 import { ColorDot } from '@Components/ColorDot';
 import { useTheme } from '@Hooks/useTheme';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -8,7 +9,6 @@ import Svg, { Path } from 'react-native-svg';
 import type { ChartModel } from '../hooks/useChartModel';
 import { IGNORED_LINE_DASHES } from '../model/tilePaths';
 import { BaselineMark } from './Bars/BaselineBar';
-import { ChartText } from './ChartText';
 
 export function hasLegend({
   baseline,

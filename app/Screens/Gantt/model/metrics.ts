@@ -26,6 +26,3 @@ export const MILESTONE_RADIUS = 10;
 
 /** A narrower bar has its resize handles outside. */
 export const SHORT_BAR_WIDTH = 66;
-
-/** Rows and header tiers have fixed heights, which hold text up to this scale. */
-export const MAX_CHART_FONT_SCALE = 1.25;

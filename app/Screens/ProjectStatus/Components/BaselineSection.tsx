@@ -3,6 +3,7 @@ import { Button } from '@Components/Button';
 import { ListRow } from '@Components/ListRow';
 import { RowGroup } from '@Components/RowGroup';
 import { Section } from '@Components/Section';
+import { SlipText } from '@Components/SlipText';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import {
   type Baseline,
@@ -18,7 +19,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveBaseline } from '../hooks/useSaveBaseline';
-import { SlipText } from './SlipText';
 import { TaskGroup } from './TaskGroup';
 
 export function BaselineSection({

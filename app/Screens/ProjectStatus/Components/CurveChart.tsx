@@ -1,9 +1,9 @@
+import { ChartText } from '@Components/ChartText';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useTheme } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
 import type { CurvePoint, WorkingCalendar } from '@Scheduling/index';
-import { ChartText } from '@Screens/Gantt/Components/ChartText';
 import { countDaysBetween } from '@Utils/dates';
 import { roundPercent } from '@Utils/roundPercent';
 import { type ReactElement, useState } from 'react';

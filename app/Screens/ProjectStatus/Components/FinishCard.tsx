@@ -2,6 +2,8 @@ import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { StatusChip } from '@Components/StatusChip';
 import { SPACING } from '@Constants/theme';
+import { useFormatDay } from '@Hooks/useFormatDay';
+import { useSlipLabel } from '@Hooks/useSlipLabel';
 import { useTheme } from '@Hooks/useTheme';
 import { countSlipDays, getBaseline, getSchedule } from '@Scheduling/index';
 import type { IsoDate } from '@Types/dates';
@@ -9,9 +11,6 @@ import type { ProjectData } from '@Types/projectData';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
-import { useFormatDay } from '../hooks/useFormatDay';
-import { useSlipLabel } from '../hooks/useSlipLabel';
 
 interface FinishCardProps {
   data: ProjectData;

@@ -1,14 +1,13 @@
 import { AppText } from '@Components/AppText';
 import { StatusChip } from '@Components/StatusChip';
 import { SPACING } from '@Constants/theme';
+import { useFormatDay } from '@Hooks/useFormatDay';
+import { useSlipLabel } from '@Hooks/useSlipLabel';
 import { createStyles } from '@Hooks/useTheme';
 import type { FinishMove } from '@Stores/schedulePreview';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
-import { useFormatDay } from '../hooks/useFormatDay';
-import { useSlipLabel } from '../hooks/useSlipLabel';
 
 export function FinishChange({ before, after, slipDays }: FinishMove): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { Banner } from '@Components/Banner';
 import { Section } from '@Components/Section';
+import { useFormatDay } from '@Hooks/useFormatDay';
 import { useToday } from '@Hooks/useToday';
 import { getSchedule, isOverdueOn } from '@Scheduling/index';
 import type { ProjectData } from '@Types/projectData';
@@ -7,7 +8,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatDay } from '../hooks/useFormatDay';
 import { TaskGroup } from './TaskGroup';
 
 export function OverdueSection({ data }: { data: ProjectData }): ReactElement {

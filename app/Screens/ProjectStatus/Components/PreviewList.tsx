@@ -2,9 +2,10 @@ import { Banner } from '@Components/Banner';
 import { FormScrollView } from '@Components/FormScrollView';
 import { ListRow } from '@Components/ListRow';
 import { Section } from '@Components/Section';
+import { SlipText } from '@Components/SlipText';
 import { SPACING } from '@Constants/theme';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
-import { useTaskLabel } from '@Screens/TaskEditor/hooks/useTaskLabel';
+import { useTaskLabel } from '@Hooks/useTaskLabel';
 import { FlashList } from '@shopify/flash-list';
 import type { SchedulePreview, TaskMove } from '@Stores/schedulePreview';
 import type { ProjectData } from '@Types/projectData';
@@ -13,8 +14,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-import { SlipText } from './SlipText';
 
 export interface PreviewListProps {
   data: ProjectData;

@@ -1,13 +1,13 @@
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
+import { PanelHeader } from '@Components/PanelHeader';
+import { SidePanel } from '@Components/SidePanel';
 import { SPACING } from '@Constants/theme';
 import { useRunEdit } from '@Hooks/useRunEdit';
 import { createStyles } from '@Hooks/useTheme';
 import { useUndoToast } from '@Hooks/useUndoToast';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
-import { PanelHeader } from '@Screens/TaskEditor/Components/PanelHeader';
-import { SidePanel } from '@Screens/TaskEditor/Components/SidePanel';
 import type { Workspace } from '@Stores/workspace';
 import type { Change } from '@Types/changes';
 import X from 'lucide-react-native/icons/x';

@@ -1,14 +1,13 @@
 import { Button } from '@Components/Button';
 import { ListRow } from '@Components/ListRow';
 import { RowGroup } from '@Components/RowGroup';
+import { SlipText } from '@Components/SlipText';
+import { useTaskLabel } from '@Hooks/useTaskLabel';
 import { useNavigation } from '@react-navigation/native';
 import type { ScheduleRow } from '@Scheduling/index';
-import { useTaskLabel } from '@Screens/TaskEditor/hooks/useTaskLabel';
 import type { ProjectData } from '@Types/projectData';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { SlipText } from './SlipText';
 
 interface TaskGroupProps {
   data: ProjectData;

@@ -1,8 +1,8 @@
 import { AppText } from '@Components/AppText';
 import { Field, FieldBox, type FieldProps } from '@Components/Field';
 import { IconButton } from '@Components/IconButton';
+import { useFormatDay } from '@Hooks/useFormatDay';
 import type { WorkingCalendar } from '@Scheduling/index';
-import { useFormatDay } from '@Screens/ProjectStatus/hooks/useFormatDay';
 import type { IsoDate } from '@Types/dates';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

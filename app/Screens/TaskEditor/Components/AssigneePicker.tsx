@@ -1,3 +1,4 @@
+import { PickerPage } from '@Components/PickerPage';
 import { DEFAULT_HOURS_PER_DAY } from '@Constants/fields';
 import { type Assignee, useAssigneeSuggestions } from '@Stores/hooks/useAssigneeSuggestions';
 import { createId } from '@Utils/ids';
@@ -5,7 +6,7 @@ import { normalizeText } from '@Utils/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type FormPickerProps, PickerPage } from './PickerPage';
+import type { FormPickerProps } from '../hooks/useTaskForm';
 
 function isSamePerson(left: Assignee, right: Assignee): boolean {
   if (left.memberId && right.memberId) return left.memberId === right.memberId;

@@ -1,4 +1,5 @@
 import { ListRow } from '@Components/ListRow';
+import { SlipText } from '@Components/SlipText';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import {
   countSlipDays,
@@ -6,7 +7,6 @@ import {
   getWorkingCalendar,
   type ScheduleRow,
 } from '@Scheduling/index';
-import { SlipText } from '@Screens/ProjectStatus/Components/SlipText';
 import type { ProjectData } from '@Types/projectData';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';

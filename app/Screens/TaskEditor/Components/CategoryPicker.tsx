@@ -1,10 +1,11 @@
 import type { Option } from '@Components/OptionSheet';
+import { PickerPage } from '@Components/PickerPage';
 import { useRunEdit } from '@Hooks/useRunEdit';
 import { type CategoryType, createCategory, listCategories } from '@Stores/categories';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type FormPickerProps, PickerPage } from './PickerPage';
+import type { FormPickerProps } from '../hooks/useTaskForm';
 
 interface CategoryPickerProps extends FormPickerProps {
   type: CategoryType;

@@ -5,6 +5,7 @@ import { IconButton } from '@Components/IconButton';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import { MAX_TYPED_DAY_COUNT } from '@Constants/limits';
 import { SIZE } from '@Constants/theme';
+import { useTaskLabel } from '@Hooks/useTaskLabel';
 import { getSchedule } from '@Scheduling/index';
 import type { TaskPreview } from '@Stores/taskEditor';
 import type { EditErrorCode } from '@Types/EditError';
@@ -16,7 +17,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { TaskFormState } from '../hooks/useTaskForm';
-import { useTaskLabel } from '../hooks/useTaskLabel';
 import { useFieldStyles } from '../styles';
 import type { TaskFormValues } from '../taskFormValues';
 import type { OpenTask } from '../types';

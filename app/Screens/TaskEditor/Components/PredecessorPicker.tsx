@@ -1,13 +1,14 @@
+import { PickerPage } from '@Components/PickerPage';
 import { showToast } from '@Components/Toast';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
+import { useTaskLabel } from '@Hooks/useTaskLabel';
 import { getSchedule, type ScheduleRow } from '@Scheduling/index';
 import { createId } from '@Utils/ids';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTaskLabel } from '../hooks/useTaskLabel';
+import type { FormPickerProps } from '../hooks/useTaskForm';
 import type { PredecessorValues } from '../taskFormValues';
-import { type FormPickerProps, PickerPage } from './PickerPage';
 
 /** The list opens on the rows just above the task, which are its likeliest predecessors. */
 const PRECEDING_ROW_COUNT = 3;

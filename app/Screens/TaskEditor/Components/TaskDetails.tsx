@@ -1,13 +1,13 @@
 import { AppText } from '@Components/AppText';
 import { ColorDot } from '@Components/ColorDot';
 import { Field } from '@Components/Field';
+import { useTaskLabel } from '@Hooks/useTaskLabel';
 import { getSchedule } from '@Scheduling/index';
 import { type CategoryType, listCategories } from '@Stores/categories';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useTaskLabel } from '../hooks/useTaskLabel';
 import { useFieldStyles } from '../styles';
 import type { OpenTask } from '../types';
 import { BaselineRow } from './BaselineRow';

@@ -1,5 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { IconButton } from '@Components/IconButton';
+import { PanelHeader } from '@Components/PanelHeader';
 import { useRunEdit } from '@Hooks/useRunEdit';
 import { useTheme } from '@Hooks/useTheme';
 import { useUndoToast } from '@Hooks/useUndoToast';
@@ -11,7 +12,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { OpenTask } from '../types';
-import { PanelHeader } from './PanelHeader';
 
 interface TaskHeaderProps extends PropsWithChildren {
   task: OpenTask;

@@ -1,3 +1,4 @@
+import { HardwareBackHandler, SidePanel, type SidePanelProps } from '@Components/SidePanel';
 import { useServices } from '@Contexts/RuntimeContext';
 import { createStyles } from '@Hooks/useTheme';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
@@ -6,8 +7,6 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-import { HardwareBackHandler, SidePanel, type SidePanelProps } from './SidePanel';
 
 const DOCKED_WIDTH = 400;
 /** A narrower window, such as a tablet in portrait, would have no room left for the chart. */

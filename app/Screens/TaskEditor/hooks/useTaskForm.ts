@@ -27,6 +27,13 @@ export interface TaskFormState extends UseFormReturn<TaskFormValues> {
   saveValues: (values: TaskFormValues) => Promise<boolean>;
 }
 
+/** The props of a picker that writes its choice into the form. */
+export interface FormPickerProps {
+  task: OpenTask;
+  form: TaskFormState;
+  onClose: () => void;
+}
+
 export function useTaskForm({
   data,
   row,

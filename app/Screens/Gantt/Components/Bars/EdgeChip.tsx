@@ -1,3 +1,4 @@
+import { ChartText } from '@Components/ChartText';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS } from '@Constants/theme';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
@@ -14,7 +15,6 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useChart } from '../../ChartContext';
 import { usePreviewExtent } from '../../hooks/usePreviewExtent';
 import { SCROLLBAR_SIZE } from '../../model/metrics';
-import { ChartText } from '../ChartText';
 import type { RowProps } from '../Rows/NameRow';
 
 type Side = 'left' | 'right';

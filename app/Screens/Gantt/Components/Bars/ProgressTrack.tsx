@@ -1,3 +1,4 @@
+import { ChartText } from '@Components/ChartText';
 import { useTheme } from '@Hooks/useTheme';
 import type { ScheduleRow } from '@Scheduling/index';
 import type { ReactElement } from 'react';
@@ -8,7 +9,6 @@ import { useChart } from '../../ChartContext';
 import { usePreviewExtent } from '../../hooks/usePreviewExtent';
 import { BAR_RADIUS } from '../../model/metrics';
 import { clampToLimits } from '../../model/viewport';
-import { ChartText } from '../ChartText';
 
 interface ProgressTrackProps {
   row: ScheduleRow;

@@ -1,3 +1,4 @@
+import { ChartText } from '@Components/ChartText';
 import { Touchable } from '@Components/Touchable';
 import { SIZE } from '@Constants/theme';
 import { createStyles } from '@Hooks/useTheme';
@@ -16,7 +17,6 @@ import { usePreviewExtent } from '../../hooks/usePreviewExtent';
 import { getBarBox } from '../../model/barExtent';
 import { BAR_RADIUS } from '../../model/metrics';
 import type { TimeScale } from '../../model/timeScale';
-import { ChartText } from '../ChartText';
 import type { RowProps } from '../Rows/NameRow';
 import { RowFrame } from '../Rows/RowFrame';
 import { BarShape } from './BarShape';

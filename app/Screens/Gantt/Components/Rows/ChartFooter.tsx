@@ -1,3 +1,4 @@
+import { ChartText } from '@Components/ChartText';
 import { SPACING } from '@Constants/theme';
 import { createStyles } from '@Hooks/useTheme';
 import { memo, type ReactElement } from 'react';
@@ -7,7 +8,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useChart } from '../../ChartContext';
 import { FOOTER_HEIGHT } from '../../model/metrics';
-import { ChartText } from '../ChartText';
 import { hasLegend, Legend } from '../Legend';
 
 const MARGIN = 8;

@@ -1,4 +1,5 @@
 import { AppTextInput } from '@Components/AppTextInput';
+import { MAX_CHART_FONT_SCALE } from '@Components/ChartText';
 import { IconButton } from '@Components/IconButton';
 import { MAX_TEXT_LENGTH } from '@Constants/limits';
 import { createStyles, useTheme } from '@Hooks/useTheme';
@@ -11,7 +12,7 @@ import { useStore } from 'zustand';
 
 import { useChart } from '../../ChartContext';
 import type { RowNaming } from '../../hooks/useRowNaming';
-import { HEADER_HEIGHT, MAX_CHART_FONT_SCALE } from '../../model/metrics';
+import { HEADER_HEIGHT } from '../../model/metrics';
 import { clampToLimits } from '../../model/viewport';
 
 interface NameFieldProps {

@@ -1,3 +1,4 @@
+import { ChartText } from '@Components/ChartText';
 import { IconButton } from '@Components/IconButton';
 import { Touchable } from '@Components/Touchable';
 import { createStyles, useTheme } from '@Hooks/useTheme';
@@ -14,7 +15,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useChart } from '../../ChartContext';
 import { useIsSelected } from '../../hooks/useIsSelected';
 import { PANE_PADDING } from '../../model/metrics';
-import { ChartText } from '../ChartText';
 import { RowFrame } from './RowFrame';
 
 export interface RowProps {

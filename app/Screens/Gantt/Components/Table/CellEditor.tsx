@@ -1,5 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { AppTextInput } from '@Components/AppTextInput';
+import { MAX_CHART_FONT_SCALE } from '@Components/ChartText';
 import { MAX_TEXT_LENGTH } from '@Constants/limits';
 import { TEXT_VARIANTS } from '@Constants/theme';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
@@ -12,7 +13,7 @@ import { useStore } from 'zustand';
 import { useChart } from '../../ChartContext';
 import { useEntryGuard } from '../../hooks/useEntryGuard';
 import type { ViewportCommands } from '../../hooks/useViewportCommands';
-import { HEADER_HEIGHT, MAX_CHART_FONT_SCALE } from '../../model/metrics';
+import { HEADER_HEIGHT } from '../../model/metrics';
 import { HIDDEN_POSITION } from '../../model/rowLayout';
 import { findPosition, findRow } from '../../model/selection';
 import { clampToLimits } from '../../model/viewport';

@@ -1,3 +1,4 @@
+import { ChartText } from '@Components/ChartText';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { createStyles } from '@Hooks/useTheme';
 import { memo, type ReactElement } from 'react';
@@ -8,7 +9,6 @@ import { useChart } from '../../ChartContext';
 import { useLeadingMonth } from '../../hooks/useLeadingMonth';
 import { HEADER_HEIGHT } from '../../model/metrics';
 import { CELL_PADDING, getNameIndent, isNumericField } from '../../table/columns';
-import { ChartText } from '../ChartText';
 
 /** The column titles and lines, below the month at the timeline's left edge. */
 export const TableHeader = memo(function TableHeader(): ReactElement {

@@ -1,3 +1,4 @@
+import { ChartText } from '@Components/ChartText';
 import { createStyles } from '@Hooks/useTheme';
 import { memo, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
@@ -13,7 +14,6 @@ import {
   isNumericField,
   type TableField,
 } from '../../table/columns';
-import { ChartText } from '../ChartText';
 
 /** Draws over the rows: text that is being written or was refused, the selection and the cursor. */
 export const TableMarks = memo(function TableMarks(): ReactElement {

@@ -1,3 +1,4 @@
+import { ChartText } from '@Components/ChartText';
 import { Touchable } from '@Components/Touchable';
 import { TEXT_VARIANTS } from '@Constants/theme';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
@@ -13,7 +14,6 @@ import { useChart } from '../../ChartContext';
 import { isPressSuppressed } from '../../gestures/touchState';
 import { formatCell } from '../../table/cellText';
 import { CELL_PADDING, getNameIndent, isNumericField } from '../../table/columns';
-import { ChartText } from '../ChartText';
 import type { RowProps } from '../Rows/NameRow';
 
 const TOGGLE_ICON_SIZE = 16;

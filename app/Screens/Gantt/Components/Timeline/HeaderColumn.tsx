@@ -1,3 +1,4 @@
+import { ChartText } from '@Components/ChartText';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { createStyles, useTheme } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
@@ -17,7 +18,6 @@ import {
   type TimeScale,
   type TimeUnit,
 } from '../../model/timeScale';
-import { ChartText } from '../ChartText';
 import type { ColumnProps } from './GridColumn';
 
 const TIER_HEIGHT = HEADER_HEIGHT / 2;

@@ -1,3 +1,4 @@
+import { ChartText } from '@Components/ChartText';
 import { IconButton } from '@Components/IconButton';
 import { Touchable } from '@Components/Touchable';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
@@ -12,7 +13,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useChart } from '../../ChartContext';
 import { useLeadingMonth } from '../../hooks/useLeadingMonth';
 import { HEADER_HEIGHT, PANE_PADDING } from '../../model/metrics';
-import { ChartText } from '../ChartText';
 
 export function HeaderCorner({ onTogglePane }: { onTogglePane: () => void }): ReactElement {
   const { t } = useTranslation();

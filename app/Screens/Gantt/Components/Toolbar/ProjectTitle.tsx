@@ -1,3 +1,4 @@
+import { ChartText } from '@Components/ChartText';
 import { SyncBadge } from '@Components/SyncBadge';
 import { Touchable } from '@Components/Touchable';
 import { SIZE } from '@Constants/theme';
@@ -10,7 +11,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useChart } from '../../ChartContext';
-import { ChartText } from '../ChartText';
 
 export function ProjectTitle({ isNarrow }: { isNarrow: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,3 @@
-import { AppText } from '@Components/AppText';
-import { ColorDot } from '@Components/ColorDot';
-import { FieldError } from '@Components/Field';
-import { IconButton } from '@Components/IconButton';
-import { ListRow } from '@Components/ListRow';
-import type { Option } from '@Components/OptionSheet';
-import { SearchField } from '@Components/SearchField';
 import { MAX_NAME_LENGTH } from '@Constants/fields';
 import { SIZE, SPACING } from '@Constants/theme';
 import { useHardwareBack } from '@Hooks/useHardwareBack';
@@ -21,16 +14,14 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { TaskFormState } from '../hooks/useTaskForm';
-import type { OpenTask } from '../types';
+import { AppText } from './AppText';
+import { ColorDot } from './ColorDot';
+import { FieldError } from './Field';
+import { IconButton } from './IconButton';
+import { ListRow } from './ListRow';
+import type { Option } from './OptionSheet';
 import { PanelHeader } from './PanelHeader';
-
-/** The props of a picker that writes its choice into the form. */
-export interface FormPickerProps {
-  task: OpenTask;
-  form: TaskFormState;
-  onClose: () => void;
-}
+import { SearchField } from './SearchField';
 
 interface PickerPageProps<Value> {
   searchLabel: string;

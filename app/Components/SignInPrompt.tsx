@@ -1,11 +1,12 @@
-import { Button } from '@Components/Button';
-import { EmptyState } from '@Components/EmptyState';
-import { Screen } from '@Components/Screen';
 import { useNavigation } from '@react-navigation/native';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
 
 /** What a guest sees in place of the screen named `title`. */
 export function SignInPrompt({ title }: { title: string }): ReactElement {

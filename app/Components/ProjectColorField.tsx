@@ -1,6 +1,7 @@
-import { ColorField } from '@Components/ColorField';
 import type { ReactElement } from 'react';
 import { type FieldValues, useController, type UseControllerProps } from 'react-hook-form';
+
+import { ColorField } from './ColorField';
 
 export function ProjectColorField<Values extends FieldValues>(
   props: UseControllerProps<Values>,

@@ -1,10 +1,11 @@
-import { useDiscardGuard } from '@Hooks/useDiscardGuard';
-import { usePlanGate } from '@Hooks/usePlanGate';
-import { useRunEdit } from '@Hooks/useRunEdit';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { createProject } from '@Stores/projects';
 import type { Change } from '@Types/changes';
 import { createId } from '@Utils/ids';
+
+import { useDiscardGuard } from './useDiscardGuard';
+import { usePlanGate } from './usePlanGate';
+import { useRunEdit } from './useRunEdit';
 
 type SubmitProject = (buildChanges: (projectId: string) => Change[]) => Promise<void>;
 

@@ -1,8 +1,8 @@
-import { AppText } from '@Components/AppText';
+import { useSlipLabel } from '@Hooks/useSlipLabel';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useSlipLabel } from '../hooks/useSlipLabel';
+import { AppText } from './AppText';
 
 /** A slip at the end of a row. */
 export function SlipText({ slipDays }: { slipDays: number }): ReactElement {

@@ -1,6 +1,7 @@
-import { useDateFormatter } from '@Hooks/useDateFormatter';
-import { useToday } from '@Hooks/useToday';
 import type { IsoDate } from '@Types/dates';
+
+import { useDateFormatter } from './useDateFormatter';
+import { useToday } from './useToday';
 
 /** Returns a function that formats a date with its weekday, and its year unless that is this one. */
 export function useFormatDay(): (date: IsoDate) => string {

@@ -1,8 +1,9 @@
-import { FormTextField } from '@Components/FormTextField';
 import { MAX_PROJECT_NAME_LENGTH } from '@Constants/limits';
 import type { ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from './FormTextField';
 
 interface ProjectNameFieldProps<Values extends FieldValues> {
   control: Control<Values>;

@@ -1,7 +1,9 @@
-import { AppText, type AppTextProps } from '@Components/AppText';
 import type { ReactElement } from 'react';
 
-import { MAX_CHART_FONT_SCALE } from '../model/metrics';
+import { AppText, type AppTextProps } from './AppText';
+
+/** Rows and header tiers have fixed heights, which hold text up to this scale. */
+export const MAX_CHART_FONT_SCALE = 1.25;
 
 /** One line of text in a part of the chart that has a fixed height. */
 export function ChartText(props: AppTextProps): ReactElement {

@@ -1,7 +1,8 @@
-import { DateField } from '@Components/DateField';
 import type { ReactElement } from 'react';
 import { type FieldValues, useController, type UseControllerProps } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
+import { DateField } from './DateField';
 
 export function StartDateField<Values extends FieldValues>(
   props: UseControllerProps<Values>,

@@ -1,8 +1,9 @@
 import { DEFAULT_WORK_WEEK } from '@Constants/fields';
-import { useToday } from '@Hooks/useToday';
 import { useProjects } from '@Stores/hooks/useWorkspaceState';
 import type { ProjectValues } from '@Stores/projects';
 import { suggestAccent } from '@Utils/suggestAccent';
+
+import { useToday } from './useToday';
 
 /** Returns the values that a new project starts with: a new colour, and the latest work week. */
 export function useProjectDefaults(): ProjectValues {

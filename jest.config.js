@@ -41,6 +41,9 @@ function createPhoneProject(platform) {
 
 // `*.test.ts` runs in plain Node; `*.test.tsx` runs under both phone presets.
 module.exports = {
+  // The default leaves one core unused, which is half of a small CI machine.
+  maxWorkers: process.env.CI ? '100%' : '50%',
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 120_000,
   projects: [
     { ...sharedConfig, displayName: 'node', testMatch: ['**/*.test.ts'] },

@@ -11,7 +11,7 @@ const MAX_ATTEMPT_COUNT = 200;
 
 async function probeFiles(directory: FileSystemDirectoryHandle): Promise<void> {
   for await (const handle of directory.values()) {
-    if (handle.kind === 'directory') await probeFiles(handle);
+    if (handle instanceof FileSystemDirectoryHandle) await probeFiles(handle);
     else (await (handle as WorkerFileHandle).createSyncAccessHandle()).close();
   }
 }

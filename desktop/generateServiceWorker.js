@@ -16,6 +16,7 @@ async function generateServiceWorker() {
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/api\//],
     clientsClaim: true,
+    importScripts: ['/claim-clients.js'],
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

@@ -37,6 +37,26 @@ test('Chromium reports the app installable', TAG, async ({ page, context }) => {
 });
 
 test(
+  'a force-reloaded page still gets its files without a network',
+  TAG,
+  async ({ page, context, host }) => {
+    await launchDesktop(page);
+    await waitForPrecache(page);
+    const session = await context.newCDPSession(page);
+
+    await Promise.all([
+      page.waitForEvent('load'),
+      session.send('Page.reload', { ignoreCache: true }),
+    ]);
+    await expect(getButton(page, 'Add')).toBeVisible();
+    await waitForPrecache(page);
+    host.setIsReachable(false);
+
+    expect(await page.evaluate(async () => (await fetch('/index.html')).ok)).toBe(true);
+  },
+);
+
+test(
   'a relaunch without a network opens a deep URL, and its edit syncs later',
   TAG,
   async ({ page, phonePage, server, context, host, launchBrowser }) => {

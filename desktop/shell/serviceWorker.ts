@@ -14,6 +14,10 @@ export async function registerServiceWorker(): Promise<void> {
   await workbox.register();
   // An installed window stays open for days. A check fails while offline; the next one follows.
   setInterval(() => workbox.update().catch(() => undefined), UPDATE_INTERVAL_MILLIS);
+
+  // A forced reload, or a load that overlaps the activation, leaves the page without the precache.
+  const { active } = await navigator.serviceWorker.ready;
+  if (!navigator.serviceWorker.controller) active?.postMessage({ type: 'CLAIM_CLIENTS' });
 }
 
 /** Calls `listener` when a version starts to serve this page. Returns a function that unsubscribes. */

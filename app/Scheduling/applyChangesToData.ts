@@ -4,6 +4,7 @@ import type { Project } from '@Types/records';
 import { groupBy } from '@Utils/collections';
 import isEqual from 'fast-deep-equal';
 
+import { getIndexesById, shareIndexes } from './recordIndexes';
 import { buildCalendar } from './workingCalendar';
 
 interface ProjectRecord {
@@ -18,31 +19,31 @@ function applyToRecords<Item extends ProjectRecord>(
   changes: readonly Change[] | undefined,
 ): readonly Item[] {
   if (!changes) return records;
-  const fieldsById = new Map<string, Partial<Item>>();
-  const creatableIds = new Set<string>();
-  for (const change of changes) {
-    const fields = change.fields as Partial<Item>;
-    const earlierFields = fieldsById.get(change.id);
-    fieldsById.set(change.id, earlierFields ? { ...earlierFields, ...fields } : fields);
-    if (fields.projectId === projectId) creatableIds.add(change.id);
+  const indexesById = getIndexesById(records);
+  const nextRecords = records.slice();
+  const newRecordsById = new Map<string, Item>();
+  let hasUpdate = false;
+  let hasDeletion = false;
+  for (const { id, fields } of changes) {
+    const index = indexesById.get(id);
+    if (index === undefined) {
+      newRecordsById.set(id, { id, ...newRecordsById.get(id), ...fields } as Item);
+      continue;
+    }
+    nextRecords[index] = { ...nextRecords[index], ...fields };
+    hasUpdate = true;
+    if (fields.deleted) hasDeletion = true;
   }
 
-  const nextRecords: Item[] = [];
-  let hasChanged = false;
-  for (const record of records) {
-    const fields = fieldsById.get(record.id);
-    if (!fields?.deleted) nextRecords.push(fields ? { ...record, ...fields } : record);
-    if (!fields) continue;
-    creatableIds.delete(record.id);
-    hasChanged = true;
+  const additions = [...newRecordsById.values()].filter(
+    (record) => record.projectId === projectId && !record.deleted,
+  );
+  if (hasDeletion || additions.length > 0) {
+    return nextRecords.filter((record) => !record.deleted).concat(additions);
   }
-  for (const id of creatableIds) {
-    const record = { id, ...fieldsById.get(id) } as Item;
-    if (record.deleted) continue;
-    nextRecords.push(record);
-    hasChanged = true;
-  }
-  return hasChanged ? nextRecords : records;
+  if (!hasUpdate) return records;
+  shareIndexes(records, nextRecords);
+  return nextRecords;
 }
 
 /**

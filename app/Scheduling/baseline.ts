@@ -7,7 +7,8 @@ import { deriveBaselineTaskId } from '@Utils/ids';
 import { type DayExtent, getRowExtent } from './dayExtent';
 import { createDeletion } from './edits/records';
 import { assertSupportedDate } from './edits/validation';
-import { getSchedule, type ScheduleRow } from './schedule';
+import { getSchedule } from './schedule';
+import type { ScheduleRow } from './types';
 import type { WorkingCalendar } from './workingCalendar';
 
 export interface Baseline {

@@ -29,9 +29,9 @@ export class CycleDetector {
   private readonly graph: Graph;
   private readonly reversedGraph: Graph;
 
-  constructor(nodeCount: number) {
-    this.graph = new Graph(nodeCount);
-    this.reversedGraph = new Graph(nodeCount);
+  constructor(nodeCount: number, maxEdgeCount: number) {
+    this.graph = new Graph(nodeCount, maxEdgeCount);
+    this.reversedGraph = new Graph(nodeCount, maxEdgeCount);
   }
 
   addEdge(source: number, target: number): void {

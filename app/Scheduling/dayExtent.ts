@@ -1,7 +1,7 @@
 import type { DateRange } from '@Types/dates';
 
 import { toDayNumber } from './dayNumbers';
-import type { ScheduleRow } from './schedule';
+import type { ScheduleRow } from './types';
 
 /** A range of day numbers. `endDay` is exclusive, and equals `startDay` for a milestone. */
 export interface DayExtent {

@@ -3,7 +3,7 @@ import { groupBy } from '@Utils/collections';
 import { findLastUnfinishedLeaf, type Forecast } from './forecast';
 import { NO_PARENT } from './outline';
 import { getEdgeBound } from './positions';
-import type { ScheduleRow } from './schedule';
+import type { ScheduleRow } from './types';
 
 /**
  * Returns the unfinished leaves that decide the forecast finish, each before the one that waits

@@ -3,8 +3,9 @@ import type { ScheduleInput } from '@Types/schedule';
 
 import { countDoneDays, getPace } from './pace';
 import type { Positions } from './positions';
-import { buildSchedule, getSchedule, repositionLeaves, type ScheduleRow } from './schedule';
+import { buildSchedule, getSchedule, repositionLeaves } from './schedule';
 import { isUnfinishedLeaf } from './status';
+import type { ScheduleRow } from './types';
 
 export interface Forecast {
   /** The end of the last unfinished leaf; null when there is none. */

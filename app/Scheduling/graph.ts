@@ -9,17 +9,21 @@ export class Graph {
   readonly firstEdges: Int32Array;
   private readonly inDegrees: Int32Array;
   /** Indexed by edge. */
-  readonly nextEdges: number[] = [];
-  readonly targets: number[] = [];
-  readonly weights: number[] = [];
+  readonly nextEdges: Int32Array;
+  readonly targets: Int32Array;
+  readonly weights: Int32Array;
+  private edgeCount = 0;
 
-  constructor(nodeCount: number) {
+  constructor(nodeCount: number, maxEdgeCount: number) {
     this.firstEdges = new Int32Array(nodeCount).fill(NO_EDGE);
     this.inDegrees = new Int32Array(nodeCount);
+    this.nextEdges = new Int32Array(maxEdgeCount);
+    this.targets = new Int32Array(maxEdgeCount);
+    this.weights = new Int32Array(maxEdgeCount);
   }
 
   addEdge(source: number, target: number, weight: number): void {
-    const edge = this.targets.length;
+    const edge = this.edgeCount++;
     this.targets[edge] = target;
     this.weights[edge] = weight;
     this.nextEdges[edge] = this.firstEdges[source];
@@ -28,26 +32,28 @@ export class Graph {
   }
 
   /** Returns the nodes in topological order, omitting those on or after a cycle. */
-  sortNodes(): number[] {
+  sortNodes(): Int32Array {
     const { firstEdges, nextEdges, targets } = this;
     const inDegrees = this.inDegrees.slice();
     const nodeCount = inDegrees.length;
-    const sortedNodes: number[] = [];
+    const sortedNodes = new Int32Array(nodeCount);
+    let sortedCount = 0;
     for (let node = 0; node < nodeCount; node++) {
-      if (inDegrees[node] === 0) sortedNodes.push(node);
+      if (inDegrees[node] === 0) sortedNodes[sortedCount++] = node;
     }
-    for (let index = 0; index < sortedNodes.length; index++) {
+    for (let index = 0; index < sortedCount; index++) {
       for (let edge = firstEdges[sortedNodes[index]]; edge !== NO_EDGE; edge = nextEdges[edge]) {
-        if (--inDegrees[targets[edge]] === 0) sortedNodes.push(targets[edge]);
+        const target = targets[edge];
+        if (--inDegrees[target] === 0) sortedNodes[sortedCount++] = target;
       }
     }
-    return sortedNodes;
+    return sortedNodes.subarray(0, sortedCount);
   }
 
   /** Returns the nodes that no cycle leads to, or that lead to no cycle. */
   findNodesOutsideCycles(): Set<number> {
     const { firstEdges, nextEdges, targets } = this;
-    const reversedGraph = new Graph(firstEdges.length);
+    const reversedGraph = new Graph(firstEdges.length, this.edgeCount);
     for (let node = 0; node < firstEdges.length; node++) {
       for (let edge = firstEdges[node]; edge !== NO_EDGE; edge = nextEdges[edge]) {
         reversedGraph.addEdge(targets[edge], node, 0);
@@ -61,11 +67,7 @@ export class Graph {
    * lower bound that its incoming edges put on each node, or `-UNBOUNDED` where there is none.
    * A node that is 1 in `fixedNodes` keeps its value.
    */
-  runForwardPass(
-    sortedNodes: readonly number[],
-    values: Int32Array,
-    fixedNodes?: Uint8Array,
-  ): Int32Array {
+  runForwardPass(sortedNodes: Int32Array, values: Int32Array, fixedNodes?: Uint8Array): Int32Array {
     const { firstEdges, nextEdges, targets, weights } = this;
     const lowerBounds = new Int32Array(values.length).fill(-UNBOUNDED);
     for (let index = 0; index < sortedNodes.length; index++) {
@@ -85,11 +87,7 @@ export class Graph {
    * Lowers `values` until `values[source] <= values[target] - weight` for every edge whose target
    * is not 1 in `fixedNodes`.
    */
-  runBackwardPass(
-    sortedNodes: readonly number[],
-    values: Int32Array,
-    fixedNodes?: Uint8Array,
-  ): void {
+  runBackwardPass(sortedNodes: Int32Array, values: Int32Array, fixedNodes?: Uint8Array): void {
     const { firstEdges, nextEdges, targets, weights } = this;
     for (let index = sortedNodes.length - 1; index >= 0; index--) {
       const node = sortedNodes[index];

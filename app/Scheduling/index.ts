@@ -26,13 +26,8 @@ export {
 export { ORDER_STEP, type OutlinePosition } from './edits/siblingOrder';
 export { addTask, deleteTask, duplicateTask, type NewTask } from './edits/taskEdits';
 export { withPropagation } from './edits/withPropagation';
-export {
-  computeSchedule,
-  getSchedule,
-  type Schedule,
-  type ScheduleRow,
-  type Span,
-} from './schedule';
+export { computeSchedule, getSchedule } from './schedule';
+export type { Schedule, ScheduleRow, Span } from './types';
 export {
   computeProjectStatus,
   countOverdueTasks,

@@ -1,6 +1,6 @@
 import type { ScheduleInput, ScheduleTask } from '@Types/schedule';
 
-import { buildNetwork, type Network } from './network';
+import { buildNetwork, type Network, updateDurations } from './network';
 import { computePositions } from './positions';
 import { getWorkingCalendar } from './workingCalendar';
 
@@ -19,41 +19,54 @@ export function memoizeByInput<Result>(
   };
 }
 
-/** Compares the task fields that `buildNetwork` reads. */
-function hasSameNetworkFields(left: ScheduleTask, right: ScheduleTask): boolean {
-  return (
-    left.id === right.id &&
-    left.parentId === right.parentId &&
-    left.order === right.order &&
-    left.durationDays === right.durationDays &&
-    left.deleted === right.deleted
-  );
+/** Returns the most that differs between two versions of the tasks, of what a network depends on. */
+function compareTasks(
+  previousTasks: readonly ScheduleTask[],
+  nextTasks: readonly ScheduleTask[],
+): 'outline' | 'durations' | 'none' {
+  if (previousTasks.length !== nextTasks.length) return 'outline';
+  let hasDurationChanged = false;
+  for (let index = 0; index < nextTasks.length; index++) {
+    const previous = previousTasks[index];
+    const next = nextTasks[index];
+    if (previous === next) continue;
+    const hasSamePosition =
+      previous.id === next.id &&
+      previous.parentId === next.parentId &&
+      previous.order === next.order &&
+      previous.deleted === next.deleted;
+    if (!hasSamePosition) return 'outline';
+    if (previous.durationDays !== next.durationDays) hasDurationChanged = true;
+  }
+  return hasDurationChanged ? 'durations' : 'none';
 }
 
-function hasSameStructure(left: ScheduleInput, right: ScheduleInput): boolean {
-  return (
-    left.dependencies === right.dependencies &&
-    left.tasks.length === right.tasks.length &&
-    left.tasks.every((task, index) => hasSameNetworkFields(task, right.tasks[index]))
-  );
+/** Returns the network of `input`, with those parts of the network of `previous` that still hold. */
+function updateNetwork(network: Network, previous: ScheduleInput, input: ScheduleInput): Network {
+  const { calendar, tasks, dependencies } = input;
+  const difference = compareTasks(previous.tasks, tasks);
+  if (difference === 'outline') return buildNetwork(input);
+
+  const { inputIndexes } = network.outline;
+  const outline = { ...network.outline, tasks: inputIndexes.map((index) => tasks[index]) };
+  if (dependencies !== previous.dependencies) return buildNetwork(input, outline);
+  return {
+    ...(difference === 'durations' ? updateDurations(network, outline) : network),
+    outline,
+    workingCalendar: getWorkingCalendar(calendar),
+  };
 }
 
 let lastBuild: { input: ScheduleInput; network: Network } | undefined;
 
-/** `buildNetwork`, reusing the last graph after an edit of dates, progress, text or calendar. */
+/** `buildNetwork`, reusing what an edit has left unchanged since the last call. */
 export function getNetwork({ calendar, tasks, dependencies }: ScheduleInput): Network {
   const input = { calendar, tasks, dependencies };
-  if (!lastBuild || !hasSameStructure(lastBuild.input, input)) {
-    lastBuild = { input, network: buildNetwork(input) };
-    return lastBuild.network;
-  }
-  const { network } = lastBuild;
-  const { outline } = network;
-  return {
-    ...network,
-    workingCalendar: getWorkingCalendar(calendar),
-    outline: { ...outline, tasks: outline.inputIndexes.map((index) => tasks[index]) },
-  };
+  const network = lastBuild
+    ? updateNetwork(lastBuild.network, lastBuild.input, input)
+    : buildNetwork(input);
+  lastBuild = { input, network };
+  return network;
 }
 
 export const getPositions = memoizeByInput((input) => computePositions(getNetwork(input)));

@@ -1,8 +1,9 @@
 import type { ScheduleDependency, ScheduleInput } from '@Types/schedule';
+import { compareIds } from '@Utils/collections';
 
 import { CycleDetector } from './cycleDetector';
 import { Graph } from './graph';
-import { buildOutline, compareIds, NO_PARENT, type Outline } from './outline';
+import { buildOutline, findRow, NO_PARENT, NO_ROW, type Outline } from './outline';
 import { getWorkingCalendar, type WorkingCalendar } from './workingCalendar';
 
 export type IgnoreReason = 'cycle' | 'summaryDependencyType';
@@ -29,10 +30,13 @@ export interface Network {
   outline: Outline;
   rowCount: number;
   graph: Graph;
-  sortedNodes: number[];
+  sortedNodes: Int32Array;
   dependencyEdges: DependencyEdge[];
   ignoreReasonsById: Map<string, IgnoreReason>;
 }
+
+/** From its start to its end, from its parent's start, and to its parent's end. */
+const MAX_OUTLINE_EDGES_PER_ROW = 3;
 
 function addOutlineEdges(outline: Outline, graph: Pick<Graph, 'addEdge'>): void {
   const { tasks, parentRows, descendantCounts } = outline;
@@ -47,15 +51,17 @@ function addOutlineEdges(outline: Outline, graph: Pick<Graph, 'addEdge'>): void 
 }
 
 function resolveDependencies(
-  { tasks, rowsByTaskId, descendantCounts }: Outline,
+  outline: Outline,
   dependencies: readonly ScheduleDependency[],
 ): Pick<Network, 'dependencyEdges' | 'ignoreReasonsById'> {
+  const { tasks, descendantCounts } = outline;
   const dependencyEdges: DependencyEdge[] = [];
   const ignoreReasonsById = new Map<string, IgnoreReason>();
-  for (const { id, fromTaskId, toTaskId, type = 'FS', lagDays = 0, deleted } of dependencies) {
-    const fromRow = rowsByTaskId.get(fromTaskId);
-    const toRow = rowsByTaskId.get(toTaskId);
-    if (deleted || fromRow === undefined || toRow === undefined) continue;
+  for (let index = 0; index < dependencies.length; index++) {
+    const { id, fromTaskId, toTaskId, type = 'FS', lagDays = 0, deleted } = dependencies[index];
+    const fromRow = findRow(outline, fromTaskId);
+    const toRow = findRow(outline, toTaskId);
+    if (deleted || fromRow === NO_ROW || toRow === NO_ROW) continue;
     if (type !== 'FS' && (descendantCounts[fromRow] > 0 || descendantCounts[toRow] > 0)) {
       ignoreReasonsById.set(id, 'summaryDependencyType');
       continue;
@@ -68,43 +74,73 @@ function resolveDependencies(
   return { dependencyEdges, ignoreReasonsById };
 }
 
-function buildGraph(
-  outline: Outline,
-  dependencyEdges: DependencyEdge[],
-): Pick<Network, 'graph' | 'sortedNodes' | 'dependencyEdges'> {
-  const graph = new Graph(outline.tasks.length * 2);
+function buildGraph(outline: Outline, edges: readonly DependencyEdge[]): Graph {
+  const rowCount = outline.tasks.length;
+  const graph = new Graph(rowCount * 2, rowCount * MAX_OUTLINE_EDGES_PER_ROW + edges.length);
   addOutlineEdges(outline, graph);
-  for (const edge of dependencyEdges) graph.addEdge(edge.source, edge.target, edge.weight);
-  return { graph, sortedNodes: graph.sortNodes(), dependencyEdges };
+  edges.forEach((edge) => graph.addEdge(edge.source, edge.target, edge.weight));
+  return graph;
 }
 
-/** Accepts `edges` in id order, and returns the ids of those that would close a cycle. */
-function findCyclicIds(outline: Outline, edges: readonly DependencyEdge[]): string[] {
-  const detector = new CycleDetector(outline.tasks.length * 2);
+/** Accepts the `edges` of `graph` in id order, and returns the ids of those that close a cycle. */
+function findCyclicIds(outline: Outline, graph: Graph, edges: readonly DependencyEdge[]): string[] {
+  const acyclicNodes = graph.findNodesOutsideCycles();
+  const candidateEdges = edges.filter(
+    ({ source, target }) => !acyclicNodes.has(source) && !acyclicNodes.has(target),
+  );
+  const detector = new CycleDetector(graph.firstEdges.length, graph.targets.length);
   addOutlineEdges(outline, detector);
   const cyclicIds: string[] = [];
-  for (const { id, source, target } of [...edges].sort(compareIds)) {
+  for (const { id, source, target } of candidateEdges.sort(compareIds)) {
     if (detector.wouldCloseCycle(source, target)) cyclicIds.push(id);
     else detector.addEdge(source, target);
   }
   return cyclicIds;
 }
 
-export function buildNetwork({ calendar, tasks, dependencies }: ScheduleInput): Network {
+/** `outline` must be that of `tasks`. */
+export function buildNetwork(
+  { calendar, tasks, dependencies }: ScheduleInput,
+  outline: Outline = buildOutline(tasks),
+): Network {
   const workingCalendar = getWorkingCalendar(calendar);
-  const outline = buildOutline(tasks);
   const rowCount = outline.tasks.length;
-  const { dependencyEdges, ignoreReasonsById } = resolveDependencies(outline, dependencies);
-  let sortedGraph = buildGraph(outline, dependencyEdges);
+  const resolved = resolveDependencies(outline, dependencies);
+  const { ignoreReasonsById } = resolved;
+  let { dependencyEdges } = resolved;
+  let graph = buildGraph(outline, dependencyEdges);
+  let sortedNodes = graph.sortNodes();
 
-  if (sortedGraph.sortedNodes.length < rowCount * 2) {
-    const acyclicNodes = sortedGraph.graph.findNodesOutsideCycles();
-    const candidateEdges = dependencyEdges.filter(
-      ({ source, target }) => !acyclicNodes.has(source) && !acyclicNodes.has(target),
-    );
-    for (const id of findCyclicIds(outline, candidateEdges)) ignoreReasonsById.set(id, 'cycle');
-    const acyclicEdges = dependencyEdges.filter((edge) => !ignoreReasonsById.has(edge.id));
-    sortedGraph = buildGraph(outline, acyclicEdges);
+  if (sortedNodes.length < rowCount * 2) {
+    for (const id of findCyclicIds(outline, graph, dependencyEdges)) {
+      ignoreReasonsById.set(id, 'cycle');
+    }
+    dependencyEdges = dependencyEdges.filter((edge) => !ignoreReasonsById.has(edge.id));
+    graph = buildGraph(outline, dependencyEdges);
+    sortedNodes = graph.sortNodes();
   }
-  return { workingCalendar, outline, rowCount, ignoreReasonsById, ...sortedGraph };
+  return {
+    workingCalendar,
+    outline,
+    rowCount,
+    graph,
+    sortedNodes,
+    dependencyEdges,
+    ignoreReasonsById,
+  };
+}
+
+/** Returns `network` with the durations of `outline`, which must have the same tree. */
+export function updateDurations(network: Network, outline: Outline): Network {
+  const dependencyEdges = network.dependencyEdges.map((edge) => {
+    if (!edge.boundsEnd) return edge;
+    const lagDays = edge.weight + network.outline.tasks[edge.toRow].durationDays;
+    return { ...edge, weight: lagDays - outline.tasks[edge.toRow].durationDays };
+  });
+  return { ...network, outline, dependencyEdges, graph: buildGraph(outline, dependencyEdges) };
+}
+
+/** Returns the ids sorted. */
+export function listIgnoredDependencyIds({ ignoreReasonsById }: Network): string[] {
+  return [...ignoreReasonsById.keys()].sort();
 }

@@ -1,25 +1,43 @@
 import type { ScheduleTask } from '@Types/schedule';
+import { compareIds } from '@Utils/collections';
+
+import { getIndexesById } from './recordIndexes';
 
 export const NO_PARENT = -1;
+export const NO_ROW = -1;
 
-/** The task tree in depth-first order. Every array is indexed by row. */
+/** The task tree in depth-first order. Every array but `rowsByInputIndex` is indexed by row. */
 export interface Outline {
   tasks: ScheduleTask[];
-  /** The index of each row's task in the input. */
-  inputIndexes: number[];
-  rowsByTaskId: Map<string, number>;
+  wbsCodes: string[];
   parentRows: Int32Array;
   depths: Int32Array;
   descendantCounts: Int32Array;
+  /** The index of each row's task in the input. */
+  inputIndexes: number[];
+  inputIndexesById: ReadonlyMap<string, number>;
+  /** `NO_ROW` for a deleted task. */
+  rowsByInputIndex: Int32Array;
 }
 
-export function compareIds(left: { id: string }, right: { id: string }): number {
-  return left.id < right.id ? -1 : Number(left.id > right.id);
+/** The undeleted tasks, as indexes into the input. */
+interface Forest {
+  taskCount: number;
+  rootIndexes: number[];
+  childIndexesByParent: Map<number, number[]>;
 }
 
-/** Detaches the task with the greatest id in each parent cycle. */
-function breakParentCycles(tasks: readonly ScheduleTask[], parentIndexes: Int32Array): void {
+/** Returns `NO_PARENT` when the parent is missing or deleted. */
+function findParentIndex(tasks: readonly ScheduleTask[], index: number): number {
+  const parentIndex = getIndexesById(tasks).get(tasks[index].parentId ?? '');
+  return parentIndex === undefined || tasks[parentIndex].deleted ? NO_PARENT : parentIndex;
+}
+
+/** Returns the index of the task with the greatest id in each parent cycle. */
+function findCycleRoots(tasks: readonly ScheduleTask[]): Set<number> {
+  const parentIndexes = tasks.map((_, index) => findParentIndex(tasks, index));
   const visitOrigins = new Int32Array(tasks.length).fill(-1);
+  const rootIndexes = new Set<number>();
   for (let origin = 0; origin < tasks.length; origin++) {
     let index = origin;
     while (index !== NO_PARENT && visitOrigins[index] === -1) {
@@ -32,68 +50,90 @@ function breakParentCycles(tasks: readonly ScheduleTask[], parentIndexes: Int32A
     for (let member = parentIndexes[index]; member !== index; member = parentIndexes[member]) {
       if (tasks[member].id > tasks[greatestIndex].id) greatestIndex = member;
     }
-    parentIndexes[greatestIndex] = NO_PARENT;
+    rootIndexes.add(greatestIndex);
   }
+  return rootIndexes;
 }
 
-/** Returns the indexes of `tasks` in depth-first order, siblings by `order` and then by id. */
-function sortDepthFirst(tasks: readonly ScheduleTask[], parentIndexes: Int32Array): number[] {
+function buildForest(tasks: readonly ScheduleTask[], cycleRoots?: ReadonlySet<number>): Forest {
   const rootIndexes: number[] = [];
-  const childIndexes = new Array<number[] | undefined>(tasks.length);
+  const childIndexesByParent = new Map<number, number[]>();
+  let taskCount = 0;
   for (let index = 0; index < tasks.length; index++) {
-    const parentIndex = parentIndexes[index];
-    if (parentIndex === NO_PARENT) rootIndexes.push(index);
-    else (childIndexes[parentIndex] ??= []).push(index);
+    const { parentId, deleted } = tasks[index];
+    if (deleted) continue;
+    taskCount++;
+    const parent = parentId && !cycleRoots?.has(index) ? findParentIndex(tasks, index) : NO_PARENT;
+    const siblingIndexes = parent === NO_PARENT ? rootIndexes : childIndexesByParent.get(parent);
+    if (siblingIndexes) siblingIndexes.push(index);
+    else childIndexesByParent.set(parent, [index]);
   }
-
-  const compareDescending = (left: number, right: number): number =>
-    (tasks[right].order ?? 0) - (tasks[left].order ?? 0) || compareIds(tasks[right], tasks[left]);
-  const sortedIndexes: number[] = [];
-  const stack = rootIndexes.sort(compareDescending);
-  for (let index = stack.pop(); index !== undefined; index = stack.pop()) {
-    sortedIndexes.push(index);
-    const children = childIndexes[index];
-    if (children) for (const child of children.sort(compareDescending)) stack.push(child);
-  }
-  return sortedIndexes;
+  return { taskCount, rootIndexes, childIndexesByParent };
 }
 
-export function buildOutline(inputTasks: readonly ScheduleTask[]): Outline {
-  const liveIndexes = [...inputTasks.keys()].filter((index) => !inputTasks[index].deleted);
-  const tasks = liveIndexes.map((index) => inputTasks[index]);
-  const rowCount = tasks.length;
-  const indexesByTaskId = new Map<string, number>();
-  for (let index = 0; index < rowCount; index++) indexesByTaskId.set(tasks[index].id, index);
+/** Visits siblings by `order` and then by id. It does not reach the tasks of a parent cycle. */
+function flattenForest(
+  inputTasks: readonly ScheduleTask[],
+  { taskCount, rootIndexes, childIndexesByParent }: Forest,
+): Outline {
+  const compareSiblings = (left: number, right: number): number =>
+    (inputTasks[left].order ?? 0) - (inputTasks[right].order ?? 0) ||
+    compareIds(inputTasks[left], inputTasks[right]);
+  const tasks: ScheduleTask[] = [];
+  const wbsCodes: string[] = [];
+  const inputIndexes: number[] = [];
+  const parentRows = new Int32Array(taskCount);
+  const depths = new Int32Array(taskCount);
+  const descendantCounts = new Int32Array(taskCount);
+  const rowsByInputIndex = new Int32Array(inputTasks.length).fill(NO_ROW);
 
-  const parentIndexes = new Int32Array(rowCount).fill(NO_PARENT);
-  for (let index = 0; index < rowCount; index++) {
-    const { parentId } = tasks[index];
-    if (parentId) parentIndexes[index] = indexesByTaskId.get(parentId) ?? NO_PARENT;
+  rootIndexes.sort(compareSiblings);
+  const stack = [{ parentRow: NO_PARENT, wbsPrefix: '', indexes: rootIndexes, visitedCount: 0 }];
+  while (stack.length > 0) {
+    const depth = stack.length - 1;
+    const level = stack[depth];
+    const { parentRow, indexes } = level;
+    const row = tasks.length;
+    if (level.visitedCount === indexes.length) {
+      if (parentRow !== NO_PARENT) descendantCounts[parentRow] = row - parentRow - 1;
+      stack.pop();
+      continue;
+    }
+    const index = indexes[level.visitedCount++];
+    tasks[row] = inputTasks[index];
+    wbsCodes[row] = level.wbsPrefix + level.visitedCount;
+    inputIndexes[row] = index;
+    parentRows[row] = parentRow;
+    depths[row] = depth;
+    rowsByInputIndex[index] = row;
+    const childIndexes = childIndexesByParent.get(index)?.sort(compareSiblings);
+    if (!childIndexes) continue;
+    const wbsPrefix = `${wbsCodes[row]}.`;
+    stack.push({ parentRow: row, wbsPrefix, indexes: childIndexes, visitedCount: 0 });
   }
-  breakParentCycles(tasks, parentIndexes);
+  return {
+    tasks,
+    wbsCodes,
+    parentRows,
+    depths,
+    descendantCounts,
+    inputIndexes,
+    inputIndexesById: getIndexesById(inputTasks),
+    rowsByInputIndex,
+  };
+}
 
-  const sortedIndexes = sortDepthFirst(tasks, parentIndexes);
-  const sortedTasks = sortedIndexes.map((index) => tasks[index]);
-  const inputIndexes = sortedIndexes.map((index) => liveIndexes[index]);
-  const rowsByIndex = new Int32Array(rowCount);
-  const rowsByTaskId = new Map<string, number>();
-  const parentRows = new Int32Array(rowCount).fill(NO_PARENT);
-  const depths = new Int32Array(rowCount);
-  for (let row = 0; row < rowCount; row++) {
-    const index = sortedIndexes[row];
-    rowsByIndex[index] = row;
-    rowsByTaskId.set(tasks[index].id, row);
-    if (parentIndexes[index] === NO_PARENT) continue;
-    parentRows[row] = rowsByIndex[parentIndexes[index]];
-    depths[row] = depths[parentRows[row]] + 1;
-  }
+export function buildOutline(tasks: readonly ScheduleTask[]): Outline {
+  const forest = buildForest(tasks);
+  const outline = flattenForest(tasks, forest);
+  const hasParentCycle = outline.tasks.length < forest.taskCount;
+  return hasParentCycle ? flattenForest(tasks, buildForest(tasks, findCycleRoots(tasks))) : outline;
+}
 
-  const descendantCounts = new Int32Array(rowCount);
-  for (let row = rowCount - 1; row >= 0; row--) {
-    const parentRow = parentRows[row];
-    if (parentRow !== NO_PARENT) descendantCounts[parentRow] += descendantCounts[row] + 1;
-  }
-  return { tasks: sortedTasks, inputIndexes, rowsByTaskId, parentRows, depths, descendantCounts };
+/** Returns `NO_ROW` when the task is missing or deleted. */
+export function findRow({ inputIndexesById, rowsByInputIndex }: Outline, taskId: string): number {
+  const inputIndex = inputIndexesById.get(taskId);
+  return inputIndex === undefined ? NO_ROW : rowsByInputIndex[inputIndex];
 }
 
 /** Tests whether `row` is `rootRow` or one of its descendants. */

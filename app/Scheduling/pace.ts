@@ -2,7 +2,7 @@ import { PROGRESS_STEP } from '@Constants/limits';
 import type { IsoDate } from '@Types/dates';
 
 import { toDayNumber } from './dayNumbers';
-import type { ScheduleRow } from './schedule';
+import type { ScheduleRow } from './types';
 import type { WorkingCalendar } from './workingCalendar';
 
 /** Rounds down, so that the remaining days round up. */

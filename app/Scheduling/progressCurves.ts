@@ -3,8 +3,9 @@ import type { ProjectData } from '@Types/projectData';
 import type { BaselineTask } from '@Types/records';
 
 import { computeForecast, type Forecast } from './forecast';
-import { getSchedule, type ScheduleRow } from './schedule';
+import { getSchedule } from './schedule';
 import { isUnfinishedLeaf } from './status';
+import type { ScheduleRow } from './types';
 import type { WorkingCalendar } from './workingCalendar';
 
 /** The share of all work that is done before the working day `index`. */

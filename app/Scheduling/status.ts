@@ -1,6 +1,6 @@
 import type { IsoDate } from '@Types/dates';
 
-import type { Schedule, ScheduleRow } from './schedule';
+import type { Schedule, ScheduleRow } from './types';
 import { getWorkingCalendar } from './workingCalendar';
 
 /** Keeps floating-point error from rounding an exact half towards zero. */

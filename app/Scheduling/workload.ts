@@ -4,7 +4,8 @@ import { groupBy } from '@Utils/collections';
 import { normalizeText } from '@Utils/text';
 
 import { fromDayNumber, toDayNumber } from './dayNumbers';
-import { getSchedule, type ScheduleRow } from './schedule';
+import { getSchedule } from './schedule';
+import type { ScheduleRow } from './types';
 import type { WorkingCalendar } from './workingCalendar';
 
 const MAX_DAILY_HOURS = 8;

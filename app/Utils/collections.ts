@@ -13,16 +13,20 @@ export function groupBy<Item, Key>(
 }
 
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
+  const itemsById = new Map<string, Item>();
+  for (const item of items) itemsById.set(item.id, item);
+  return itemsById;
 }
 
 /** Returns a copy of `items` sorted by `order`, then by id. */
 export function sortByOrder<Item extends { id: string; order: number }>(
   items: readonly Item[],
 ): Item[] {
-  return [...items].sort(
-    (left, right) => left.order - right.order || compareText(left.id, right.id),
-  );
+  return [...items].sort((left, right) => left.order - right.order || compareIds(left, right));
+}
+
+export function compareIds(left: { id: string }, right: { id: string }): number {
+  return compareText(left.id, right.id);
 }
 
 /** Compares by code unit, which sorts ids, ISO dates and timestamps. */

@@ -87,7 +87,8 @@ export function createChain() {
 
 /** Returns the schedule rows of `data` after `changes`, keyed by task id. */
 export function getRows(data, changes = []) {
-  return Object.fromEntries(getSchedule(applyChangesToData(data, changes)).rowsByTaskId);
+  const { rows } = getSchedule(applyChangesToData(data, changes));
+  return Object.fromEntries(rows.map((row) => [row.taskId, row]));
 }
 
 /** Returns `"<wbs> <taskId>"` for each row of `data` after `changes`. */

@@ -3,8 +3,9 @@ import type { IsoDate } from '@Types/dates';
 import type { ProjectData } from '@Types/projectData';
 
 import { applyChangesToData } from '../applyChangesToData';
-import { getSchedule, type ScheduleRow } from '../schedule';
+import { getSchedule } from '../schedule';
 import { isActiveOn, isUnfinishedLeaf } from '../status';
+import type { ScheduleRow } from '../types';
 import { listCalendarChanges } from './changeCalendar';
 import { withPropagation } from './withPropagation';
 

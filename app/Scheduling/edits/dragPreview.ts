@@ -4,7 +4,7 @@ import { UNBOUNDED } from '../graph';
 import { getPositions } from '../memoization';
 import { aggregateSummaries, NO_PARENT, type Outline } from '../outline';
 import type { Positions } from '../positions';
-import type { ScheduleRow } from '../schedule';
+import type { ScheduleRow } from '../types';
 import { type ClampedDrag, createDragClamp, type DragMode } from './drag';
 import { getSubtreeRows, requireRow } from './records';
 

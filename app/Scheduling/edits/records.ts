@@ -4,7 +4,8 @@ import type { RecordType } from '@Types/records';
 import type { ScheduleInput } from '@Types/schedule';
 import isEqual from 'fast-deep-equal';
 
-import { getSchedule, type ScheduleRow } from '../schedule';
+import { getSchedule } from '../schedule';
+import type { ScheduleRow } from '../types';
 
 export function requireRecord<Item extends { id: string }>(
   records: readonly Item[],

@@ -4,7 +4,8 @@ import type { Task } from '@Types/records';
 import type { ScheduleInput } from '@Types/schedule';
 import { indexById } from '@Utils/collections';
 
-import { getSchedule, type ScheduleRow } from '../schedule';
+import { getSchedule } from '../schedule';
+import type { ScheduleRow } from '../types';
 import { requireRecord } from './records';
 
 /** The distance between the `order` values of consecutive new siblings. */

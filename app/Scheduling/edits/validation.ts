@@ -14,6 +14,7 @@ import { groupBy } from '@Utils/collections';
 import { countDaysBetween, isSupportedDate } from '@Utils/dates';
 
 import type { Network } from '../network';
+import { findRow, NO_ROW } from '../outline';
 import { getIndexOffset, type Positions } from '../positions';
 
 // A merge can leave a project past a limit or with an invalid graph. These checks refuse only what
@@ -87,7 +88,7 @@ export function assertDependencyTasksExist({ outline }: Network, changes: readon
   for (const { type, id, fields } of changes) {
     if (type !== 'dependency') continue;
     for (const taskId of [fields.fromTaskId, fields.toTaskId]) {
-      if (taskId !== undefined && !outline.rowsByTaskId.has(taskId)) {
+      if (taskId !== undefined && findRow(outline, taskId) === NO_ROW) {
         throw new EditError('recordMissing', `task ${taskId} of dependency ${id} does not exist`);
       }
     }

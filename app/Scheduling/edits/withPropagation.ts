@@ -6,7 +6,7 @@ import { applyChangesToData } from '../applyChangesToData';
 import { UNBOUNDED } from '../graph';
 import { getNetwork, getPositions } from '../memoization';
 import type { Network } from '../network';
-import type { Outline } from '../outline';
+import { findRow, NO_ROW, type Outline } from '../outline';
 import {
   computePositions,
   getStoredStartIndexes,
@@ -23,8 +23,6 @@ import {
   assertValidStructure,
 } from './validation';
 
-const NOT_A_TARGET = -1;
-
 /** Returns the previous row of each propagation target: an existing leaf not moved directly. */
 function mapTargetsToPreviousRows(
   previous: Outline,
@@ -35,13 +33,13 @@ function mapTargetsToPreviousRows(
     ({ type, fields }) => type === 'task' && ('start' in fields || 'propagatedStart' in fields),
   );
   const previousRows = new Int32Array(next.tasks.length).map((_, row) => {
-    if (next.descendantCounts[row] > 0) return NOT_A_TARGET;
+    if (next.descendantCounts[row] > 0) return NO_ROW;
     const { id } = next.tasks[row];
-    return previous.tasks[row]?.id === id ? row : (previous.rowsByTaskId.get(id) ?? NOT_A_TARGET);
+    return previous.tasks[row]?.id === id ? row : findRow(previous, id);
   });
   for (const { id } of directMoves) {
-    const row = next.rowsByTaskId.get(id);
-    if (row !== undefined) previousRows[row] = NOT_A_TARGET;
+    const row = findRow(next, id);
+    if (row !== NO_ROW) previousRows[row] = NO_ROW;
   }
   return previousRows;
 }
@@ -63,7 +61,7 @@ function computePropagation(
   const previousRows = mapTargetsToPreviousRows(previous.network.outline, outline, changes);
   const storedStartIndexes = getStoredStartIndexes(network);
   const minStartIndexes = previousRows.map((previousRow, row) => {
-    const start = previousRow === NOT_A_TARGET ? null : getSuccessorStart(previous, previousRow);
+    const start = previousRow === NO_ROW ? null : getSuccessorStart(previous, previousRow);
     return start ? toStartIndex(network, row, start) : storedStartIndexes[row];
   });
   const next = computePositions(network, minStartIndexes);
@@ -72,7 +70,7 @@ function computePropagation(
   const propagation: Change<'task'>[] = [];
   for (let row = 0; row < rowCount; row++) {
     const startIndex = next.startIndexes[row];
-    if (previousRows[row] === NOT_A_TARGET || startIndex === storedStartIndexes[row]) continue;
+    if (previousRows[row] === NO_ROW || startIndex === storedStartIndexes[row]) continue;
     const propagatedStart = toStartDate(network, row, startIndex);
     const hasMoved = propagatedStart !== getSuccessorStart(previous, previousRows[row]);
     const isBoundByPredecessor = startIndex === next.earliestStartIndexes[row];

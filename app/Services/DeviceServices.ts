@@ -48,6 +48,8 @@ export interface DeviceServices {
   /** Resolves to null when the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
   readClipboardText: () => Promise<string>;
+  /** Opens a phone's share sheet, and resolves also when it is cancelled. A PC copies `text`. */
+  shareText: (text: string) => Promise<'shared' | 'copied'>;
   /** Reports Ctrl+V and a drop on the window. Returns a function that unsubscribes. */
   subscribeToTransfer?: (listener: TransferListener) => () => void;
   /** Asks for permission. Resolves to null when it is refused; rejects when no fix is found. */

@@ -35,6 +35,10 @@ export function createDesktopServices(
     playHapticTick: () => undefined,
     pickFile,
     readClipboardText: () => navigator.clipboard.readText(),
+    shareText: async (text) => {
+      await navigator.clipboard.writeText(text);
+      return 'copied';
+    },
     subscribeToTransfer,
     deskInput,
     getCurrentLocation,

@@ -19,6 +19,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     playHapticTick: jest.fn(),
     pickFile: jest.fn(async () => null),
     readClipboardText: jest.fn(async () => ''),
+    shareText: jest.fn(async () => 'shared' as const),
     getCurrentLocation: jest.fn(async () => null),
     reportError: (error) => console.error(error),
     ...overrides,

@@ -2,6 +2,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { selectionAsync } from 'expo-haptics';
 import { openDatabaseAsync } from 'expo-sqlite';
 import Storage from 'expo-sqlite/kv-store';
+import { Share } from 'react-native';
 
 import { createServerBilling } from '../createServerBilling';
 import type { Services } from '../Services';
@@ -34,6 +35,10 @@ export function createPhoneServices(
     playHapticTick: () => void selectionAsync(),
     pickFile,
     readClipboardText: () => getStringAsync(),
+    shareText: async (message) => {
+      await Share.share({ message });
+      return 'shared';
+    },
     getCurrentLocation,
     reportError: (error) => console.error(error),
   };

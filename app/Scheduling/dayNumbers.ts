@@ -22,7 +22,9 @@ function cacheMonth(date: Moment): void {
 
 /** Returns the calendar days from 1990-01-01 to `date`. */
 export function toDayNumber(date: IsoDate): number {
-  if (!dayNumbersByDate.has(date)) cacheMonth(parseIsoDate(date));
+  const cachedDayNumber = dayNumbersByDate.get(date);
+  if (cachedDayNumber !== undefined) return cachedDayNumber;
+  cacheMonth(parseIsoDate(date));
   const dayNumber = dayNumbersByDate.get(date);
   if (dayNumber === undefined) throw new RangeError(`date "${date}" is not a YYYY-MM-DD date`);
   return dayNumber;

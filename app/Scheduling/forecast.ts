@@ -19,7 +19,11 @@ export interface Forecast {
 
 /** Returns 1 for each leaf with progress, by row. */
 export function markStartedLeaves(rows: readonly ScheduleRow[]): Uint8Array {
-  return Uint8Array.from(rows, (row) => Number(!row.isSummary && row.progress > 0));
+  const startedRows = new Uint8Array(rows.length);
+  for (const { rowIndex, isSummary, progress } of rows) {
+    if (!isSummary && progress > 0) startedRows[rowIndex] = 1;
+  }
+  return startedRows;
 }
 
 /** Returns the unfinished leaf that ends last; of several, the last in outline order. */
@@ -39,14 +43,19 @@ function getForecastStartIndex(leaf: ScheduleRow, todayIndex: number): number {
 }
 
 /** Lays out the remaining work from `today`. No dependency moves a task that has started. */
-export function computeForecast(input: ScheduleInput, today: IsoDate): Forecast {
-  const schedule = getSchedule(input);
-  const todayIndex = schedule.workingCalendar.getIndex(today);
-  const positions = repositionLeaves(
+export function computeForecastPositions(input: ScheduleInput, today: IsoDate): Positions {
+  const { rows, workingCalendar } = getSchedule(input);
+  const todayIndex = workingCalendar.getIndex(today);
+  return repositionLeaves(
     input,
     (leaf) => getForecastStartIndex(leaf, todayIndex),
-    markStartedLeaves(schedule.rows),
+    markStartedLeaves(rows),
   );
+}
+
+export function computeForecast(input: ScheduleInput, today: IsoDate): Forecast {
+  const schedule = getSchedule(input);
+  const positions = computeForecastPositions(input, today);
   const { rows } = buildSchedule(input.calendar, positions);
   const hasLateWork = rows.some((row) => row.endIndex > schedule.rows[row.rowIndex].endIndex);
   return { finish: findLastUnfinishedLeaf(rows)?.end ?? null, hasLateWork, rows, positions };

@@ -20,6 +20,7 @@ export {
   type AssignmentItem,
   type ListEdit,
   type PredecessorItem,
+  previewTask,
   saveTask,
   type TaskEdit,
 } from './edits/saveTask';
@@ -59,3 +60,4 @@ export {
   type ProgressCurves,
   type ReportedProgress,
 } from './progressCurves';
+export { findRecord } from './recordIndexes';

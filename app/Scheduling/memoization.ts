@@ -2,6 +2,7 @@ import type { ScheduleInput, ScheduleTask } from '@Types/schedule';
 
 import { buildNetwork, type Network, updateDurations } from './network';
 import { computePositions } from './positions';
+import { getIndexesById } from './recordIndexes';
 import { getWorkingCalendar } from './workingCalendar';
 
 /** Memoizes `compute` by the identity of `calendar`, `tasks` and `dependencies`. */
@@ -19,19 +20,17 @@ export function memoizeByInput<Result>(
   };
 }
 
-/** Returns the most that differs between two versions of the tasks, of what a network depends on. */
+/** Returns which part of a network is out of date. Both lists have the same ids in the same order. */
 function compareTasks(
   previousTasks: readonly ScheduleTask[],
   nextTasks: readonly ScheduleTask[],
 ): 'outline' | 'durations' | 'none' {
-  if (previousTasks.length !== nextTasks.length) return 'outline';
   let hasDurationChanged = false;
   for (let index = 0; index < nextTasks.length; index++) {
     const previous = previousTasks[index];
     const next = nextTasks[index];
     if (previous === next) continue;
     const hasSamePosition =
-      previous.id === next.id &&
       previous.parentId === next.parentId &&
       previous.order === next.order &&
       previous.deleted === next.deleted;
@@ -57,15 +56,17 @@ function updateNetwork(network: Network, previous: ScheduleInput, input: Schedul
   };
 }
 
-let lastBuild: { input: ScheduleInput; network: Network } | undefined;
+/** Keyed by the id index, which the versions of a task list share until one is added or removed. */
+const lastBuilds = new WeakMap<object, { input: ScheduleInput; network: Network }>();
 
-/** `buildNetwork`, reusing what an edit has left unchanged since the last call. */
+/** `buildNetwork`, reusing what an edit has left unchanged since the last call for these tasks. */
 export function getNetwork({ calendar, tasks, dependencies }: ScheduleInput): Network {
   const input = { calendar, tasks, dependencies };
+  const lastBuild = lastBuilds.get(getIndexesById(tasks));
   const network = lastBuild
     ? updateNetwork(lastBuild.network, lastBuild.input, input)
     : buildNetwork(input);
-  lastBuild = { input, network };
+  lastBuilds.set(getIndexesById(tasks), { input, network });
   return network;
 }
 

@@ -16,3 +16,11 @@ export function getIndexesById(records: Records): ReadonlyMap<string, number> {
 export function shareIndexes(records: Records, copy: Records): void {
   indexesByRecords.set(copy, getIndexesById(records));
 }
+
+export function findRecord<Item extends { id: string }>(
+  records: readonly Item[],
+  id: string,
+): Item | undefined {
+  const index = getIndexesById(records).get(id);
+  return index === undefined ? undefined : records[index];
+}

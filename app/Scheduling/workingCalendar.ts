@@ -51,7 +51,7 @@ export class WorkingCalendar {
   }
 
   isWorkingDay(date: IsoDate): boolean {
-    return this.countWorkingDays({ start: date, end: date }) === 1;
+    return this.getDate(this.getIndex(date)) === date;
   }
 
   /** Returns the index of `date`, or of the next working day when `date` is a day off. */
@@ -66,7 +66,7 @@ export class WorkingCalendar {
 
   /** Returns the index of the first working day after `date`. */
   getIndexAfter(date: IsoDate): number {
-    return this.countWorkingDaysBefore(toDayNumber(date) + 1);
+    return this.getIndex(date) + (this.isWorkingDay(date) ? 1 : 0);
   }
 
   getDate(index: number): IsoDate {

@@ -4,6 +4,7 @@ import {
   applyChangesToData,
   getSchedule,
   type ListEdit,
+  previewTask,
   saveTask,
   type ScheduleRow,
   type TaskEdit,
@@ -25,10 +26,7 @@ export interface TaskPreview {
 /** Returns what saving `edit` would do to its task. It writes nothing. */
 export function previewTaskEdit(data: ProjectData, edit: TaskEdit): TaskPreview {
   try {
-    const { rowsByTaskId, ignoredDependencyIds } = getSchedule(
-      applyChangesToData(data, saveTask(data, edit)),
-    );
-    return { row: rowsByTaskId.get(edit.taskId), ignoredDependencyIds };
+    return previewTask(data, edit);
   } catch (error) {
     if (!(error instanceof EditError)) throw error;
     return { errorCode: error.code, ignoredDependencyIds: getSchedule(data).ignoredDependencyIds };

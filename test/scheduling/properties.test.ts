@@ -8,6 +8,8 @@ import {
   getSchedule,
   getWorkingCalendar,
   isOverdueOn,
+  previewTask,
+  saveTask,
   summarizeSchedule,
 } from '@Scheduling/index';
 import { indexById } from '@Utils/collections';
@@ -24,7 +26,7 @@ import {
   PROPERTY_OPTIONS,
   runEdit,
 } from './arbitraries';
-import { createIdGenerator } from './fixtures';
+import { createIdGenerator, MONDAY } from './fixtures';
 import { computeReferenceSchedule, createReferenceCalendar } from './reference';
 
 function assertProperty(...arbitrariesAndPredicate) {
@@ -196,6 +198,43 @@ describe('any drag preview', () => {
         expect(movedRows).toMatchObject(step.movedRows);
         expect(movedRows.filter((row) => !row.isSummary)).toHaveLength(movedTaskCount);
       }
+    });
+  });
+});
+
+describe('any Task Editor preview', () => {
+  const predecessorArbitrary = editArbitrary.map(({ otherRecordIndex, type, lagDays }) => ({
+    id: 'added',
+    fromTaskId: `task${otherRecordIndex % 4}`,
+    type,
+    lagDays,
+  }));
+  const fieldsArbitrary = fc.record(
+    { start: dateArbitrary, durationDays: fc.nat(6), isEndOfDay: fc.boolean() },
+    { requiredKeys: [] },
+  );
+
+  function getOutcome(operation) {
+    try {
+      return operation();
+    } catch (error) {
+      if (error.name !== 'EditError') throw error;
+      return error.code;
+    }
+  }
+
+  it('agrees with the saved edit, refusals included', () => {
+    const addedArbitrary = fc.array(predecessorArbitrary, { maxLength: 1 });
+    const arbitraries = [dataArbitrary, fc.nat(50), fieldsArbitrary, addedArbitrary];
+    assertProperty(...arbitraries, (data, taskIndex, fields, edited) => {
+      const taskId = pickId(data.tasks, taskIndex);
+      const edit = { taskId, fields, predecessors: { initial: [], edited }, today: MONDAY };
+      const expected = getOutcome(() => {
+        const savedData = applyChangesToData(data, saveTask(data, edit));
+        const { rowsByTaskId, ignoredDependencyIds } = computeSchedule(savedData);
+        return { row: rowsByTaskId.get(taskId), ignoredDependencyIds };
+      });
+      expect(getOutcome(() => previewTask(data, edit))).toEqual(expected);
     });
   });
 });

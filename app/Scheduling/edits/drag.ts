@@ -5,11 +5,10 @@ import type { ScheduleInput } from '@Types/schedule';
 import { getPositions } from '../memoization';
 import { isInSubtree } from '../outline';
 import { getEdgeBound, type Positions, toStartDate } from '../positions';
-import { getSchedule } from '../schedule';
 import type { ScheduleRow } from '../types';
 import { getSubtreeRows, requireRow } from './records';
 import { assertDayCount } from './validation';
-import { withPropagation } from './withPropagation';
+import { listEditChanges, positionEdit } from './withPropagation';
 
 export type DragMode = 'move' | 'resizeStart' | 'resizeEnd';
 
@@ -70,6 +69,18 @@ export function createDragClamp(
   };
 }
 
+function countMovedLeaves(previous: Positions, next: Positions): number {
+  const { rowCount, outline } = next.network;
+  let movedCount = 0;
+  for (let row = 0; row < rowCount; row++) {
+    const hasMoved =
+      next.startIndexes[row] !== previous.startIndexes[row] ||
+      next.endIndexes[row] !== previous.endIndexes[row];
+    if (hasMoved && outline.descendantCounts[row] === 0) movedCount++;
+  }
+  return movedCount;
+}
+
 /** Moves a bar, or one of its edges, by `requestedDays` working days. A summary moves as a unit. */
 export function dragTask(
   data: ProjectData,
@@ -92,13 +103,7 @@ export function dragTask(
   const directChanges = getSubtreeRows(data, taskId)
     .filter((row) => !row.isSummary)
     .map((row): Change => ({ type: 'task', id: row.taskId, fields: getDraggedFields(row) }));
-  const changes = withPropagation(data, directChanges);
-  const { rowsByTaskId } = getSchedule(data);
-  const movedSuccessors = changes
-    .slice(directChanges.length)
-    .filter(
-      ({ type, id, fields }) =>
-        type === 'task' && fields.propagatedStart !== rowsByTaskId.get(id)?.start,
-    );
-  return { ...clampedDrag, changes, movedTaskCount: directChanges.length + movedSuccessors.length };
+  const edit = positionEdit(data, directChanges);
+  const movedTaskCount = countMovedLeaves(getPositions(data), edit.positions);
+  return { ...clampedDrag, changes: listEditChanges(edit), movedTaskCount };
 }

@@ -4,6 +4,7 @@ import type { RecordType } from '@Types/records';
 import type { ScheduleInput } from '@Types/schedule';
 import isEqual from 'fast-deep-equal';
 
+import { findRecord } from '../recordIndexes';
 import { getSchedule } from '../schedule';
 import type { ScheduleRow } from '../types';
 
@@ -11,7 +12,7 @@ export function requireRecord<Item extends { id: string }>(
   records: readonly Item[],
   id: string,
 ): Item {
-  const record = records.find((candidate) => candidate.id === id);
+  const record = findRecord(records, id);
   if (!record) throw new EditError('recordMissing', `record ${id} does not exist`);
   return record;
 }

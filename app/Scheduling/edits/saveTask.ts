@@ -2,11 +2,14 @@ import type { Change, RecordFields } from '@Types/changes';
 import type { IsoDate } from '@Types/dates';
 import type { ProjectData } from '@Types/projectData';
 import type { Assignment, Dependency, Task } from '@Types/records';
-import { indexById } from '@Utils/collections';
 
+import { listIgnoredDependencyIds } from '../network';
+import { findRecord } from '../recordIndexes';
+import { buildRow } from '../rows';
+import type { ScheduleRow } from '../types';
 import { createDeletion, pickChangedFields, requireRecord, requireRow } from './records';
 import { assertSupportedDate } from './validation';
-import { withPropagation } from './withPropagation';
+import { positionEdit, withPropagation } from './withPropagation';
 
 export type PredecessorItem = Pick<Dependency, 'id' | 'fromTaskId' | 'type' | 'lagDays'>;
 export type AssignmentItem = Pick<Assignment, 'id' | 'personName' | 'memberId' | 'hoursPerDay'>;
@@ -65,16 +68,14 @@ function diffList<Item extends { id: string }>(
   creationFields: RecordFields<'dependency'> | RecordFields<'assignment'>,
 ): Change[] {
   if (!listEdit) return [];
-  const recordsById = indexById(records);
-  const initialItemsById = indexById(listEdit.initial);
-  const editedItemsById = indexById(listEdit.edited);
-  const changes = listEdit.initial
-    .filter(({ id }) => recordsById.has(id) && !editedItemsById.has(id))
+  const { initial, edited } = listEdit;
+  const changes = initial
+    .filter(({ id }) => findRecord(records, id) && !findRecord(edited, id))
     .map(({ id }) => createDeletion(type, id));
 
-  for (const { id, ...values } of listEdit.edited) {
-    const initialItem = initialItemsById.get(id);
-    if (initialItem && !recordsById.has(id)) continue;
+  for (const { id, ...values } of edited) {
+    const initialItem = findRecord(initial, id);
+    if (initialItem && !findRecord(records, id)) continue;
     const fields = initialItem
       ? pickChangedFields(initialItem, values)
       : { ...values, ...creationFields };
@@ -83,13 +84,29 @@ function diffList<Item extends { id: string }>(
   return changes;
 }
 
-/** Saves the Task Editor's form as one edit. */
-export function saveTask(data: ProjectData, edit: TaskEdit): Change[] {
+function listDirectChanges(data: ProjectData, edit: TaskEdit): Change[] {
   const { taskId, predecessors, assignments } = edit;
   const baseFields = { projectId: data.project.id, deleted: false };
-  return withPropagation(data, [
+  return [
     { type: 'task', id: taskId, fields: getTaskFields(data, edit) },
     ...diffList('dependency', data.dependencies, predecessors, { ...baseFields, toTaskId: taskId }),
     ...diffList('assignment', data.assignments, assignments, { ...baseFields, taskId }),
-  ]);
+  ];
+}
+
+/** Saves the Task Editor's form as one edit. */
+export function saveTask(data: ProjectData, edit: TaskEdit): Change[] {
+  return withPropagation(data, listDirectChanges(data, edit));
+}
+
+/** Returns the task's row after `saveTask`, without building any other. It throws as that does. */
+export function previewTask(
+  data: ProjectData,
+  edit: TaskEdit,
+): { row: ScheduleRow; ignoredDependencyIds: readonly string[] } {
+  const { positions } = positionEdit(data, listDirectChanges(data, edit));
+  return {
+    row: buildRow(positions, requireRow(data, edit.taskId).rowIndex),
+    ignoredDependencyIds: listIgnoredDependencyIds(positions.network),
+  };
 }

@@ -1,8 +1,6 @@
 import type { Change } from '@Types/changes';
 import type { ProjectData } from '@Types/projectData';
-import type { Task } from '@Types/records';
 import type { ScheduleInput } from '@Types/schedule';
-import { indexById } from '@Utils/collections';
 
 import { getSchedule } from '../schedule';
 import type { ScheduleRow } from '../types';
@@ -31,10 +29,9 @@ export function allocateOrder(
   taskId: string,
   { parentId, previousSiblingId }: OutlinePosition,
 ): { order: number; siblingChanges: Change[] } {
-  const tasksById = indexById(data.tasks);
   const siblings = getChildRows(data, parentId)
     .filter((row) => row.taskId !== taskId)
-    .flatMap((row): Task | Task[] => tasksById.get(row.taskId) ?? []);
+    .map((row) => requireRecord(data.tasks, row.taskId));
   const siblingChanges: Change[] = [];
   if (previousSiblingId === null) {
     const order = siblings.length > 0 ? siblings[0].order - ORDER_STEP : ORDER_STEP;

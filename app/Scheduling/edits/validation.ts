@@ -77,7 +77,11 @@ export function getDependencyKey({ fromTaskId, toTaskId, type }: Dependency): st
 export function assertNoDuplicateDependency(next: ProjectData, changes: readonly Change[]): void {
   const redefinedIds = getRedefinedDependencyIds(changes);
   if (redefinedIds.size === 0) return;
-  for (const [key, group] of groupBy(next.dependencies, getDependencyKey)) {
+  const successorIds = new Set(
+    next.dependencies.filter(({ id }) => redefinedIds.has(id)).map(({ toTaskId }) => toTaskId),
+  );
+  const candidates = next.dependencies.filter(({ toTaskId }) => successorIds.has(toTaskId));
+  for (const [key, group] of groupBy(candidates, getDependencyKey)) {
     if (group.length > 1 && group.some(({ id }) => redefinedIds.has(id))) {
       throw new EditError('duplicateDependency', `dependency ${key} already exists`);
     }

@@ -5,7 +5,6 @@ import type { ProjectData } from '@Types/projectData';
 import { applyChangesToData } from '../applyChangesToData';
 import { UNBOUNDED } from '../graph';
 import { getNetwork, getPositions } from '../memoization';
-import type { Network } from '../network';
 import { findRow, NO_ROW, type Outline } from '../outline';
 import {
   computePositions,
@@ -23,26 +22,19 @@ import {
   assertValidStructure,
 } from './validation';
 
-/** Returns the previous row of each propagation target: an existing leaf not moved directly. */
-function mapTargetsToPreviousRows(
-  previous: Outline,
-  next: Outline,
-  changes: readonly Change[],
-): Int32Array {
-  const directMoves = changes.filter(
-    ({ type, fields }) => type === 'task' && ('start' in fields || 'propagatedStart' in fields),
-  );
-  const previousRows = new Int32Array(next.tasks.length).map((_, row) => {
-    if (next.descendantCounts[row] > 0) return NO_ROW;
-    const { id } = next.tasks[row];
-    return previous.tasks[row]?.id === id ? row : findRow(previous, id);
-  });
-  for (const { id } of directMoves) {
-    const row = findRow(next, id);
-    if (row !== NO_ROW) previousRows[row] = NO_ROW;
-  }
-  return previousRows;
+/** A valid edit, and where it leaves every task. */
+interface PositionedEdit {
+  directChanges: readonly Change[];
+  positions: Positions;
+  storedStartIndexes: Int32Array;
+  previousStarts: PreviousStart[];
 }
+
+/**
+ * The effective start that a successor had before the edit. Null for a leaf that had no
+ * predecessor, and undefined where nothing propagates: a summary, a new task or a direct move.
+ */
+type PreviousStart = IsoDate | null | undefined;
 
 /** Returns the effective start of a leaf that has a predecessor, and otherwise null. */
 function getSuccessorStart(positions: Positions, row: number): IsoDate | null {
@@ -52,48 +44,72 @@ function getSuccessorStart(positions: Positions, row: number): IsoDate | null {
   return toStartDate(network, row, startIndexes[row]);
 }
 
-function computePropagation(
+function listPreviousStarts(
   previous: Positions,
-  network: Network,
+  outline: Outline,
   changes: readonly Change[],
-): Change<'task'>[] {
-  const { outline, rowCount } = network;
-  const previousRows = mapTargetsToPreviousRows(previous.network.outline, outline, changes);
-  const storedStartIndexes = getStoredStartIndexes(network);
-  const minStartIndexes = previousRows.map((previousRow, row) => {
-    const start = previousRow === NO_ROW ? null : getSuccessorStart(previous, previousRow);
-    return start ? toStartIndex(network, row, start) : storedStartIndexes[row];
+): PreviousStart[] {
+  const previousOutline = previous.network.outline;
+  const previousStarts = outline.tasks.map(({ id }, row) => {
+    if (outline.descendantCounts[row] > 0) return undefined;
+    const previousRow = previousOutline.tasks[row]?.id === id ? row : findRow(previousOutline, id);
+    return previousRow === NO_ROW ? undefined : getSuccessorStart(previous, previousRow);
   });
-  const next = computePositions(network, minStartIndexes);
-  assertDatesInRange(previous, next);
-
-  const propagation: Change<'task'>[] = [];
-  for (let row = 0; row < rowCount; row++) {
-    const startIndex = next.startIndexes[row];
-    if (previousRows[row] === NO_ROW || startIndex === storedStartIndexes[row]) continue;
-    const propagatedStart = toStartDate(network, row, startIndex);
-    const hasMoved = propagatedStart !== getSuccessorStart(previous, previousRows[row]);
-    const isBoundByPredecessor = startIndex === next.earliestStartIndexes[row];
-    if (!hasMoved && isBoundByPredecessor) continue;
-    propagation.push({ type: 'task', id: outline.tasks[row].id, fields: { propagatedStart } });
+  for (const { type, id, fields } of changes) {
+    const isDirectMove = type === 'task' && ('start' in fields || 'propagatedStart' in fields);
+    const row = isDirectMove ? findRow(outline, id) : NO_ROW;
+    if (row !== NO_ROW) previousStarts[row] = undefined;
   }
-  return propagation;
+  return previousStarts;
 }
 
-/** Extends the direct change of a task where there is one, so that no record is listed twice. */
-function mergeChanges(
-  directChanges: readonly Change[],
-  propagation: readonly Change<'task'>[],
-): Change[] {
-  const changes = [...directChanges];
-  const indexesById = new Map(changes.map((change, index) => [change.id, index]));
-  for (const change of propagation) {
-    const index = indexesById.get(change.id) ?? changes.length;
-    const direct = changes[index];
-    changes[index] =
-      direct?.type === 'task'
-        ? { ...change, fields: { ...direct.fields, ...change.fields } }
-        : change;
+/** Validates `directChanges` and runs the forward pass that follows them. Throws `EditError`. */
+export function positionEdit(data: ProjectData, directChanges: readonly Change[]): PositionedEdit {
+  const changes = directChanges.filter((change) => Object.keys(change.fields).length > 0);
+  changes.forEach(assertValidFields);
+  const nextData = applyChangesToData(data, changes);
+  assertRecordCounts(data, nextData);
+  assertNoDuplicateDependency(nextData, changes);
+
+  const previous = getPositions(data);
+  const network = getNetwork(nextData);
+  assertDependencyTasksExist(network, changes);
+  assertValidStructure(previous.network, network, changes);
+
+  const previousStarts = listPreviousStarts(previous, network.outline, changes);
+  const storedStartIndexes = getStoredStartIndexes(network);
+  const minStartIndexes = storedStartIndexes.slice();
+  previousStarts.forEach((start, row) => {
+    if (start) minStartIndexes[row] = toStartIndex(network, row, start);
+  });
+  const positions = computePositions(network, minStartIndexes);
+  assertDatesInRange(previous, positions);
+  return { directChanges: changes, positions, storedStartIndexes, previousStarts };
+}
+
+/** Returns the direct changes of `edit`, followed by their propagation. */
+export function listEditChanges(edit: PositionedEdit): Change[] {
+  const { positions, storedStartIndexes, previousStarts } = edit;
+  const { network, startIndexes, earliestStartIndexes } = positions;
+  const changes = [...edit.directChanges];
+  const directIndexesById = new Map<string, number>();
+  changes.forEach(({ type, id }, index) => {
+    if (type === 'task') directIndexesById.set(id, index);
+  });
+
+  for (let row = 0; row < network.rowCount; row++) {
+    const startIndex = startIndexes[row];
+    if (previousStarts[row] === undefined || startIndex === storedStartIndexes[row]) continue;
+    const propagatedStart = toStartDate(network, row, startIndex);
+    const isBoundByPredecessor = startIndex === earliestStartIndexes[row];
+    if (propagatedStart === previousStarts[row] && isBoundByPredecessor) continue;
+
+    // Extends the task's direct change where there is one, so that no record is listed twice.
+    const { id } = network.outline.tasks[row];
+    const index = directIndexesById.get(id);
+    const direct = index === undefined ? null : (changes[index] as Change<'task'>);
+    const fields = direct ? { ...direct.fields, propagatedStart } : { propagatedStart };
+    changes[index ?? changes.length] = { type: 'task', id, fields };
   }
   return changes;
 }
@@ -104,17 +120,5 @@ function mergeChanges(
  * `propagatedStart` they set is free to move earlier. Throws `EditError`.
  */
 export function withPropagation(data: ProjectData, directChanges: readonly Change[]): Change[] {
-  const changes = directChanges.filter((change) => Object.keys(change.fields).length > 0);
-  if (changes.length === 0) return [];
-  changes.forEach(assertValidFields);
-
-  const nextData = applyChangesToData(data, changes);
-  assertRecordCounts(data, nextData);
-  assertNoDuplicateDependency(nextData, changes);
-
-  const previous = getPositions(data);
-  const network = getNetwork(nextData);
-  assertDependencyTasksExist(network, changes);
-  assertValidStructure(previous.network, network, changes);
-  return mergeChanges(changes, computePropagation(previous, network, changes));
+  return listEditChanges(positionEdit(data, directChanges));
 }

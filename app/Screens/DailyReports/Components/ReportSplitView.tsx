@@ -1,8 +1,8 @@
 import { SplitView } from '@Components/SplitView';
-import { ReportEditor } from '@Screens/DailyReportEditor/Components/ReportEditor';
-import { useReportDate } from '@Screens/DailyReportEditor/hooks/useReportDate';
 import { type ReactElement, useState } from 'react';
 
+import { useReportDate } from '../hooks/useReportDate';
+import { ReportEditor } from './ReportEditor';
 import { ReportList } from './ReportList';
 
 export function ReportSplitView(): ReactElement {

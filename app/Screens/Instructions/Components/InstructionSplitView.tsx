@@ -1,10 +1,10 @@
 import { SplitView } from '@Components/SplitView';
 import { useNavigation } from '@react-navigation/native';
 import type { ScreenProps, StackParamList } from '@Routes/types';
-import { InstructionDetail } from '@Screens/InstructionDetail/Components/InstructionDetail';
 import { type ReactElement, useEffect } from 'react';
 
 import { useInstructionList } from '../hooks/useInstructionList';
+import { InstructionDetail } from './InstructionDetail';
 import { InstructionList } from './InstructionList';
 
 type Navigation = ScreenProps<'Instructions' | 'InstructionDetail'>['navigation'];

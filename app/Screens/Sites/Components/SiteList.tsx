@@ -1,12 +1,12 @@
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
+import { ProjectMenu } from '@Components/ProjectMenu/ProjectMenu';
 import { SearchField } from '@Components/SearchField';
 import { TAB_BAR_CLEARANCE } from '@Components/TabScreen';
 import { SPACING } from '@Constants/theme';
 import { useLanguage } from '@Hooks/useLanguage';
 import { usePlanGate } from '@Hooks/usePlanGate';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
-import { ProjectMenu } from '@Screens/ProjectMenu/ProjectMenu';
 import { FlashList } from '@shopify/flash-list';
 import {
   filterSites,

@@ -1,7 +1,7 @@
 import { IconButton } from '@Components/IconButton';
+import { ProjectMenu } from '@Components/ProjectMenu/ProjectMenu';
 import { createStyles, useTheme } from '@Hooks/useTheme';
 import { useNavigation } from '@react-navigation/native';
-import { ProjectMenu } from '@Screens/ProjectMenu/ProjectMenu';
 import type { GanttView } from '@Stores/ganttView';
 import type { UpdateGanttView } from '@Stores/hooks/useGanttView';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';

@@ -1,6 +1,6 @@
 import { REPORT_SECTIONS, type ReportSection, type ReportTask } from '@Stores/dailyReports/tasks';
 
-export type ListItem =
+export type TaskListItem =
   | { type: 'heading' | 'showAll'; key: string; section: ReportSection; taskCount: number }
   | { type: 'task'; key: string; task: ReportTask };
 
@@ -8,11 +8,11 @@ export type ListItem =
 const COLLAPSED_TASK_COUNT = 10;
 
 /** A collapsed section shows its first tasks and those in `pinnedTaskIds`. */
-export function buildListItems(
+export function buildTaskListItems(
   tasks: readonly ReportTask[],
   expandedSections: readonly ReportSection[],
   pinnedTaskIds: ReadonlySet<string>,
-): ListItem[] {
+): TaskListItem[] {
   return REPORT_SECTIONS.flatMap((section) => {
     const sectionTasks = tasks.filter((task) => task.section === section);
     const taskCount = sectionTasks.length;
@@ -22,9 +22,9 @@ export function buildListItems(
     const visibleTasks = sectionTasks.filter(
       ({ taskId }, index) => index < limit || pinnedTaskIds.has(taskId),
     );
-    const items: ListItem[] = [
+    const items: TaskListItem[] = [
       { type: 'heading', key: `heading:${section}`, section, taskCount },
-      ...visibleTasks.map((task): ListItem => ({ type: 'task', key: task.taskId, task })),
+      ...visibleTasks.map((task): TaskListItem => ({ type: 'task', key: task.taskId, task })),
     ];
     if (visibleTasks.length < taskCount) {
       items.push({ type: 'showAll', key: `showAll:${section}`, section, taskCount });

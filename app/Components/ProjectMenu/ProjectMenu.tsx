@@ -1,7 +1,5 @@
-import { ActionGrid, type GridAction } from '@Components/ActionGrid';
-import { ListRow } from '@Components/ListRow';
-import { Sheet } from '@Components/Sheet';
 import { useMemberActions } from '@Hooks/useMemberActions';
+import { type ProjectAction, useProjectActions } from '@Hooks/useProjectActions';
 import { useTheme } from '@Hooks/useTheme';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { useActiveMembers, useProjectAccess, useUser } from '@Stores/hooks/useWorkspaceState';
@@ -12,8 +10,10 @@ import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DeleteProjectDialog } from './Components/DeleteProjectDialog';
-import { type ProjectAction, useProjectActions } from './hooks/useProjectActions';
+import { ActionGrid, type GridAction } from '../ActionGrid';
+import { ListRow } from '../ListRow';
+import { Sheet } from '../Sheet';
+import { DeleteProjectDialog } from './DeleteProjectDialog';
 
 interface ProjectMenuProps extends PropsWithChildren {
   project: Project;

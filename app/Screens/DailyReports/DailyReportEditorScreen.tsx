@@ -1,9 +1,9 @@
 import { useWindowLayout } from '@Hooks/useWindowLayout';
 import type { ScreenProps } from '@Routes/types';
-import { ReportSplitView } from '@Screens/DailyReports/Components/ReportSplitView';
 import type { ReactElement } from 'react';
 
 import { ReportEditor } from './Components/ReportEditor';
+import { ReportSplitView } from './Components/ReportSplitView';
 
 export function DailyReportEditorScreen({
   navigation,

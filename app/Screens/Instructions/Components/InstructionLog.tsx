@@ -1,7 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { ListRow } from '@Components/ListRow';
 import { useFormatInstant } from '@Hooks/useFormatInstant';
-import { STATUS_STYLES } from '@Screens/Instructions/Components/InstructionStatusChip';
 import type { IsoDateTime } from '@Types/dates';
 import type { Instruction } from '@Types/records';
 import { getInstructionStatus } from '@Utils/instructionStatus';
@@ -9,6 +8,8 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
+import { STATUS_STYLES } from './InstructionStatusChip';
 
 /** Who issued, received and withdrew an instruction, and when. */
 export function InstructionLog({ instruction }: { instruction: Instruction }): ReactElement {

@@ -7,7 +7,6 @@ import { Section } from '@Components/Section';
 import { WEATHER_ICONS } from '@Components/weatherIcons';
 import { SPACING } from '@Constants/theme';
 import { useTheme } from '@Hooks/useTheme';
-import { formatReportNumbers } from '@Screens/DailyReports/formatReportNumbers';
 import { EMPTY_DRAFT } from '@Stores/dailyReports/drafts';
 import type { DailyReport } from '@Types/records';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -15,6 +14,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatReportNumbers } from '../formatReportNumbers';
 import { useReportActions } from '../hooks/useReportActions';
 import type { ReportProps } from '../types';
 import { DeleteReportRow } from './DeleteReportRow';

@@ -1,6 +1,3 @@
-import { Dialog } from '@Components/Dialog';
-import { TextField } from '@Components/TextField';
-import { showToast } from '@Components/Toast';
 import { useRunEdit } from '@Hooks/useRunEdit';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useActiveMembers } from '@Stores/hooks/useWorkspaceState';
@@ -9,6 +6,10 @@ import type { Project } from '@Types/records';
 import { normalizeText } from '@Utils/text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { Dialog } from '../Dialog';
+import { TextField } from '../TextField';
+import { showToast } from '../Toast';
 
 interface DeleteProjectDialogProps {
   project: Project;

@@ -1,9 +1,9 @@
 import { useWindowLayout } from '@Hooks/useWindowLayout';
 import type { ScreenProps } from '@Routes/types';
-import { InstructionSplitView } from '@Screens/Instructions/Components/InstructionSplitView';
 import type { ReactElement } from 'react';
 
 import { InstructionDetail } from './Components/InstructionDetail';
+import { InstructionSplitView } from './Components/InstructionSplitView';
 
 export function InstructionDetailScreen({ route }: ScreenProps<'InstructionDetail'>): ReactElement {
   const { isWide } = useWindowLayout();

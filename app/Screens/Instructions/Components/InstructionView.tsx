@@ -8,16 +8,16 @@ import { Section } from '@Components/Section';
 import { SPACING } from '@Constants/theme';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
 import { createStyles } from '@Hooks/useTheme';
-import { InstructionParties } from '@Screens/Instructions/Components/InstructionParties';
-import { InstructionStatusChip } from '@Screens/Instructions/Components/InstructionStatusChip';
-import { useInstructionActions } from '@Screens/Instructions/hooks/useInstructionActions';
 import type { Instruction } from '@Types/records';
 import { getInstructionStatus } from '@Utils/instructionStatus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useInstructionActions } from '../hooks/useInstructionActions';
 import { InstructionLog } from './InstructionLog';
+import { InstructionParties } from './InstructionParties';
+import { InstructionStatusChip } from './InstructionStatusChip';
 
 export function InstructionView({ instruction }: { instruction: Instruction }): ReactElement {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useReportActions } from '../hooks/useReportActions';
 import { useReportDraft } from '../hooks/useReportDraft';
-import type { ListItem } from '../listItems';
+import type { TaskListItem } from '../taskListItems';
 import type { ReportProps } from '../types';
 import { ConditionFields } from './ConditionFields';
 import { DeleteReportRow } from './DeleteReportRow';
@@ -37,7 +37,7 @@ export function ReportForm({
     onFinish();
   });
   const unseenNotes = findUnseenNotes(draft, source.report);
-  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const listRef = useRef<FlashListRef<TaskListItem>>(null);
   const [isDraftRestored, setIsDraftRestored] = useState(source.draft !== null);
 
   function scrollToError({ weather, tempC, headcount }: FieldErrors<ReportFormValues>): void {

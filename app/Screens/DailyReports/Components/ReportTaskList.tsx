@@ -9,8 +9,8 @@ import { type ReactElement, type RefObject, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useListItems } from '../hooks/useListItems';
-import type { ListItem } from '../listItems';
+import { useTaskListItems } from '../hooks/useTaskListItems';
+import type { TaskListItem } from '../taskListItems';
 import type { ReportProps } from '../types';
 import { ReportTaskCard } from './ReportTaskCard';
 import { TaskPicker } from './TaskPicker';
@@ -21,7 +21,7 @@ interface ReportTaskListProps extends ReportProps {
   footer: ReactElement | null;
   /** Without it the list is read-only. */
   editing?: {
-    listRef: RefObject<FlashListRef<ListItem> | null>;
+    listRef: RefObject<FlashListRef<TaskListItem> | null>;
     onChangeProgress: (task: ReportTask, progress: number) => void;
     onAddTask: (taskId: string) => void;
   };
@@ -30,7 +30,7 @@ interface ReportTaskListProps extends ReportProps {
 export function ReportTaskList(props: ReportTaskListProps): ReactElement {
   const { source, access, draft, header, footer, editing } = props;
   const { t } = useTranslation();
-  const { items, expandSection } = useListItems(props, draft);
+  const { items, expandSection } = useTaskListItems(props, draft);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const scrollTargetRef = useRef<string | null>(null);
 
@@ -47,7 +47,7 @@ export function ReportTaskList(props: ReportTaskListProps): ReactElement {
     void editing?.listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
   }
 
-  function renderItem({ item }: { item: ListItem }): ReactElement {
+  function renderItem({ item }: { item: TaskListItem }): ReactElement {
     switch (item.type) {
       case 'heading':
         return (

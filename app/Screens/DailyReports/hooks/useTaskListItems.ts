@@ -4,14 +4,14 @@ import type { ReportDraft } from '@Types/dailyReports';
 import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { buildListItems, type ListItem } from '../listItems';
+import { buildTaskListItems, type TaskListItem } from '../taskListItems';
 import type { ReportProps } from '../types';
 
 /** Returns the rows of the task list, which keep their identity while a slider moves. */
-export function useListItems(
+export function useTaskListItems(
   { source, access, today }: ReportProps,
   draft: ReportDraft,
-): { items: ListItem[]; expandSection: (section: ReportSection) => void } {
+): { items: TaskListItem[]; expandSection: (section: ReportSection) => void } {
   const [expandedSections, setExpandedSections] = useState<readonly ReportSection[]>([]);
   const getStableTaskIds = useShallow(listDraftTaskIds);
   const addedTaskIds = getStableTaskIds(draft);
@@ -21,7 +21,11 @@ export function useListItems(
     const reportedTaskIds = source.entries
       .filter(({ progress }) => progress !== null)
       .map(({ taskId }) => taskId);
-    return buildListItems(tasks, expandedSections, new Set([...addedTaskIds, ...reportedTaskIds]));
+    return buildTaskListItems(
+      tasks,
+      expandedSections,
+      new Set([...addedTaskIds, ...reportedTaskIds]),
+    );
   }, [source, addedTaskIds, access, today, expandedSections]);
 
   return { items, expandSection: (section) => setExpandedSections([...expandedSections, section]) };

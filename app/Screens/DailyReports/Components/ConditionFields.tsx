@@ -6,7 +6,6 @@ import { SPACING } from '@Constants/theme';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
-import { formatReportNumbers } from '@Screens/DailyReports/formatReportNumbers';
 import { toFormValues } from '@Stores/dailyReports/drafts';
 import type { ReportFormValues } from '@Types/dailyReports';
 import type { DailyReport } from '@Types/records';
@@ -16,6 +15,7 @@ import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatReportNumbers } from '../formatReportNumbers';
 import { useFieldRules } from '../hooks/useFieldRules';
 import { WeatherField } from './WeatherField';
 

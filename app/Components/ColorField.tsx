@@ -19,7 +19,7 @@ export function ColorField({ value, onChange }: ColorFieldProps): ReactElement {
   const { colors, getAccent } = useTheme();
   return (
     <Field label={t('common.color')}>
-      <View role="radiogroup" style={styles.grid}>
+      <View role="radiogroup" aria-label={t('common.color')} style={styles.grid}>
         {ACCENTS.map(({ name, light: color }) => (
           <Touchable
             key={name}

@@ -1,15 +1,15 @@
-import { RADIUS, SPACING } from '@Constants/theme';
-import { createStyles } from '@Hooks/useTheme';
+import { SPACING } from '@Constants/theme';
 import { useUnloadGuard } from '@Hooks/useUnloadGuard';
 import { type PropsWithChildren, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
-import { SubmitContext } from './AppTextInput';
+import { IsInDialogContext, SubmitContext } from './AppTextInput';
 import { Button } from './Button';
+import { useDialogFrameStyles } from './dialogFrameStyles';
 
 interface DialogProps extends PropsWithChildren {
   title: string;
@@ -28,7 +28,7 @@ export function Dialog(props: DialogProps): ReactElement {
   const { title, message, confirmLabel, cancelLabel, onConfirm, onCancel, children } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const styles = useStyles();
+  const frameStyles = useDialogFrameStyles();
   const confirmButtonRef = useRef<View>(null);
   const canConfirm = !props.isConfirmDisabled && !props.isBusy;
   const margins = {
@@ -57,15 +57,17 @@ export function Dialog(props: DialogProps): ReactElement {
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={styles.backdrop}
+        style={[frameStyles.backdrop, styles.backdrop]}
       >
-        <View style={[styles.dialog, margins]}>
+        <View style={[frameStyles.card, styles.card, margins]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
             {message ? <AppText tone="secondaryText">{message}</AppText> : null}
-            <SubmitContext value={canConfirm ? onConfirm : undefined}>{children}</SubmitContext>
+            <SubmitContext value={canConfirm ? onConfirm : undefined}>
+              <IsInDialogContext value>{children}</IsInDialogContext>
+            </SubmitContext>
             <View style={styles.buttons}>
               <Button
                 isCompact
@@ -92,22 +94,10 @@ export function Dialog(props: DialogProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  backdrop: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.gap,
-    backgroundColor: colors.backdrop,
-  },
-  dialog: {
-    width: '100%',
-    maxWidth: 400,
-    flexShrink: 1,
-    borderRadius: RADIUS.sheet,
-    backgroundColor: colors.background,
-  },
+const styles = StyleSheet.create({
+  backdrop: { paddingHorizontal: SPACING.gap },
+  card: { maxWidth: 400 },
   content: { gap: SPACING.gap, padding: 18 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: 4 },
   button: { flexGrow: 1, minWidth: '45%' },
-}));
+});

@@ -1,4 +1,5 @@
 import { RADIUS, SIZE } from '@Constants/theme';
+import { useAnnouncement } from '@Hooks/useAnnouncement';
 import { createStyles } from '@Hooks/useTheme';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
@@ -31,9 +32,10 @@ export function Field({
 }
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <AppText role="alert" aria-live="polite" variant="caption" tone="danger">
+    <AppText role="alert" variant="caption" tone="danger">
       {message}
     </AppText>
   );

@@ -59,7 +59,9 @@ export function MonthCalendar({
           disabled={!isSupportedDate(previousMonth)}
           onPress={() => onMonthChange(previousMonth)}
         />
-        <AppText variant="heading">{formatDate(start, 'monthYear')}</AppText>
+        <AppText role="heading" variant="heading" style={styles.title}>
+          {formatDate(start, 'monthYear')}
+        </AppText>
         <IconButton
           icon={ChevronRight}
           label={t('common.nextMonth')}
@@ -69,7 +71,13 @@ export function MonthCalendar({
       </View>
       <View style={styles.grid}>
         {weekdays.map((weekday) => (
-          <AppText key={weekday} variant="caption" tone="secondaryText" style={styles.weekday}>
+          <AppText
+            key={weekday}
+            aria-hidden
+            variant="caption"
+            tone="secondaryText"
+            style={styles.weekday}
+          >
             {formatWeekday(weekday, 'narrow')}
           </AppText>
         ))}
@@ -101,34 +109,41 @@ function DayCell(props: DayCellProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? colors.onPrimary : colors[marker?.tone ?? 'text'];
   const dateLabel = formatDate(date, 'long');
-  return (
-    <Touchable
-      aria-label={description ? `${dateLabel}, ${description}` : dateLabel}
-      aria-selected={isSelected}
-      disabled={isDisabled}
-      onPress={() => onPress?.(date)}
-      style={styles.cell}
+  const cellProps = {
+    'aria-label': description ? `${dateLabel}, ${description}` : dateLabel,
+    'aria-selected': isSelected,
+    style: styles.cell,
+  };
+  const content = (
+    <View
+      style={[
+        styles.day,
+        isShaded && styles.shadedDay,
+        marker && { backgroundColor: getTint(colors[marker.tone], 0.12) },
+        isToday && styles.today,
+        isSelected && styles.selectedDay,
+      ]}
     >
-      <View
-        style={[
-          styles.day,
-          isShaded && styles.shadedDay,
-          marker && { backgroundColor: getTint(colors[marker.tone], 0.12) },
-          isToday && styles.today,
-          isSelected && styles.selectedDay,
-        ]}
-      >
-        <AppText color={color} maxFontSizeMultiplier={1.3}>
-          {Number(date.slice(8))}
-        </AppText>
-        {marker && <marker.icon size={11} strokeWidth={2.5} color={color} />}
-      </View>
+      <AppText color={color} maxFontSizeMultiplier={1.3}>
+        {Number(date.slice(8))}
+      </AppText>
+      {marker && <marker.icon size={11} strokeWidth={2.5} color={color} />}
+    </View>
+  );
+  return onPress ? (
+    <Touchable {...cellProps} disabled={isDisabled} onPress={() => onPress(date)}>
+      {content}
     </Touchable>
+  ) : (
+    <View accessible {...cellProps}>
+      {content}
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, textAlign: 'center' },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   weekday: { width: `${CELL_WIDTH_PERCENT}%`, paddingVertical: 4, textAlign: 'center' },
   cell: { width: `${CELL_WIDTH_PERCENT}%`, padding: 2 },

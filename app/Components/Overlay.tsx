@@ -11,19 +11,21 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CoverableView } from './CoverableView';
+
 type Overlays = Record<string, ReactNode>;
 
 const [OverlayContext, useSetOverlays] =
   createRequiredContext<Dispatch<SetStateAction<Overlays>>>('OverlayContext');
 
-/** Draws every `Overlay` among `children` above them. */
+/** Draws every `Overlay` among `children` above them, and hides them from screen readers. */
 export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   const [overlays, setOverlays] = useState<Overlays>({});
   return (
     <OverlayContext value={setOverlays}>
-      {children}
+      <CoverableView isCovered={Object.keys(overlays).length > 0}>{children}</CoverableView>
       {Object.entries(overlays).map(([id, content]) => (
-        <View key={id} aria-modal style={StyleSheet.absoluteFill}>
+        <View key={id} style={StyleSheet.absoluteFill}>
           {content}
         </View>
       ))}

@@ -1,8 +1,7 @@
-import { RADIUS } from '@Constants/theme';
-import { createStyles } from '@Hooks/useTheme';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 
+import { useDialogFrameStyles } from './dialogFrameStyles';
 import { Overlay } from './Overlay';
 
 export interface SheetProps extends PropsWithChildren {
@@ -10,18 +9,18 @@ export interface SheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** The frame of a `Sheet` in a wide window. Escape, Android's Back and a press outside close it. */
+/** The frame of a `Sheet` in a wide window or with a mouse. Escape, Back and a press outside close it. */
 export function SheetDialog({ title, onClose, children }: SheetProps): ReactElement {
-  const styles = useStyles();
+  const frameStyles = useDialogFrameStyles();
   const content = (
-    <View style={styles.backdrop}>
+    <View onAccessibilityEscape={onClose} style={[frameStyles.backdrop, styles.backdrop]}>
       {/* Unlike a Pressable, this takes no keyboard focus. */}
       <View
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
         style={StyleSheet.absoluteFill}
       />
-      <View testID="sheet-dialog" style={styles.dialog}>
+      <View testID="sheet-dialog" style={[frameStyles.card, styles.card]}>
         <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
       </View>
     </View>
@@ -41,21 +40,7 @@ export function SheetDialog({ title, onClose, children }: SheetProps): ReactElem
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  backdrop: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: 40,
-    backgroundColor: colors.backdrop,
-  },
-  dialog: {
-    width: '100%',
-    maxWidth: 460,
-    flexShrink: 1,
-    overflow: 'hidden',
-    paddingTop: 8,
-    borderRadius: RADIUS.sheet,
-    backgroundColor: colors.background,
-  },
-}));
+const styles = StyleSheet.create({
+  backdrop: { padding: 40 },
+  card: { maxWidth: 460, paddingTop: 8 },
+});

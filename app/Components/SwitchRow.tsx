@@ -33,12 +33,12 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
   );
 }
 
-const useStyles = createStyles(({ colors, getTint }) => ({
+const useStyles = createStyles(({ colors }) => ({
   track: {
     width: 50,
     padding: 3,
     borderRadius: 15,
-    backgroundColor: getTint(colors.secondaryText, 0.6),
+    backgroundColor: colors.switchTrack,
   },
   checkedTrack: { backgroundColor: colors.primary },
   thumb: { width: 24, height: 24, borderRadius: 12, backgroundColor: colors.onPrimary },

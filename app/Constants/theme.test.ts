@@ -1,6 +1,7 @@
 import { ACCENTS, DARK_THEME, LIGHT_THEME } from './theme';
 
 const MIN_TEXT_CONTRAST = 4.5;
+const MIN_CONTROL_CONTRAST = 3;
 const TONES = ['text', 'secondaryText', 'primaryText', 'danger', 'warning', 'success'] as const;
 
 /** The relative luminance of a #RRGGBB colour, as WCAG 2 defines it. */
@@ -65,4 +66,11 @@ describe.each([
   test.each(accents)('for every tone on the tint of the $name accent', ({ color }) => {
     expect(findLowContrastPairs(toneColors, [getTint(color)])).toEqual([]);
   });
+});
+
+test.each([
+  ['light', LIGHT_THEME],
+  ['dark', DARK_THEME],
+])('a switch that is off stands out from its card in the %s theme', (_name, { colors }) => {
+  expect(getContrast(colors.switchTrack, colors.surface)).toBeGreaterThan(MIN_CONTROL_CONTRAST);
 });

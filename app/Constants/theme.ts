@@ -50,6 +50,7 @@ const LIGHT_COLORS = {
   warning: '#9A5B00',
   success: '#14753C',
   dayOff: '#E9EAE9',
+  switchTrack: '#858A8C',
   tabBar: '#3B3B3B',
   tabBarText: '#FFFFFF',
   tabBarSecondaryText: '#BFC3C5',
@@ -69,6 +70,7 @@ const DARK_COLORS: ThemeColors = {
   warning: '#FFC566',
   success: '#6FDB9A',
   dayOff: '#262829',
+  switchTrack: '#8C9193',
   tabBar: '#232526',
 };
 

@@ -3,6 +3,7 @@ import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { ButtonGroup } from '@Components/ButtonGroup';
 import { useServices } from '@Contexts/RuntimeContext';
+import { useAnnouncement } from '@Hooks/useAnnouncement';
 import { useToday } from '@Hooks/useToday';
 import { useNavigation } from '@react-navigation/native';
 import { useUser } from '@Stores/hooks/useWorkspaceState';
@@ -34,6 +35,7 @@ export function BillingActions({ isPaid }: { isPaid: boolean }): ReactElement {
   const user = useUser();
   const today = useToday();
   const { pendingAction, outcome, runAction, clearOutcome } = useBilling();
+  useAnnouncement(outcome?.message);
 
   if (!user) {
     return (
@@ -55,7 +57,7 @@ export function BillingActions({ isPaid }: { isPaid: boolean }): ReactElement {
         <SalesDialog salesEmail={salesEmail} accountEmail={user.email} onClose={clearOutcome} />
       ) : (
         outcome && (
-          <View accessible role="alert" aria-live="polite">
+          <View accessible role="alert">
             <Banner {...OUTCOME_APPEARANCES[outcome.type]} message={outcome.message} />
           </View>
         )

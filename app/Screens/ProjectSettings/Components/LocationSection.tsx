@@ -6,6 +6,7 @@ import { RowGroup } from '@Components/RowGroup';
 import { Section } from '@Components/Section';
 import { showToast } from '@Components/Toast';
 import { useServices } from '@Contexts/RuntimeContext';
+import { useAnnouncement } from '@Hooks/useAnnouncement';
 import { useRunEdit } from '@Hooks/useRunEdit';
 import { setProjectLocation } from '@Stores/projectSettings';
 import type { GeoLocation } from '@Types/records';
@@ -29,6 +30,9 @@ export function LocationSection({ project, canEdit }: SettingsSectionProps): Rea
   const runEdit = useRunEdit();
   const [status, setStatus] = useState<RequestStatus>('idle');
   const { location } = project;
+  const hasFailed = status === 'refused' || status === 'failed';
+  const failureMessage = hasFailed ? t(`projectSettings.location.${status}`) : undefined;
+  useAnnouncement(failureMessage);
 
   function saveLocation(nextLocation: GeoLocation | null): Promise<boolean> {
     return runEdit((workspace) => setProjectLocation(workspace, project.id, nextLocation));
@@ -81,9 +85,9 @@ export function LocationSection({ project, canEdit }: SettingsSectionProps): Rea
           />
         )}
       </RowGroup>
-      {(status === 'refused' || status === 'failed') && (
-        <AppText aria-live="polite" variant="caption" tone="secondaryText">
-          {t(`projectSettings.location.${status}`)}
+      {hasFailed && (
+        <AppText variant="caption" tone="secondaryText">
+          {failureMessage}
         </AppText>
       )}
     </Section>

@@ -1,0 +1,71 @@
+import { pressControl } from '@test/phone/actions';
+import { flushUpdates, openScreen, renderApp } from '@test/phone/renderApp';
+import { buildLateSite, buildProject, buildUser, buildViewerAccess } from '@test/records';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform, TextInput } from 'react-native';
+
+async function pressSettingsRow(name: RegExp) {
+  await renderApp();
+  await pressControl('Settings', 'tab');
+  await pressControl(name);
+}
+
+describe('a sheet', () => {
+  it('hides the screen below it from screen readers', async () => {
+    await pressSettingsRow(/^Theme/);
+
+    expect(screen.queryByRole('button', { name: 'About' })).toBeNull();
+  });
+
+  it("gives the screen back after VoiceOver's escape gesture", async () => {
+    await pressSettingsRow(/^Theme/);
+
+    fireEvent(screen.getByRole('radio', { name: 'Dark' }), 'accessibilityEscape');
+
+    expect(screen.queryByRole('radio', { name: 'Dark' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'About' })).toBeOnTheScreen();
+  });
+});
+
+test('a side panel is modal for VoiceOver', async () => {
+  const { project, records } = buildLateSite();
+  await renderApp({ records });
+  await openScreen('ProjectStatus', { projectId: project.id });
+
+  await pressControl('Reschedule to forecast');
+
+  expect(screen.getByLabelText('Reschedule to forecast')).toHaveProp(
+    'accessibilityViewIsModal',
+    true,
+  );
+});
+
+test('a validation message is announced', async () => {
+  await renderApp();
+  await openScreen('NewProject');
+
+  await pressControl('Create site');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Fill in this field.');
+});
+
+test("a dialog's field takes the focus at once on iOS, and once the dialog is up on Android", async () => {
+  await pressSettingsRow(/^Your name/);
+  const { instance, props } = screen.UNSAFE_getByType(TextInput);
+  instance.focus.mockClear();
+
+  await flushUpdates(500);
+
+  expect(props.autoFocus).toBe(Platform.OS === 'ios');
+  expect(instance.focus).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
+});
+
+test('the days of a read-only calendar are labelled, and are not buttons', async () => {
+  const project = buildProject();
+  const user = buildUser();
+  await renderApp({ user, records: [project, ...buildViewerAccess(project, user)] });
+
+  await openScreen('ProjectCalendar', { projectId: project.id });
+
+  expect(screen.getByLabelText('Saturday, 23 January, Day off')).not.toHaveProp('role', 'button');
+});

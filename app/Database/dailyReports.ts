@@ -22,6 +22,22 @@ export async function selectLatestReports(
   return reports.sort((left, right) => compareText(right.date, left.date));
 }
 
+/** Returns the project's last report before `date` that has a temperature or a headcount. */
+export async function selectLastReportWithNumbers(
+  sql: SqlConnection,
+  projectId: string,
+  date: IsoDate,
+): Promise<DailyReport | null> {
+  const reports = await selectRecords(
+    sql,
+    'dailyReport',
+    `id = (SELECT id FROM daily_reports WHERE project_id = ? AND date < ? AND NOT deleted
+           AND (temp_c IS NOT NULL OR headcount IS NOT NULL) ORDER BY date DESC LIMIT 1)`,
+    [projectId, date],
+  );
+  return reports.at(0) ?? null;
+}
+
 /** Returns the reports of all projects for `date`. */
 export function selectReportsOnDate(sql: SqlConnection, date: IsoDate): Promise<DailyReport[]> {
   return selectRecords(sql, 'dailyReport', 'date = ?', [date]);

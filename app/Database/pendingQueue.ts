@@ -41,14 +41,25 @@ export async function enqueueEntries(
   entries: readonly QueueEntry[],
 ): Promise<void> {
   if (entries.length === 0) return;
+  // The entries of one edit mostly differ only in their ids, so SQLite parses the rest once.
+  const groups = groupBy(entries, ({ type, projectId, baseTimestamps }) =>
+    JSON.stringify([type, projectId, baseTimestamps]),
+  );
+  const batches = [...groups.values()].map((group) => ({
+    ...group[0],
+    ids: group.map(({ id }) => id),
+  }));
   await transaction.sql.runAsync(
-    `INSERT INTO pending_changes (record_type, record_id, project_id, base_timestamps, local_revision)
-     SELECT value ->> 'type', value ->> 'id', value ->> 'projectId', value ->> 'baseTimestamps', 1
-     FROM json_each(?) WHERE TRUE
+    `WITH batch (type, project_id, timestamps, ids) AS MATERIALIZED (
+       SELECT value ->> 'type', value ->> 'projectId', value ->> 'baseTimestamps', value ->> 'ids'
+       FROM json_each(?))
+     INSERT INTO pending_changes (record_type, record_id, project_id, base_timestamps, local_revision)
+     SELECT batch.type, id.value, batch.project_id, batch.timestamps, 1
+     FROM batch CROSS JOIN json_each(batch.ids) AS id WHERE TRUE
      ON CONFLICT DO UPDATE SET
        base_timestamps = json_patch(excluded.base_timestamps, base_timestamps),
        local_revision = local_revision + 1`,
-    [JSON.stringify(entries)],
+    [JSON.stringify(batches)],
   );
   transaction.hasQueuedChanges = true;
 }
@@ -75,6 +86,14 @@ export async function deleteUnchangedQueueEntries(
       );
     }
   }
+}
+
+export async function clearQueue(sql: SqlConnection): Promise<void> {
+  await sql.runAsync('DELETE FROM pending_changes', []);
+}
+
+export function selectQueuedTypes(sql: SqlConnection): Promise<RecordType[]> {
+  return selectJsonRows(sql, 'DISTINCT record_type', 'pending_changes', []);
 }
 
 /** Returns the keys of all queued records, parents first. */

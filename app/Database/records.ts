@@ -1,16 +1,19 @@
 // Records cross into SQLite as one JSON text per statement: one native call for any row count.
 import type { TypedRecord } from '@Types/changes';
 import type { RecordMap, RecordType } from '@Types/records';
+import { indexById } from '@Utils/collections';
 import { getFieldValue, getProjectId } from '@Utils/records';
 
 import type { Transaction } from './Database';
+import type { FieldValues } from './normalizeChanges';
 import {
   type FieldTimestamps,
   type PackedTimestamps,
   packTimestamps,
   unpackTimestamps,
 } from './packedTimestamps';
-import { type FieldDefinition, getFieldDefinitions, RECORD_TABLES } from './recordTables';
+import { buildRecordExpression, toColumnName } from './recordSql';
+import { getFieldDefinitions, RECORD_TABLES } from './recordTables';
 import { invalidateScheduleCache } from './scheduleCache';
 import type { SqlConnection, SqlValue } from './SqlConnection';
 
@@ -21,25 +24,8 @@ export interface StoredRecord<Type extends RecordType = RecordType> {
 
 const ID_LIST_CONDITION = 'id IN (SELECT value FROM json_each(?))';
 
-function toColumnName(field: string): string {
-  return `"${field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)}"`;
-}
-
 function listFieldsWithoutId(type: RecordType): string[] {
   return Object.keys(getFieldDefinitions(type)).filter((field) => field !== 'id');
-}
-
-function buildValueExpression(field: string, { encoding }: FieldDefinition): string {
-  const column = toColumnName(field);
-  if (encoding === 'boolean') return `json(iif(${column}, 'true', 'false'))`;
-  return encoding === 'json' ? `json(${column})` : column;
-}
-
-function buildRecordExpression(type: RecordType): string {
-  const members = Object.entries(getFieldDefinitions(type)).map(
-    ([field, definition]) => `'${field}', ${buildValueExpression(field, definition)}`,
-  );
-  return `json_object(${members.join(', ')})`;
 }
 
 /** Returns the JSON `expression` of each row of `source`, which is the SQL after FROM. */
@@ -67,6 +53,16 @@ export function selectRecords<Type extends RecordType>(
   return selectJsonRows(sql, buildRecordExpression(type), source, params);
 }
 
+/** Returns null when the record is missing or deleted. */
+export async function selectRecord<Type extends RecordType>(
+  sql: SqlConnection,
+  type: Type,
+  id: string,
+): Promise<RecordMap[Type] | null> {
+  const records = await selectRecords(sql, type, 'id = ?', [id]);
+  return records.at(0) ?? null;
+}
+
 export function selectProjectRecords<Type extends Exclude<RecordType, 'project'>>(
   sql: SqlConnection,
   type: Type,
@@ -75,11 +71,24 @@ export function selectProjectRecords<Type extends Exclude<RecordType, 'project'>
   return selectRecords(sql, type, 'project_id = ?', [projectId]);
 }
 
-async function selectStoredRows<Type extends RecordType>(
+/** Returns only `fields` of the records with `ids`, deleted ones included, by id. */
+export async function selectFieldValues(
+  sql: SqlConnection,
+  type: RecordType,
+  ids: readonly string[],
+  fields: readonly string[],
+): Promise<Map<string, FieldValues>> {
+  const expression = buildRecordExpression(type, ['id', ...fields]);
+  const source = `${RECORD_TABLES[type].name} WHERE ${ID_LIST_CONDITION}`;
+  return indexById(await selectJsonRows(sql, expression, source, [JSON.stringify(ids)]));
+}
+
+/** Returns the records that match the SQL `condition`, deleted ones included. */
+export async function selectStoredRows<Type extends RecordType>(
   sql: SqlConnection,
   type: Type,
-  condition: string,
-  params: SqlValue[],
+  condition = 'TRUE',
+  params: SqlValue[] = [],
 ): Promise<StoredRecord<Type>[]> {
   const rows = await selectJsonRows<[RecordMap[Type], PackedTimestamps]>(
     sql,
@@ -97,6 +106,7 @@ export async function selectStoredRecords<Type extends RecordType>(
   type: Type,
   ids: readonly string[],
 ): Promise<Map<string, StoredRecord<Type>>> {
+  if (ids.length === 0) return new Map();
   const rows = await selectStoredRows(sql, type, ID_LIST_CONDITION, [JSON.stringify(ids)]);
   return new Map(rows.map((row) => [row.record.id, row]));
 }
@@ -117,6 +127,7 @@ export async function writeStoredRecords<Type extends RecordType>(
   type: Type,
   storedRecords: readonly StoredRecord<Type>[],
 ): Promise<void> {
+  if (storedRecords.length === 0) return;
   const fields = listFieldsWithoutId(type);
   const columns = ['id', 'field_timestamps', ...fields.map(toColumnName)];
   const rows = storedRecords.map(({ record, timestamps }) => {
@@ -144,6 +155,7 @@ export async function removeRecords<Type extends RecordType>(
   type: Type,
   records: readonly RecordMap[Type][],
 ): Promise<void> {
+  if (records.length === 0) return;
   await transaction.sql.runAsync(
     `DELETE FROM ${RECORD_TABLES[type].name} WHERE ${ID_LIST_CONDITION}`,
     [JSON.stringify(records.map(({ id }) => id))],

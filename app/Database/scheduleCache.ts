@@ -2,7 +2,7 @@
 // projects open without loading their tasks.
 import type { RecordType } from '@Types/records';
 
-import type { SqlConnection } from './SqlConnection';
+import type { SqlConnection, SqlValue } from './SqlConnection';
 
 export const SCHEDULE_INPUT_TYPES: readonly RecordType[] = [
   'project',
@@ -11,29 +11,56 @@ export const SCHEDULE_INPUT_TYPES: readonly RecordType[] = [
   'dependency',
 ];
 
-/** Returns the cached values for `key`, by project id. */
-export async function selectScheduleCache<Value>(
-  sql: SqlConnection,
-  key: string,
-): Promise<Map<string, Value>> {
-  const rows = await sql.getAllAsync<{ projectId: string; value: string }>(
-    'SELECT project_id AS projectId, value FROM schedule_cache WHERE key = ?',
-    [key],
-  );
-  return new Map(rows.map(({ projectId, value }) => [projectId, JSON.parse(value)]));
+/** The value of each project for one key: the rows of the table, and `unsavedValues`. */
+export interface ScheduleCacheView {
+  key: string;
+  /** By project id, the values that could not be written. */
+  unsavedValues: Record<string, unknown>;
 }
 
-export async function writeScheduleCache(
+/** Returns `view` as a subquery with the columns `project_id` and `value`. */
+export function buildViewSource({ key, unsavedValues }: ScheduleCacheView): {
+  source: string;
+  params: SqlValue[];
+} {
+  return {
+    source: `(SELECT project_id, value FROM schedule_cache WHERE key = ?
+      UNION ALL SELECT key, value FROM json_each(?))`,
+    params: [key, JSON.stringify(unsavedValues)],
+  };
+}
+
+/** Returns the values by project id. */
+export async function selectCachedValues<Value>(
   sql: SqlConnection,
-  projectId: string,
+  view: ScheduleCacheView,
+): Promise<Record<string, Value>> {
+  const { source, params } = buildViewSource(view);
+  const rows = await sql.getAllAsync<{ projectId: string; value: string }>(
+    `SELECT project_id AS projectId, value FROM ${source}`,
+    params,
+  );
+  return Object.fromEntries(rows.map(({ projectId, value }) => [projectId, JSON.parse(value)]));
+}
+
+export async function selectCachedProjectIds(sql: SqlConnection, key: string): Promise<string[]> {
+  const [{ json }] = await sql.getAllAsync<{ json: string }>(
+    'SELECT json_group_array(project_id) AS json FROM schedule_cache WHERE key = ?',
+    [key],
+  );
+  return JSON.parse(json);
+}
+
+/** `values` are objects or arrays, by project id. */
+export async function writeCachedValues(
+  sql: SqlConnection,
   key: string,
-  value: unknown,
+  values: Record<string, unknown>,
 ): Promise<void> {
-  await sql.runAsync('INSERT OR REPLACE INTO schedule_cache VALUES (?, ?, ?)', [
-    projectId,
-    key,
-    JSON.stringify(value),
-  ]);
+  await sql.runAsync(
+    'INSERT OR REPLACE INTO schedule_cache SELECT key, ?, value FROM json_each(?)',
+    [key, JSON.stringify(values)],
+  );
 }
 
 export async function invalidateScheduleCache(

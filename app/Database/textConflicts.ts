@@ -5,7 +5,7 @@ import { EMPTY_TIMESTAMP } from '@Utils/timestamps';
 
 import type { Transaction } from './Database';
 import { enqueueEntries } from './pendingQueue';
-import { selectRecords } from './records';
+import { selectRecord, selectRecords } from './records';
 import type { SqlConnection } from './SqlConnection';
 
 const TEXT_FIELDS = { task: 'memo', dailyReport: 'notes', memo: 'text' } as const;
@@ -30,7 +30,7 @@ export async function preserveUnseenText(
   initialText: string,
 ): Promise<void> {
   const field = TEXT_FIELDS[type];
-  const [record] = await selectRecords(transaction.sql, type, 'id = ?', [id]);
+  const record = await selectRecord(transaction.sql, type, id);
   if (!record || getFieldValue(record, field) === initialText) return;
   const baseTimestamps = { [field]: EMPTY_TIMESTAMP };
   await enqueueEntries(transaction, [

@@ -1,7 +1,7 @@
 import type { TypedRecord } from '@Types/changes';
 import type { Memo, Todo } from '@Types/records';
 
-import { selectRecords } from './records';
+import { selectRecord, selectRecords } from './records';
 import type { SqlConnection } from './SqlConnection';
 
 export type TodoItem = TypedRecord<'todo' | 'memo'>;
@@ -21,6 +21,6 @@ export async function selectTodoItem(
   type: TodoItem['type'],
   id: string,
 ): Promise<TodoItem | null> {
-  const [record] = await selectRecords(sql, type, 'id = ?', [id]);
+  const record = await selectRecord(sql, type, id);
   return record ? ({ type, record } as TodoItem) : null;
 }

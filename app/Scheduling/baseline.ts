@@ -72,9 +72,11 @@ export function saveBaseline(data: ProjectData, savedOn: IsoDate): Change[] {
   const projectId = data.project.id;
   const { rows, rowsByTaskId, span } = getSchedule(data);
   if (span) assertSupportedDate(span.end);
+  // Deriving an id costs a SHA-1, so the ids of the current baseline are reused.
+  const baseline = getBaseline(data);
   const savedTasks = rows.map(({ taskId, start, end, durationDays, isSummary }): Change => ({
     type: 'baselineTask',
-    id: deriveBaselineTaskId(projectId, taskId),
+    id: baseline?.tasksByTaskId.get(taskId)?.id ?? deriveBaselineTaskId(projectId, taskId),
     fields: { projectId, taskId, start, end, durationDays, isSummary, savedOn, deleted: false },
   }));
   const deletions = data.baselineTasks

@@ -20,17 +20,19 @@ export function memoizeByInput<Result>(
   };
 }
 
-/** Returns which part of a network is out of date. Both lists have the same ids in the same order. */
+/** Returns the part of a network that the difference between the two lists makes out of date. */
 function compareTasks(
   previousTasks: readonly ScheduleTask[],
   nextTasks: readonly ScheduleTask[],
 ): 'outline' | 'durations' | 'none' {
+  if (previousTasks.length !== nextTasks.length) return 'outline';
   let hasDurationChanged = false;
   for (let index = 0; index < nextTasks.length; index++) {
     const previous = previousTasks[index];
     const next = nextTasks[index];
     if (previous === next) continue;
     const hasSamePosition =
+      previous.id === next.id &&
       previous.parentId === next.parentId &&
       previous.order === next.order &&
       previous.deleted === next.deleted;
@@ -56,17 +58,19 @@ function updateNetwork(network: Network, previous: ScheduleInput, input: Schedul
   };
 }
 
-/** Keyed by the id index, which the versions of a task list share until one is added or removed. */
+/** Keyed by a project's id index and by its calendar. Most edits keep one of the two. */
 const lastBuilds = new WeakMap<object, { input: ScheduleInput; network: Network }>();
 
-/** `buildNetwork`, reusing what an edit has left unchanged since the last call for these tasks. */
+/** `buildNetwork`, reusing what an edit has left unchanged since the last call for this project. */
 export function getNetwork({ calendar, tasks, dependencies }: ScheduleInput): Network {
   const input = { calendar, tasks, dependencies };
-  const lastBuild = lastBuilds.get(getIndexesById(tasks));
+  const indexesById = getIndexesById(tasks);
+  const lastBuild = lastBuilds.get(indexesById) ?? lastBuilds.get(calendar);
   const network = lastBuild
     ? updateNetwork(lastBuild.network, lastBuild.input, input)
     : buildNetwork(input);
-  lastBuilds.set(getIndexesById(tasks), { input, network });
+  const build = { input, network };
+  lastBuilds.set(indexesById, build).set(calendar, build);
   return network;
 }
 

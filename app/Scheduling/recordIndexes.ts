@@ -19,8 +19,8 @@ export function shareIndexes(records: Records, copy: Records): void {
 
 export function findRecord<Item extends { id: string }>(
   records: readonly Item[],
-  id: string,
+  id: string | null,
 ): Item | undefined {
-  const index = getIndexesById(records).get(id);
+  const index = id === null ? undefined : getIndexesById(records).get(id);
   return index === undefined ? undefined : records[index];
 }

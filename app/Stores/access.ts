@@ -50,14 +50,17 @@ function isOwnedByUser({ user }: AccessState, project: Project): boolean {
   return project.ownerId === null || project.ownerId === user?.id;
 }
 
-/** Returns the projects that the user owns, oldest first. */
-export function listOwnedProjects(state: AccessState): Project[] {
-  return [...state.projects.values()]
-    .filter((project) => isOwnedByUser(state, project))
-    .sort(compareProjectAge);
+/** Returns all projects, oldest first. */
+export function listProjects({ projects }: AccessState): Project[] {
+  return [...projects.values()].sort(compareProjectAge);
 }
 
-export function compareProjectAge(left: Project, right: Project): number {
+/** Returns the projects that the user owns, oldest first. */
+export function listOwnedProjects(state: AccessState): Project[] {
+  return listProjects(state).filter((project) => isOwnedByUser(state, project));
+}
+
+function compareProjectAge(left: Project, right: Project): number {
   return compareText(left.createdAt, right.createdAt) || compareText(left.id, right.id);
 }
 

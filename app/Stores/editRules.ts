@@ -6,9 +6,16 @@ import { EditError } from '@Types/EditError';
 import type { ProjectData } from '@Types/projectData';
 import type { Role } from '@Types/records';
 
-import { canAddProject, getProjectAccess, type PlanLimit } from './access';
+import {
+  canAddProject,
+  getProjectAccess,
+  getRole,
+  type PlanLimit,
+  type ProjectAccess,
+} from './access';
 import { loadProjectData } from './projectData';
 import type { Workspace } from './workspace';
+import { requireProject } from './workspaceState';
 
 /**
  * An `import` may exceed the row limit. An `undo` may restore what was deleted or reordered, since
@@ -31,11 +38,14 @@ export class PlanLimitError extends EditError {
   }
 }
 
-/** Returns the error for an edit of a project that is read-only for `role`. */
-export function createReadOnlyError(projectId: string, role: Role): EditError {
-  return role === 'viewer'
+/** Returns the user's access to the project. Throws an `EditError` when it is read-only. */
+export function requireEditAccess({ store }: Workspace, projectId: string): ProjectAccess {
+  const state = store.getState();
+  const access = getProjectAccess(state, requireProject(state, projectId));
+  if (access.canEdit) return access;
+  throw access.role === 'viewer'
     ? new EditError('readOnlyRole', `A viewer cannot edit project ${projectId}.`)
-    : new PlanLimitError('projectLimit', role, projectId);
+    : new PlanLimitError('projectLimit', access.role, projectId);
 }
 
 const PROPAGATED_FIELDS = ['propagatedStart'];
@@ -106,20 +116,18 @@ export async function assertEditAllowed(
   origin: EditOrigin,
 ): Promise<void> {
   const state = workspace.store.getState();
-  const project = state.projects.get(projectId);
-  if (!project) {
-    const isCreation = changes.some(
-      ({ id, fields }) => id === projectId && fields.deleted === false,
-    );
-    if (!isCreation) throw new EditError('recordMissing', `No project has id ${projectId}.`);
+  const isCreation =
+    !state.projects.has(projectId) &&
+    changes.some(({ id, fields }) => id === projectId && fields.deleted === false);
+  if (isCreation) {
     if (!canAddProject(state)) throw new PlanLimitError('projectLimit', 'owner', projectId);
     return;
   }
 
-  const { role, canEdit, rowLimit } = getProjectAccess(state, project);
+  const role = getRole(state, requireProject(state, projectId));
   const limitedChanges = changes.filter((change) => !isExemptFromLimits(change, origin));
   if (limitedChanges.length === 0 && role !== 'viewer') return;
-  if (!canEdit) throw createReadOnlyError(projectId, role);
+  const { rowLimit } = requireEditAccess(workspace, projectId);
   if (rowLimit === Infinity || origin === 'import') return;
 
   const data = await loadProjectData(workspace, sql, projectId);

@@ -1,9 +1,9 @@
 import { selectProjectData } from '@Database/projects';
 import type { SqlConnection } from '@Database/SqlConnection';
-import { EditError } from '@Types/EditError';
 import type { ProjectData } from '@Types/projectData';
 
 import type { Workspace } from './workspace';
+import { requireProject } from './workspaceState';
 
 /**
  * Returns the project's schedule, loading it into the store on first use. It takes the connection
@@ -14,13 +14,11 @@ export async function loadProjectData(
   sql: SqlConnection,
   projectId: string,
 ): Promise<ProjectData> {
-  const { projects, projectData } = store.getState();
-  const loadedData = projectData.get(projectId);
+  const state = store.getState();
+  const loadedData = state.projectData.get(projectId);
   if (loadedData) return loadedData;
 
-  const project = projects.get(projectId);
-  if (!project) throw new EditError('recordMissing', `No project has id ${projectId}.`);
-  const data = await selectProjectData(sql, project);
-  store.setState({ projectData: new Map(projectData).set(projectId, data) });
+  const data = await selectProjectData(sql, requireProject(state, projectId));
+  store.setState({ projectData: new Map(state.projectData).set(projectId, data) });
   return data;
 }

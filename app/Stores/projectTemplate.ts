@@ -1,12 +1,12 @@
 // Copies a project as a template for a new one.
 import { MAX_DATE } from '@Constants/limits';
-import { getSchedule, type Schedule } from '@Scheduling/index';
+import { findRecord, getSchedule, type Schedule } from '@Scheduling/index';
 import type { Change } from '@Types/changes';
 import type { DateRange, IsoDate } from '@Types/dates';
 import { EditError } from '@Types/EditError';
 import type { ProjectData } from '@Types/projectData';
 import type { Project } from '@Types/records';
-import { indexById, sortByOrder } from '@Utils/collections';
+import { sortByOrder } from '@Utils/collections';
 import { isSupportedDate } from '@Utils/dates';
 import { createId, deriveCalendarExceptionId } from '@Utils/ids';
 
@@ -46,10 +46,9 @@ function copyTasks(
   startDate: IsoDate,
 ): Change[] {
   const schedule = getSchedule(data);
-  const tasksById = indexById(data.tasks);
   return schedule.rows.flatMap((row): Change[] => {
     const id = copyIds.get(row.taskId);
-    const task = tasksById.get(row.taskId);
+    const task = findRecord(data.tasks, row.taskId);
     if (!id || !task) return [];
     const { id: _id, ...values } = task;
     const fields = {

@@ -70,3 +70,18 @@ it('counts a report for its own date only', async () => {
   expect((await readSiteDay(workspace)).reportStatus).toBe('saved');
   expect((await readSiteDay(workspace, '2027-01-19')).reportStatus).toBe('missing');
 });
+
+it('gives a task the name of its summary', async () => {
+  const summary = buildTask(project, { name: 'Level 2' });
+  const task = buildTask(project, { name: 'Formwork', parentId: summary.id });
+  const workspace = await createWorkspace([project, summary, task]);
+  expect((await readSiteDay(workspace)).activeTasks).toMatchObject([{ parentName: 'Level 2' }]);
+});
+
+it('lists the tasks when the cache cannot be written', async () => {
+  const workspace = await createWorkspace(records);
+  await workspace.database.read(async (sql) => {
+    jest.spyOn(sql, 'runAsync').mockRejectedValue(new Error('database or disk is full'));
+  });
+  expect((await readSiteDay(workspace)).activeTasks).toMatchObject([{ name: 'Rebar' }]);
+});

@@ -1,25 +1,20 @@
 import { selectReportsOnDate } from '@Database/dailyReports';
 import {
   type DayTask,
+  LEAF_DATES_CACHE_KEY,
+  listLeafDates,
   selectDayTasks,
-  selectProjectIdsWithLeafDates,
-  writeLeafDates,
 } from '@Database/dayTasks';
-import { selectProjectData } from '@Database/projects';
 import { selectRecords } from '@Database/records';
 import { selectReportDraftKeys } from '@Database/reportDrafts';
 import type { SqlConnection } from '@Database/SqlConnection';
-import {
-  buildCalendar,
-  getSchedule,
-  getWorkingCalendar,
-  type WorkingCalendar,
-} from '@Scheduling/index';
+import { buildCalendar, getWorkingCalendar, type WorkingCalendar } from '@Scheduling/index';
 import type { IsoDate } from '@Types/dates';
 import type { Project } from '@Types/records';
 import { groupBy } from '@Utils/collections';
 
-import { compareProjectAge } from './access';
+import { listProjects } from './access';
+import { refreshScheduleCache } from './refreshScheduleCache';
 import type { Workspace } from './workspace';
 
 export type { DayTask };
@@ -36,17 +31,6 @@ export interface SiteDay {
   /** Empty on a future date, since that work may still be finished in time. */
   overdueTasks: readonly DayTask[];
   reportStatus: 'missing' | 'draft' | 'saved';
-}
-
-/** Computes only the schedules that have changed since their dates were cached. */
-async function cacheLeafDates({ store }: Workspace, sql: SqlConnection): Promise<void> {
-  const { projects, projectData } = store.getState();
-  const cachedIds = new Set(await selectProjectIdsWithLeafDates(sql));
-  for (const project of projects.values()) {
-    if (cachedIds.has(project.id)) continue;
-    const data = projectData.get(project.id) ?? (await selectProjectData(sql, project));
-    await writeLeafDates(sql, project.id, getSchedule(data));
-  }
 }
 
 async function selectReportStatuses(
@@ -69,14 +53,14 @@ export async function loadSiteDays(
   date: IsoDate,
   today: IsoDate,
 ): Promise<SiteDay[]> {
-  await cacheLeafDates(workspace, sql);
-  const tasksByProjectId = groupBy(await selectDayTasks(sql, date), (task) => task.projectId);
+  const leafDates = await refreshScheduleCache(workspace, sql, LEAF_DATES_CACHE_KEY, listLeafDates);
+  const dayTasks = await selectDayTasks(sql, leafDates, date);
+  const tasksByProjectId = groupBy(dayTasks, (task) => task.projectId);
   const allExceptions = await selectRecords(sql, 'calendarException');
   const exceptionsByProjectId = groupBy(allExceptions, (exception) => exception.projectId);
   const reportStatuses = await selectReportStatuses(sql, date);
 
-  const projects = [...workspace.store.getState().projects.values()].sort(compareProjectAge);
-  return projects.map((project) => {
+  return listProjects(workspace.store.getState()).map((project) => {
     const exceptions = exceptionsByProjectId.get(project.id) ?? [];
     const calendar = getWorkingCalendar(buildCalendar(project.workWeek, exceptions));
     const tasks = tasksByProjectId.get(project.id) ?? [];

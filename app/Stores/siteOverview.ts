@@ -1,6 +1,5 @@
 import { MAX_DATE } from '@Constants/limits';
-import { selectProjectData } from '@Database/projects';
-import { selectScheduleCache, writeScheduleCache } from '@Database/scheduleCache';
+import { selectCachedValues } from '@Database/scheduleCache';
 import type { SqlConnection } from '@Database/SqlConnection';
 import {
   computeProjectStatus,
@@ -15,9 +14,11 @@ import {
 import type { IsoDate } from '@Types/dates';
 import type { Language } from '@Types/language';
 import type { Project } from '@Types/records';
+import type { ScheduleInput } from '@Types/schedule';
 import { compareText } from '@Utils/collections';
 
-import { compareProjectAge } from './access';
+import { listProjects } from './access';
+import { refreshScheduleCache } from './refreshScheduleCache';
 import type { Workspace } from './workspace';
 
 /** A project as the Site Overview lists it. */
@@ -39,23 +40,10 @@ export type SiteFilter = (typeof SITE_FILTERS)[number];
 export const SITE_SORT_KEYS = ['delay', 'name', 'endDate', 'progress'] as const;
 export type SiteSortKey = (typeof SITE_SORT_KEYS)[number];
 
-/** Cached values outlive an app update: change the key when `CachedSummary` changes. */
 const SUMMARY_CACHE_KEY = 'summary.v2';
 
-async function computeSummary(
-  { store }: Workspace,
-  sql: SqlConnection,
-  project: Project,
-): Promise<CachedSummary> {
-  const data =
-    store.getState().projectData.get(project.id) ?? (await selectProjectData(sql, project));
-  const summary = {
-    ...summarizeSchedule(getSchedule(data)),
-    forecastSteps: summarizeForecast(data),
-  };
-  // The list must open on a full disk too. Without the cached value it is computed again.
-  await writeScheduleCache(sql, project.id, SUMMARY_CACHE_KEY, summary).catch(() => undefined);
-  return summary;
+function computeSummary(input: ScheduleInput): CachedSummary {
+  return { ...summarizeSchedule(getSchedule(input)), forecastSteps: summarizeForecast(input) };
 }
 
 /** Returns all sites, oldest first. It reads the tasks only of a project that has changed. */
@@ -64,20 +52,17 @@ export async function loadSites(
   sql: SqlConnection,
   today: IsoDate,
 ): Promise<Site[]> {
-  const cachedSummaries = await selectScheduleCache<CachedSummary>(sql, SUMMARY_CACHE_KEY);
-  const projects = [...workspace.store.getState().projects.values()].sort(compareProjectAge);
-  const sites: Site[] = [];
-  for (const project of projects) {
-    const summary =
-      cachedSummaries.get(project.id) ?? (await computeSummary(workspace, sql, project));
-    sites.push({
+  const view = await refreshScheduleCache(workspace, sql, SUMMARY_CACHE_KEY, computeSummary);
+  const summaries = await selectCachedValues<CachedSummary>(sql, view);
+  return listProjects(workspace.store.getState()).map((project) => {
+    const summary = summaries[project.id];
+    return {
       project,
       summary,
       status: computeProjectStatus(summary, today),
       lateFinish: getLateFinish(summary, summary.forecastSteps, today),
-    });
-  }
-  return sites;
+    };
+  });
 }
 
 export function isSiteFinished({ status }: Site): boolean {

@@ -1,6 +1,7 @@
 import type { AppliedChange } from '@Database/applyChanges';
 import { applyChangesToData } from '@Scheduling/index';
 import type { Change, TypedRecord } from '@Types/changes';
+import { EditError } from '@Types/EditError';
 import type { ProjectData } from '@Types/projectData';
 import type { Membership, Project } from '@Types/records';
 import type { User } from '@Types/user';
@@ -23,6 +24,12 @@ export interface WorkspaceState {
   projectData: ReadonlyMap<string, ProjectData>;
   /** By project id. */
   histories: ReadonlyMap<string, History>;
+}
+
+export function requireProject({ projects }: WorkspaceState, projectId: string): Project {
+  const project = projects.get(projectId);
+  if (!project) throw new EditError('recordMissing', `No project has id ${projectId}.`);
+  return project;
 }
 
 /** Returns `state` with the records of one commit applied. */

@@ -1,22 +1,21 @@
 import type { Database, Transaction } from '@Database/Database';
 import { selectAllLocalValues, writeLocalValue } from '@Database/localValues';
 import {
-  deleteQueueEntries,
+  clearQueue,
   enqueueEntries,
-  type PendingRecord,
   type QueueEntry,
-  selectPendingRecords,
-  selectQueueKeys,
+  selectQueuedTypes,
 } from '@Database/pendingQueue';
 import {
   removeRecords,
   selectStoredRecords,
+  selectStoredRows,
   type StoredRecord,
   writeStoredRecords,
 } from '@Database/records';
 import { updateSyncState } from '@Database/syncState';
 import type { RecordType } from '@Types/records';
-import { groupBy } from '@Utils/collections';
+import { getProjectId } from '@Utils/records';
 import { EMPTY_TIMESTAMP } from '@Utils/timestamps';
 
 import { copyFields } from './storeServerRecords';
@@ -28,68 +27,63 @@ import { copyFields } from './storeServerRecords';
  */
 export function adoptGuestData(guestDatabase: Database, accountDatabase: Database): Promise<void> {
   return guestDatabase.write(async (guest) => {
+    const recordsByType = new Map<RecordType, StoredRecord[]>();
     // A guest never syncs, so the queue lists every record.
-    const records = await selectPendingRecords(guest.sql, await selectQueueKeys(guest.sql));
+    for (const type of await selectQueuedTypes(guest.sql)) {
+      recordsByType.set(type, await selectStoredRows(guest.sql, type));
+    }
     const localValues = await selectAllLocalValues(guest.sql);
-    if (records.length === 0 && localValues.size === 0) return;
+    if (recordsByType.size === 0 && localValues.size === 0) return;
 
+    const deletedProjects = recordsByType.get('project')?.filter(({ record }) => record.deleted);
+    const deletedIds = new Set<string | null>(deletedProjects?.map(({ record }) => record.id));
     await accountDatabase.write(async (account) => {
-      for (const [type, typeRecords] of groupByType(omitDeletedProjects(records))) {
-        await copyRecords(account, type, typeRecords);
+      for (const [type, records] of recordsByType) {
+        const keptRecords = records.filter(({ record }) => !deletedIds.has(getProjectId(record)));
+        await copyRecords(account, type, keptRecords);
       }
       for (const [key, value] of localValues) await writeLocalValue(account.sql, key, value);
       await updateSyncState(account.sql, { isAdopting: true });
     });
 
-    for (const [type, typeRecords] of groupByType(records)) {
+    for (const [type, records] of recordsByType) {
       await removeRecords(
         guest,
         type,
-        typeRecords.map(({ record }) => record),
+        records.map(({ record }) => record),
       );
     }
-    await deleteQueueEntries(guest.sql, records);
+    await clearQueue(guest.sql);
     for (const key of localValues.keys()) await writeLocalValue(guest.sql, key, null);
   });
-}
-
-function groupByType(records: readonly PendingRecord[]): Map<RecordType, PendingRecord[]> {
-  return groupBy(records, ({ type }) => type);
-}
-
-function omitDeletedProjects(records: readonly PendingRecord[]): PendingRecord[] {
-  const deletedProjects = records.filter(
-    ({ type, record }) => type === 'project' && record.deleted,
-  );
-  const deletedProjectIds = new Set(deletedProjects.map(({ projectId }) => projectId));
-  return records.filter(({ projectId }) => !deletedProjectIds.has(projectId));
 }
 
 /** Copies the fields that are newer than the account's copy of the record, if it has one. */
 async function copyRecords(
   account: Transaction,
   type: RecordType,
-  guestRecords: readonly PendingRecord[],
+  guestRecords: readonly StoredRecord[],
 ): Promise<void> {
   const existingRecords = await selectStoredRecords(
     account.sql,
     type,
-    guestRecords.map(({ id }) => id),
+    guestRecords.map(({ record }) => record.id),
   );
   const copies: StoredRecord[] = [];
   const entries: QueueEntry[] = [];
   for (const guestRecord of guestRecords) {
-    const { id, projectId, record, timestamps } = guestRecord;
-    const existing: StoredRecord = existingRecords.get(id) ?? { record, timestamps: {} };
+    const { record, timestamps } = guestRecord;
+    const existing = existingRecords.get(record.id);
     const baseTimestamps: QueueEntry['baseTimestamps'] = {};
-    for (const [field, timestamp = EMPTY_TIMESTAMP] of Object.entries(timestamps)) {
-      const existingTimestamp = existing.timestamps[field] ?? EMPTY_TIMESTAMP;
-      if (timestamp > existingTimestamp) baseTimestamps[field] = existingTimestamp;
+    for (const field in timestamps) {
+      const baseTimestamp = existing?.timestamps[field] ?? EMPTY_TIMESTAMP;
+      const isNewer = (timestamps[field] ?? EMPTY_TIMESTAMP) > baseTimestamp;
+      if (isNewer) baseTimestamps[field] = baseTimestamp;
     }
     const newerFields = Object.keys(baseTimestamps);
     if (newerFields.length === 0) continue;
-    copies.push(copyFields(guestRecord, existing, newerFields));
-    entries.push({ type, id, projectId, baseTimestamps });
+    copies.push(existing ? copyFields(guestRecord, existing, newerFields) : guestRecord);
+    entries.push({ type, id: record.id, projectId: getProjectId(record), baseTimestamps });
   }
   await writeStoredRecords(account, type, copies);
   await enqueueEntries(account, entries);

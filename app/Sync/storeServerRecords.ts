@@ -44,7 +44,7 @@ export async function storeServerRecords(
       changedRecords.push(next);
       hasRemoteEdits ||= type !== 'membership' && hasDifferentValues(next, local, fields);
     }
-    if (changedRecords.length > 0) await writeStoredRecords(transaction, type, changedRecords);
+    await writeStoredRecords(transaction, type, changedRecords);
   }
   return hasRemoteEdits;
 }

@@ -5,8 +5,8 @@ import { createWorkspace, readRecords } from '@test/workspace';
 import { addDays } from '@Utils/dates';
 import { deriveDailyReportId, deriveReportEntryId } from '@Utils/ids';
 
+import { requireEditAccess } from '../editRules';
 import { commitChanges, revertLastStep } from '../edits';
-import { requireEditAccess } from '../requireEditAccess';
 import { EMPTY_DRAFT, storeReportDraft } from './drafts';
 import { deleteDailyReport, saveDailyReport } from './edits';
 import { loadReportDays } from './list';
@@ -279,4 +279,20 @@ describe('the report list', () => {
       [TUESDAY, true],
     ]);
   });
+});
+
+it('suggests the numbers of the last report that has any', async () => {
+  const workspace = await createWorkspace([project]);
+  await saveReport(workspace, { fields: { headcount: '16' } }, MONDAY);
+  await saveReport(workspace, { fields: { weather: 'rain' } }, TUESDAY);
+
+  expect((await readSource(workspace)).previousReport).toMatchObject({ headcount: 16 });
+});
+
+it('gives a report task the name of its summary', async () => {
+  const summary = buildTask(project, { name: 'Level 2' });
+  const task = buildTask(project, { parentId: summary.id });
+  const workspace = await createWorkspace([project, summary, task]);
+
+  expect(await listTasks(workspace)).toMatchObject([{ parentName: 'Level 2' }]);
 });

@@ -12,8 +12,8 @@ import { getToday } from '@Utils/dates';
 import { deriveDailyReportId, deriveReportEntryId } from '@Utils/ids';
 import { parseNumber } from '@Utils/parseNumber';
 
+import { requireEditAccess } from '../editRules';
 import { applyEdit, editSchedule } from '../edits';
-import { requireEditAccess } from '../requireEditAccess';
 import type { Workspace } from '../workspace';
 import { listDraftTaskIds, toFormValues } from './drafts';
 import { hasProgressAfter, loadReportSource, type ReportSource } from './source';

@@ -1,8 +1,9 @@
 import {
-  selectLatestReports,
+  selectLastReportWithNumbers,
   selectProgressAtDate,
   selectReportEntries,
 } from '@Database/dailyReports';
+import { selectRecord } from '@Database/records';
 import { type ReportKey, selectReportDraft } from '@Database/reportDrafts';
 import type { SqlConnection } from '@Database/SqlConnection';
 import type { ReportDraft } from '@Types/dailyReports';
@@ -21,7 +22,7 @@ export interface ReportSource extends ReportKey {
   /** Null until the report has been saved. */
   report: DailyReport | null;
   entries: readonly ReportEntry[];
-  /** The last report before `date`, whose numbers are the suggested ones. */
+  /** The last report before `date` that has a temperature or a headcount to suggest. */
   previousReport: DailyReport | null;
   /** For each task whose progress has a later date, its progress at the start of `date`. */
   pastProgressByTaskId: ReadonlyMap<string, number>;
@@ -39,7 +40,6 @@ export async function loadReportSource(
 ): Promise<ReportSource> {
   const reportId = deriveDailyReportId(projectId, date);
   const data = await loadProjectData(workspace, sql, projectId);
-  const reports = await selectLatestReports(sql, projectId, date, 2);
   const taskIds = data.tasks.filter((task) => hasProgressAfter(task, date)).map(({ id }) => id);
   const reportedProgress = await selectProgressAtDate(sql, projectId, date, taskIds);
   return {
@@ -47,9 +47,9 @@ export async function loadReportSource(
     date,
     reportId,
     data,
-    report: reports.find((report) => report.date === date) ?? null,
+    report: await selectRecord(sql, 'dailyReport', reportId),
     entries: await selectReportEntries(sql, [reportId]),
-    previousReport: reports.find((report) => report.date < date) ?? null,
+    previousReport: await selectLastReportWithNumbers(sql, projectId, date),
     pastProgressByTaskId: new Map(taskIds.map((id) => [id, reportedProgress.get(id) ?? 0])),
     draft: await selectReportDraft(sql, { projectId, date }),
   };

@@ -1,7 +1,12 @@
-import { getSchedule, isActiveOn, isOverdueOn, type ScheduleRow } from '@Scheduling/index';
+import {
+  findRecord,
+  getSchedule,
+  isActiveOn,
+  isOverdueOn,
+  type ScheduleRow,
+} from '@Scheduling/index';
 import type { IsoDate } from '@Types/dates';
 import type { HexColor, ReportEntry, Task } from '@Types/records';
-import { indexById } from '@Utils/collections';
 
 import type { ProjectAccess } from '../access';
 import type { ReportSource } from './source';
@@ -13,6 +18,8 @@ export type ReportSection = (typeof REPORT_SECTIONS)[number];
 export interface ReportTask {
   taskId: string;
   name: string;
+  /** The name of its summary; null at the top level, and without a `leaf`. */
+  parentName: string | null;
   section: ReportSection;
   previousProgress: number;
   /** The slider's value before any unsaved move. */
@@ -40,6 +47,7 @@ function toRemovedTask(entry: ReportEntry, color: HexColor): ReportTask {
   return {
     taskId,
     name: taskName,
+    parentName: null,
     section: 'active',
     previousProgress,
     savedProgress: progress ?? previousProgress,
@@ -57,12 +65,10 @@ export function listReportTasks(source: ReportSource, options: ListOptions): Rep
   const { data, date, report, entries, pastProgressByTaskId } = source;
   const { addedTaskIds, access, today } = options;
   const isSnapshot = report !== null && (date < today || !access.canEdit);
-  const tasksById = indexById(data.tasks);
-  const workTypesById = indexById(data.workTypes);
   const entriesByTaskId = new Map(entries.map((entry) => [entry.taskId, entry]));
 
   const listedTasks = getSchedule(data).rows.flatMap((row): ReportTask[] => {
-    const task = tasksById.get(row.taskId);
+    const task = findRecord(data.tasks, row.taskId);
     if (!task || row.isSummary) return [];
     const entry = entriesByTaskId.get(task.id);
     const previousProgress =
@@ -74,10 +80,11 @@ export function listReportTasks(source: ReportSource, options: ListOptions): Rep
       {
         taskId: task.id,
         name: entry?.taskName ?? task.name,
+        parentName: findRecord(data.tasks, row.parentId)?.name ?? null,
         section: isSnapshot ? 'active' : section,
         previousProgress,
         savedProgress: entry?.progress ?? previousProgress,
-        color: workTypesById.get(task.workTypeId ?? '')?.color ?? data.project.color,
+        color: findRecord(data.workTypes, task.workTypeId)?.color ?? data.project.color,
         leaf: { task, wbs: row.wbs },
         isLocked: row.rowIndex >= access.rowLimit,
       },

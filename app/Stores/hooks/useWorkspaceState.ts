@@ -4,7 +4,7 @@ import type { User } from '@Types/user';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { compareProjectAge, getProjectAccess, type ProjectAccess } from '../access';
+import { getProjectAccess, listProjects, type ProjectAccess } from '../access';
 import type { WorkspaceState } from '../workspaceState';
 import { usePreference } from './usePreference';
 
@@ -26,7 +26,7 @@ export function useUserName(): string {
 
 /** Returns all projects, oldest first. */
 export function useProjects(): Project[] {
-  return useWorkspaceState((state) => [...state.projects.values()].sort(compareProjectAge));
+  return useWorkspaceState(listProjects);
 }
 
 export function useProjectAccess(project: Project): ProjectAccess {

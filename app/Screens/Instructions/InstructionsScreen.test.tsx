@@ -1,6 +1,6 @@
 import { buildInstruction, getInstant } from '@test/dailyRecords';
 import { enterText, pressControl } from '@test/phone/actions';
-import { openScreen, renderApp } from '@test/phone/renderApp';
+import { flushUpdates, openScreen, renderApp } from '@test/phone/renderApp';
 import {
   buildAssignment,
   buildMembership,
@@ -8,6 +8,7 @@ import {
   buildTask,
   buildUser,
 } from '@test/records';
+import { MemoryServer } from '@test/sync/MemoryServer';
 import { screen } from '@testing-library/react-native';
 
 const owner = buildUser();
@@ -133,6 +134,88 @@ describe('the log', () => {
 
     expect(screen.getByText('Keep gate B clear')).toBeOnTheScreen();
     expect(screen.queryByText('Cover the spoil heap')).toBeNull();
+  });
+});
+
+describe('the list', () => {
+  test('is searched by the name of a recipient', async () => {
+    const toJoiners = { subject: 'Protect the stairs', toName: 'Joiners' };
+    await openList([
+      guestProject,
+      buildInstruction(guestProject),
+      buildInstruction(guestProject, toJoiners),
+    ]);
+
+    await pressControl('Search');
+    await enterText('Search by text or name', 'joiner');
+
+    expect(screen.getByText('Protect the stairs')).toBeOnTheScreen();
+    expect(screen.queryByText('Keep gate B clear')).toBeNull();
+  });
+
+  test('shows the recipient the whole text above Received', async () => {
+    const [project, membership] = buildSharedProject();
+    const fields = { fromId: owner.id, toId: viewer.id, body: 'The pump arrives at 7.' };
+
+    await openList([project, membership, buildInstruction(project, fields)], viewer);
+
+    expect(screen.getByText(fields.body)).not.toHaveProp('numberOfLines', expect.any(Number));
+  });
+
+  test('marks an instruction as not sent until the server has it', async () => {
+    const server = new MemoryServer();
+    server.failures.set('/sync/push', { status: 503 });
+    const project = buildProject({ ownerId: server.user.id });
+    await renderApp({
+      records: [project, buildInstruction(project, { fromId: server.user.id })],
+      user: server.user,
+      services: { httpClient: server.createHttpClient(), reportError: jest.fn() },
+    });
+    await openScreen('Instructions', { projectId: project.id });
+    expect(screen.getByText(/^Not sent/)).toBeOnTheScreen();
+
+    server.failures.clear();
+    await flushUpdates(10_000);
+
+    expect(screen.queryByText(/^Not sent/)).toBeNull();
+  });
+
+  test("does not mark a guest's instruction as not sent", async () => {
+    await openList([guestProject, buildInstruction(guestProject)]);
+
+    expect(screen.getByRole('button', { name: /Keep gate B clear/ })).not.toHaveTextContent(
+      /Not sent/,
+    );
+  });
+});
+
+describe('sharing', () => {
+  test('is offered after issuing to a recipient without the app', async () => {
+    const { services } = await openList([guestProject]);
+    await issueAsGuest();
+
+    await pressControl('Share');
+
+    expect(services.shareText).toHaveBeenCalledWith(
+      'Instruction · Riverside Clinic\nFrom Aiko to Rebar crew\n\nAdd spacers',
+    );
+  });
+
+  test('says so when it fails', async () => {
+    const shareText = jest.fn().mockRejectedValue(new Error('Write permission denied.'));
+    const instruction = buildInstruction(guestProject);
+    await renderApp({
+      records: [guestProject, instruction],
+      services: { shareText, reportError: jest.fn() },
+    });
+    await openScreen('InstructionDetail', {
+      projectId: guestProject.id,
+      instructionId: instruction.id,
+    });
+
+    await pressControl('Share');
+
+    expect(screen.getByText(/^It could not be shared/)).toBeOnTheScreen();
   });
 });
 

@@ -48,6 +48,7 @@ export function NewInstructionScreen(): ReactElement {
             rules={NAME_RULES}
             autoCapitalize="words"
             autoComplete="name"
+            {...form.getNextKeyProps('toName')}
           />
         )}
         <View style={styles.recipient}>
@@ -58,6 +59,7 @@ export function NewInstructionScreen(): ReactElement {
             placeholder={t('instructions.form.toPlaceholder')}
             rules={NAME_RULES}
             autoCorrect={false}
+            {...form.getNextKeyProps('subject')}
           />
           <RecipientSuggestions
             recipients={form.recipients}
@@ -74,13 +76,16 @@ export function NewInstructionScreen(): ReactElement {
           control={control}
           name="subject"
           label={t('instructions.form.subject')}
+          placeholder={t('instructions.form.subjectPlaceholder')}
           rules={SUBJECT_RULES}
+          {...form.getNextKeyProps('body')}
         />
         <FormTextField
           multiline
           control={control}
           name="body"
           label={t('instructions.form.body')}
+          placeholder={t('instructions.form.bodyPlaceholder')}
         />
         <AppText variant="caption" tone="secondaryText">
           {t('instructions.form.notice')}

@@ -1,5 +1,6 @@
 import { IconButton } from '@Components/IconButton';
 import { QueryView } from '@Components/QueryView';
+import { SearchButton } from '@Components/SearchButton';
 import { TabScreen } from '@Components/TabScreen';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useTheme } from '@Hooks/useTheme';
@@ -8,9 +9,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { usePreference } from '@Stores/hooks/usePreference';
 import { useSites } from '@Stores/hooks/useSites';
 import Moon from 'lucide-react-native/icons/moon';
-import Search from 'lucide-react-native/icons/search';
 import Sun from 'lucide-react-native/icons/sun';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +24,6 @@ export function SitesScreen(): ReactElement {
   const today = useToday();
   const sitesQuery = useSites(today, useIsFocused());
   const [searchText, setSearchText] = useState<string | null>(null);
-  const isSearching = searchText !== null;
   const hasSites = sitesQuery.status === 'ready' && sitesQuery.data.length > 0;
 
   return (
@@ -34,14 +32,7 @@ export function SitesScreen(): ReactElement {
       caption={formatDate(today, 'long')}
       actions={
         <>
-          {hasSites && (
-            <IconButton
-              isFilled
-              icon={isSearching ? X : Search}
-              label={t(isSearching ? 'sites.search.close' : 'sites.search.open')}
-              onPress={() => setSearchText(isSearching ? null : '')}
-            />
-          )}
+          {hasSites && <SearchButton searchText={searchText} onChange={setSearchText} />}
           <IconButton
             isFilled
             icon={isDark ? Sun : Moon}

@@ -15,25 +15,30 @@ import { View } from 'react-native';
 import { useInstructionActions } from '../hooks/useInstructionActions';
 import { InstructionParties } from './InstructionParties';
 import { InstructionStatusChip } from './InstructionStatusChip';
+import { PendingNotice } from './PendingNotice';
 
 interface InstructionCardProps {
   instruction: Instruction;
+  /** True while the server lacks a change of the instruction. */
+  isPending: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
 export function InstructionCard({
   instruction,
+  isPending,
   isSelected,
   onPress,
 }: InstructionCardProps): ReactElement {
-  const { subject, issuedAt, receivedAt, withdrawnAt } = instruction;
+  const { subject, body, issuedAt, receivedAt, withdrawnAt } = instruction;
   const { t } = useTranslation();
   const formatInstant = useFormatInstant();
   const { isNarrow } = useWindowLayout();
   const styles = useStyles();
   const { access, markReceived } = useInstructionActions(instruction);
   const status = getInstructionStatus(instruction);
+  const hasReceiveButton = access.isRecipient && access.canReceive;
 
   function renderEvent(event: InstructionStatus, instant: IsoDateTime | null): ReactElement {
     return (
@@ -69,13 +74,23 @@ export function InstructionCard({
           </View>
         </View>
         <InstructionParties instruction={instruction} access={access} />
+        {body !== '' && (
+          // The recipient must be able to read all that the button acknowledges.
+          <AppText
+            tone={hasReceiveButton ? 'text' : 'secondaryText'}
+            numberOfLines={hasReceiveButton ? undefined : 2}
+          >
+            {body}
+          </AppText>
+        )}
         <View style={styles.row}>
           {renderEvent('issued', issuedAt)}
           {(receivedAt !== null || withdrawnAt === null) && renderEvent('received', receivedAt)}
           {withdrawnAt !== null && renderEvent('withdrawn', withdrawnAt)}
         </View>
+        {isPending && <PendingNotice />}
       </Touchable>
-      {access.isRecipient && access.canReceive && (
+      {hasReceiveButton && (
         <Button
           isCompact
           label={t('instructions.receive')}

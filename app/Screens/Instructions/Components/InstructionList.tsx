@@ -4,18 +4,21 @@ import { EmptyState } from '@Components/EmptyState';
 import { QueryView } from '@Components/QueryView';
 import { ReadOnlyBanner } from '@Components/ReadOnlyBanner';
 import { Screen } from '@Components/Screen';
+import { SearchButton } from '@Components/SearchButton';
+import { SearchField } from '@Components/SearchField';
 import { SPACING } from '@Constants/theme';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { usePendingInstructionIds } from '@Stores/hooks/useInstructionDelivery';
 import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
-import type { Instruction } from '@Types/records';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { FILTERS, type InstructionListState } from '../hooks/useInstructionList';
+import type { InstructionListState } from '../hooks/useInstructionList';
 import { InstructionCard } from './InstructionCard';
 
 interface InstructionListProps {
@@ -26,24 +29,38 @@ interface InstructionListProps {
 }
 
 export function InstructionList({ list, selectedId, onOpen }: InstructionListProps): ReactElement {
-  const { query, matches, filter, setFilter } = list;
+  const { query, matches, filters, filter, setFilter, searchText, setSearchText } = list;
   const { t } = useTranslation();
   const project = useRouteProject();
   const access = useProjectAccess(project);
   const navigation = useNavigation();
+  const pendingIds = usePendingInstructionIds();
+  const hasInstructions = query.status === 'ready' && query.data.length > 0;
+  const emptyReason = searchText ? 'noMatch' : filter;
 
   function openForm(): void {
-    // The new instruction would be hidden under "To me".
+    // A search or "To me" would hide the new instruction.
+    setSearchText(null);
     if (filter === 'toMe') setFilter('all');
     navigation.navigate('NewInstruction', { projectId: project.id });
   }
 
-  function renderList(all: Instruction[]): ReactElement {
+  function renderList(): ReactElement {
     return (
       <>
-        {all.length > 0 && (
+        {searchText !== null && (
+          <View style={styles.search}>
+            <SearchField
+              autoFocus
+              label={t('instructions.search')}
+              value={searchText}
+              onChange={setSearchText}
+            />
+          </View>
+        )}
+        {hasInstructions && (
           <ChipRow>
-            {FILTERS.map((name) => (
+            {filters.map((name) => (
               <Chip
                 key={name}
                 label={`${t(`instructions.filters.${name}`)} ${matches[name].length}`}
@@ -60,19 +77,21 @@ export function InstructionList({ list, selectedId, onOpen }: InstructionListPro
           renderItem={({ item }) => (
             <InstructionCard
               instruction={item}
+              isPending={pendingIds.includes(item.id)}
               isSelected={item.id === selectedId}
               onPress={() => onOpen(item.id)}
             />
           )}
           maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
           ListHeaderComponent={access.canEdit ? null : <ReadOnlyBanner access={access} />}
           ListHeaderComponentStyle={styles.banner}
           ListEmptyComponent={
             <EmptyState
-              icon={Megaphone}
-              title={t(`instructions.empty.${filter}.title`)}
-              message={t(`instructions.empty.${filter}.message`)}
+              icon={searchText ? SearchX : Megaphone}
+              title={t(`instructions.empty.${emptyReason}.title`)}
+              message={t(`instructions.empty.${emptyReason}.message`)}
             />
           }
         />
@@ -84,6 +103,7 @@ export function InstructionList({ list, selectedId, onOpen }: InstructionListPro
     <Screen
       title={t('common.features.instructions')}
       subtitle={project.name}
+      actions={hasInstructions && <SearchButton searchText={searchText} onChange={setSearchText} />}
       footer={access.canEdit && <Button label={t('instructions.new')} onPress={openForm} />}
     >
       <QueryView query={query}>{renderList}</QueryView>
@@ -92,6 +112,7 @@ export function InstructionList({ list, selectedId, onOpen }: InstructionListPro
 }
 
 const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.page, paddingBottom: 4 },
   content: { flexGrow: 1, paddingHorizontal: SPACING.page, paddingTop: 6 },
   banner: { paddingBottom: SPACING.gap },
 });

@@ -7,9 +7,12 @@ import { Screen } from '@Components/Screen';
 import { Section } from '@Components/Section';
 import { SPACING } from '@Constants/theme';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
+import { useShareInstruction } from '@Hooks/useShareInstruction';
 import { createStyles } from '@Hooks/useTheme';
+import { usePendingInstructionIds } from '@Stores/hooks/useInstructionDelivery';
 import type { Instruction } from '@Types/records';
 import { getInstructionStatus } from '@Utils/instructionStatus';
+import Share from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +21,7 @@ import { useInstructionActions } from '../hooks/useInstructionActions';
 import { InstructionLog } from './InstructionLog';
 import { InstructionParties } from './InstructionParties';
 import { InstructionStatusChip } from './InstructionStatusChip';
+import { PendingNotice } from './PendingNotice';
 
 export function InstructionView({ instruction }: { instruction: Instruction }): ReactElement {
   const { t } = useTranslation();
@@ -26,6 +30,19 @@ export function InstructionView({ instruction }: { instruction: Instruction }): 
   const { access, markReceived, confirmReceipt, confirmWithdrawal } =
     useInstructionActions(instruction);
   const { canReceive, canWithdraw, isRecipient } = access;
+  const shareInstruction = useShareInstruction();
+  const isPending = usePendingInstructionIds().includes(instruction.id);
+  const status = getInstructionStatus(instruction);
+
+  const shareButton = status !== 'withdrawn' && (
+    <Button
+      isCompact
+      variant="secondary"
+      icon={Share}
+      label={t('instructions.share.action')}
+      onPress={() => shareInstruction(instruction)}
+    />
+  );
 
   const footer = (canReceive || canWithdraw) && (
     <ButtonGroup>
@@ -46,11 +63,16 @@ export function InstructionView({ instruction }: { instruction: Instruction }): 
   );
 
   return (
-    <Screen title={t('instructions.title')} subtitle={project.name} footer={footer}>
+    <Screen
+      title={t('instructions.title')}
+      subtitle={project.name}
+      actions={shareButton}
+      footer={footer}
+    >
       <FormScrollView>
         <Card style={styles.card}>
           <View style={styles.status}>
-            <InstructionStatusChip status={getInstructionStatus(instruction)} />
+            <InstructionStatusChip status={status} />
           </View>
           <AppText selectable role="heading" variant="figure">
             {instruction.subject}
@@ -64,6 +86,7 @@ export function InstructionView({ instruction }: { instruction: Instruction }): 
         </Card>
         <Section title={t('instructions.log.title')}>
           <InstructionLog instruction={instruction} />
+          {isPending && <PendingNotice />}
         </Section>
       </FormScrollView>
     </Screen>

@@ -3,17 +3,23 @@ import { useUser } from '@Stores/hooks/useWorkspaceState';
 import type { QueryState } from '@Types/query';
 import type { Instruction } from '@Types/records';
 import { getInstructionStatus } from '@Utils/instructionStatus';
+import { matchesQuery } from '@Utils/text';
 import { useState } from 'react';
 
-export const FILTERS = ['all', 'unreceived', 'toMe'] as const;
+const FILTERS = ['all', 'unreceived', 'toMe'] as const;
 type Filter = (typeof FILTERS)[number];
 
 export interface InstructionListState {
   query: QueryState<Instruction[]>;
-  /** The instructions under each filter. They are empty until `query` is ready. */
+  /** The instructions that match `searchText`, under each filter. Empty until `query` is ready. */
   matches: Record<Filter, Instruction[]>;
+  /** The filters on offer. Nothing can be addressed to the guest. */
+  filters: readonly Filter[];
   filter: Filter;
   setFilter: (filter: Filter) => void;
+  /** Null while the search field is closed. */
+  searchText: string | null;
+  setSearchText: (searchText: string | null) => void;
 }
 
 export function useInstructionList(
@@ -23,11 +29,17 @@ export function useInstructionList(
   const user = useUser();
   const query = useInstructions(projectId);
   const [filter, setFilter] = useState(initialFilter);
-  const all = query.status === 'ready' ? query.data : [];
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const all = (query.status === 'ready' ? query.data : []).filter(
+    ({ subject, body, fromName, toName }) =>
+      !searchText ||
+      [subject, body, fromName, toName].some((text) => matchesQuery(text, searchText)),
+  );
   const matches = {
     all,
     unreceived: all.filter((instruction) => getInstructionStatus(instruction) === 'issued'),
     toMe: all.filter(({ toId }) => toId === user?.id),
   };
-  return { query, matches, filter, setFilter };
+  const filters = FILTERS.filter((name) => user !== null || name !== 'toMe');
+  return { query, matches, filters, filter, setFilter, searchText, setSearchText };
 }

@@ -1,6 +1,7 @@
 import { showToast } from '@Components/Toast';
 import { useDiscardGuard } from '@Hooks/useDiscardGuard';
 import { useRunEdit } from '@Hooks/useRunEdit';
+import { useShareInstruction } from '@Hooks/useShareInstruction';
 import { useNavigation } from '@react-navigation/native';
 import { usePreference } from '@Stores/hooks/usePreference';
 import { useUser, useUserName } from '@Stores/hooks/useWorkspaceState';
@@ -8,6 +9,7 @@ import { issueInstruction } from '@Stores/instructions';
 import { useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
 
 import { findMember, type Recipient, useRecipients } from './useRecipients';
 
@@ -26,6 +28,8 @@ interface InstructionForm {
   /** The member that the typed name denotes, or else that name as free text. */
   recipient: Recipient;
   selectRecipient: (recipient: Recipient) => void;
+  /** Returns the props with which a field's Return key moves on to `nextName`. */
+  getNextKeyProps: (nextName: keyof InstructionValues) => TextInputProps;
   submitForm: () => Promise<void>;
 }
 
@@ -33,10 +37,11 @@ export function useInstructionForm(projectId: string): InstructionForm {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runEdit = useRunEdit();
+  const shareInstruction = useShareInstruction();
   const isGuest = useUser() === null;
   const userName = useUserName();
   const [, setGuestName] = usePreference('guestName');
-  const { control, handleSubmit, setValue, formState } = useForm<InstructionValues>({
+  const { control, handleSubmit, setValue, setFocus, formState } = useForm<InstructionValues>({
     defaultValues: { fromName: userName, toName: '', subject: '', body: '' },
   });
   const { disableGuard } = useDiscardGuard(formState.isDirty);
@@ -61,7 +66,14 @@ export function useInstructionForm(projectId: string): InstructionForm {
     };
     if (!(await runEdit((workspace) => issueInstruction(workspace, instruction)))) return;
     if (isGuest) setGuestName(instruction.fromName);
-    showToast({ message: t('instructions.form.issued') });
+    const shareAction = {
+      label: t('instructions.share.action'),
+      onPress: () => shareInstruction(instruction),
+    };
+    showToast({
+      message: t('instructions.form.issued'),
+      action: recipient.userId ? undefined : shareAction,
+    });
     disableGuard();
     navigation.goBack();
   }
@@ -73,6 +85,11 @@ export function useInstructionForm(projectId: string): InstructionForm {
     recipients,
     recipient,
     selectRecipient,
+    getNextKeyProps: (nextName) => ({
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => setFocus(nextName),
+    }),
     submitForm: handleSubmit(saveInstruction),
   };
 }

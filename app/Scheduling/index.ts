@@ -61,3 +61,4 @@ export {
   type ReportedProgress,
 } from './progressCurves';
 export { findRecord } from './recordIndexes';
+export { getLaterStartCause } from './laterStartCause';

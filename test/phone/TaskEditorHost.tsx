@@ -1,5 +1,5 @@
+import { TaskEditorPanel } from '@Components/TaskEditor/TaskEditorPanel';
 import { useWorkspace } from '@Contexts/WorkspaceContext';
-import { TaskEditorPanel } from '@Screens/TaskEditor/TaskEditorPanel';
 import { useProjectData } from '@Stores/hooks/useProjectData';
 import type { Workspace } from '@Stores/workspace';
 import { useEffect, useState } from 'react';

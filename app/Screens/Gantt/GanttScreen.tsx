@@ -1,8 +1,8 @@
 import { QueryView } from '@Components/QueryView';
+import { RainDayProvider } from '@Components/RainDay/RainDayProvider';
 import { Screen } from '@Components/Screen';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
 import type { ScreenProps } from '@Routes/types';
-import { RainDayProvider } from '@Screens/RainDay/RainDayProvider';
 import { useStoredGanttView } from '@Stores/hooks/useGanttView';
 import { useProjectData } from '@Stores/hooks/useProjectData';
 import type { ReactElement } from 'react';

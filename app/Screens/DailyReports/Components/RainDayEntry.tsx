@@ -1,7 +1,7 @@
 import { Banner } from '@Components/Banner';
 import { ListRow } from '@Components/ListRow';
+import { useOpenRainDay } from '@Components/RainDay/RainDayProvider';
 import { getWorkingCalendar } from '@Scheduling/index';
-import { useOpenRainDay } from '@Screens/RainDay/RainDayProvider';
 import type { ReportSource } from '@Stores/dailyReports/source';
 import type { ReportFormValues } from '@Types/dailyReports';
 import type { Weather } from '@Types/records';

@@ -1,8 +1,8 @@
 import { QueryView } from '@Components/QueryView';
+import { RainDayProvider } from '@Components/RainDay/RainDayProvider';
 import { Screen } from '@Components/Screen';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
 import { useToday } from '@Hooks/useToday';
-import { RainDayProvider } from '@Screens/RainDay/RainDayProvider';
 import { useReportSource } from '@Stores/hooks/useDailyReports';
 import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
 import type { ReactElement } from 'react';

@@ -1,6 +1,6 @@
+import { TaskEditorPanel } from '@Components/TaskEditor/TaskEditorPanel';
 import { createStyles } from '@Hooks/useTheme';
 import type { StackParamList } from '@Routes/types';
-import { TaskEditorPanel } from '@Screens/TaskEditor/TaskEditorPanel';
 import type { GanttView } from '@Stores/ganttView';
 import { useGanttView } from '@Stores/hooks/useGanttView';
 import type { ProjectData } from '@Types/projectData';

@@ -2,7 +2,7 @@ import { showToast } from '@Components/Toast';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useLanguage } from '@Hooks/useLanguage';
 import { type RunEdit, useRunEdit } from '@Hooks/useRunEdit';
-import { getLaterStartCause } from '@Screens/TaskEditor/getLaterStartCause';
+import { getLaterStartCause } from '@Scheduling/index';
 import { addRow, editRow } from '@Stores/ganttEdits';
 import { EditError } from '@Types/EditError';
 import { getToday } from '@Utils/dates';

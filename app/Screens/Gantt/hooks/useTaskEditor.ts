@@ -1,4 +1,4 @@
-import type { TaskEditorHandle } from '@Screens/TaskEditor/types';
+import type { TaskEditorHandle } from '@Components/TaskEditor/types';
 import { type RefObject, useCallback, useRef, useState } from 'react';
 
 interface TaskEditorState {

@@ -1,5 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { Banner } from '@Components/Banner';
+import { PreviewPanel } from '@Components/SchedulePreview/PreviewPanel';
 import { SPACING } from '@Constants/theme';
 import { useToday } from '@Hooks/useToday';
 import { rescheduleToForecast } from '@Scheduling/index';
@@ -10,8 +11,6 @@ import Link from 'lucide-react-native/icons/link';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
-import { PreviewPanel } from './PreviewPanel';
 
 interface ReschedulePanelProps {
   data: ProjectData;

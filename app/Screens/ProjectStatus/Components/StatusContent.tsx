@@ -1,4 +1,5 @@
 import { Button } from '@Components/Button';
+import { CoverableView } from '@Components/CoverableView';
 import { ReadOnlyBanner } from '@Components/ReadOnlyBanner';
 import { Screen } from '@Components/Screen';
 import { SPACING } from '@Constants/theme';
@@ -26,6 +27,7 @@ export function StatusContent({ data, span }: { data: ProjectData; span: Span })
   const access = useProjectAccess(data.project);
   const today = useToday();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  const isPreviewShown = isPreviewOpen && access.canEdit;
   const forecast = useMemo(() => computeForecast(data, today), [data, today]);
 
   const rescheduleButton = access.canEdit && forecast.hasLateWork && (
@@ -39,30 +41,30 @@ export function StatusContent({ data, span }: { data: ProjectData; span: Span })
 
   return (
     <>
-      <Screen
-        title={t('status.title')}
-        subtitle={data.project.name}
-        isFullWidth={isWide}
-        actions={isWide && rescheduleButton}
-        footer={!isWide && rescheduleButton}
-      >
-        <ScrollView contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
-          <View style={[styles.column, isWide && styles.mainColumn]}>
-            <ReadOnlyBanner access={access} />
-            <FinishCard data={data} scheduledFinish={span.end} forecastFinish={forecast.finish} />
-            <CurvesSection data={data} forecast={forecast} />
-            <DelaySection schedule={getSchedule(data)} span={span} />
-          </View>
-          <View style={[styles.column, isWide && styles.sideColumn]}>
-            <OverdueSection data={data} />
-            <ChainSection data={data} forecast={forecast} />
-            <BaselineSection data={data} canEdit={access.canEdit} />
-          </View>
-        </ScrollView>
-      </Screen>
-      {isPreviewOpen && access.canEdit && (
-        <ReschedulePanel data={data} onClose={() => setIsPreviewOpen(false)} />
-      )}
+      <CoverableView isCovered={isPreviewShown}>
+        <Screen
+          title={t('status.title')}
+          subtitle={data.project.name}
+          isFullWidth={isWide}
+          actions={isWide && rescheduleButton}
+          footer={!isWide && rescheduleButton}
+        >
+          <ScrollView contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
+            <View style={[styles.column, isWide && styles.mainColumn]}>
+              <ReadOnlyBanner access={access} />
+              <FinishCard data={data} scheduledFinish={span.end} forecastFinish={forecast.finish} />
+              <CurvesSection data={data} forecast={forecast} />
+              <DelaySection schedule={getSchedule(data)} span={span} />
+            </View>
+            <View style={[styles.column, isWide && styles.sideColumn]}>
+              <OverdueSection data={data} />
+              <ChainSection data={data} forecast={forecast} />
+              <BaselineSection data={data} canEdit={access.canEdit} />
+            </View>
+          </ScrollView>
+        </Screen>
+      </CoverableView>
+      {isPreviewShown && <ReschedulePanel data={data} onClose={() => setIsPreviewOpen(false)} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
+import { useOpenRainDay } from '@Components/RainDay/RainDayProvider';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { createStyles } from '@Hooks/useTheme';
 import { fromDayNumber } from '@Scheduling/index';
-import { useOpenRainDay } from '@Screens/RainDay/RainDayProvider';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';

@@ -7,7 +7,7 @@ import { MAX_TYPED_DAY_COUNT } from '@Constants/limits';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useTheme } from '@Hooks/useTheme';
 import { useValidators } from '@Hooks/useValidators';
-import type { ScheduleRow } from '@Scheduling/index';
+import { getLaterStartCause, type ScheduleRow } from '@Scheduling/index';
 import type { IsoDate } from '@Types/dates';
 import type { Calendar } from '@Types/schedule';
 import { parseNumber } from '@Utils/parseNumber';
@@ -18,7 +18,6 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getLaterStartCause } from '../getLaterStartCause';
 import type { FormPreview } from '../hooks/useTaskPreview';
 import { useFieldStyles } from '../styles';
 import type { TaskFormValues } from '../taskFormValues';

@@ -1,22 +1,20 @@
 import { HardwareBackHandler, SidePanel, type SidePanelProps } from '@Components/SidePanel';
 import { useServices } from '@Contexts/RuntimeContext';
 import { createStyles } from '@Hooks/useTheme';
-import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsTaskEditorDocked } from '../hooks/useIsTaskEditorDocked';
+
 const DOCKED_WIDTH = 400;
-/** A narrower window, such as a tablet in portrait, would have no room left for the chart. */
-const DOCKING_MIN_WIDTH = 1000;
 
 /** The Task Editor's frame: beside the chart where there is room, and otherwise over it. */
 export function TaskPanel(props: Omit<SidePanelProps, 'label'>): ReactElement {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
-  const Panel = useWindowLayout().isWide && width >= DOCKING_MIN_WIDTH ? DockedPanel : SidePanel;
+  const Panel = useIsTaskEditorDocked() ? DockedPanel : SidePanel;
   return <Panel {...props} label={t('taskEditor.label')} />;
 }
 

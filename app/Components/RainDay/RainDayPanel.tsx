@@ -1,4 +1,5 @@
 import { AppText } from '@Components/AppText';
+import { PreviewPanel } from '@Components/SchedulePreview/PreviewPanel';
 import { Section } from '@Components/Section';
 import { SwitchRow } from '@Components/SwitchRow';
 import { TextField } from '@Components/TextField';
@@ -8,7 +9,6 @@ import { useConfirm } from '@Contexts/ConfirmProvider';
 import { useFormatDay } from '@Hooks/useFormatDay';
 import { useTaskLabel } from '@Hooks/useTaskLabel';
 import { canKeepEnd, closeDay, getSchedule } from '@Scheduling/index';
-import { PreviewPanel } from '@Screens/ProjectStatus/Components/PreviewPanel';
 import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
 import { commitDayClosure } from '@Stores/replanning';
 import { previewScheduleEdit } from '@Stores/schedulePreview';
@@ -20,7 +20,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { WorkingDayField } from './Components/WorkingDayField';
+import { WorkingDayField } from './WorkingDayField';
 
 interface RainDayPanelProps {
   data: ProjectData;

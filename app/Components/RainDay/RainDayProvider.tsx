@@ -1,3 +1,4 @@
+import { CoverableView } from '@Components/CoverableView';
 import { createRequiredContext } from '@Contexts/createRequiredContext';
 import type { IsoDate } from '@Types/dates';
 import type { ProjectData } from '@Types/projectData';
@@ -25,7 +26,7 @@ export function RainDayProvider({
   const [request, setRequest] = useState<RainDayRequest | null>(null);
   return (
     <RainDayContext value={setRequest}>
-      {children}
+      <CoverableView isCovered={request !== null}>{children}</CoverableView>
       {request && (
         <RainDayPanel
           key={request.date}

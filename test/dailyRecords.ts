@@ -59,3 +59,21 @@ export function buildInstruction(
     },
   };
 }
+
+/** The notes of `report` that a concurrent edit overwrote. */
+export function buildOverwrittenNotes(
+  report: Change<'dailyReport'>,
+  text: string,
+): Change<'textConflict'> {
+  return {
+    type: 'textConflict',
+    id: createId(),
+    fields: {
+      projectId: report.fields.projectId,
+      recordType: 'dailyReport',
+      recordId: report.id,
+      text,
+      createdAt: getInstant('09:00'),
+    },
+  };
+}

@@ -1,5 +1,6 @@
 import { buildInstruction } from '@test/dailyRecords';
 import { enterText, pressControl } from '@test/phone/actions';
+import { advanceToDate } from '@test/phone/clock';
 import { getRouteName, openScreen, renderApp } from '@test/phone/renderApp';
 import { buildProject } from '@test/records';
 import { act, screen } from '@testing-library/react-native';
@@ -50,6 +51,17 @@ test('a report stays open beside the list after a save, and saves again', async 
   expect(await readRecords('dailyReport')).toMatchObject([
     { weather: 'rain', notes: 'Pour postponed' },
   ]);
+});
+
+test('a report beside the list keeps its date and input past midnight', async () => {
+  const project = buildProject();
+  await renderApp({ records: [project] });
+  await openScreen('DailyReports', { projectId: project.id });
+  await enterText(/Notes/, 'Night pour');
+
+  await advanceToDate('2027-01-21');
+
+  expect(screen.getByLabelText(/Notes/)).toHaveDisplayValue('Night pour');
 });
 
 test('an instruction opens beside the list', async () => {

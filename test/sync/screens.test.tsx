@@ -1,6 +1,4 @@
-import { TextConflictNotice } from '@Components/TextConflictNotice';
 import { act, screen } from '@testing-library/react-native';
-import { createId } from '@Utils/ids';
 import { AppState } from 'react-native';
 
 import { enterText, pressControl } from '../phone/actions';
@@ -255,44 +253,6 @@ describe('the account', () => {
     await pressControl('Delete');
 
     expect(screen.getByText(/^First transfer or delete.*Riverside Clinic/s)).toBeOnTheScreen();
-  });
-});
-
-describe('an overwritten text', () => {
-  async function renderNotice() {
-    const onUseText = jest.fn();
-    const fields = {
-      projectId: project.id,
-      recordType: 'task',
-      recordId: task.id,
-      text: 'Crane at 9',
-      createdAt: new Date().toISOString(),
-    };
-    mockRenderScreen.mockImplementation(() => (
-      <TextConflictNotice recordId={task.id} onUseText={onUseText} />
-    ));
-    await renderWithServer({
-      records: [project, task, { type: 'textConflict', id: createId(), fields }],
-    });
-    await openScreen('About');
-    return onUseText;
-  }
-
-  test('can be put into the form', async () => {
-    const onUseText = await renderNotice();
-
-    await pressControl('Use this text');
-
-    expect(onUseText).toHaveBeenCalledWith('Crane at 9');
-  });
-
-  test('can be dismissed', async () => {
-    await renderNotice();
-
-    await pressControl('Dismiss');
-    await pressControl('Dismiss');
-
-    expect(screen.queryByText('Crane at 9')).toBeNull();
   });
 });
 

@@ -1,6 +1,6 @@
 import { applyChanges } from '@Database/applyChanges';
 import { Database } from '@Database/Database';
-import { buildDailyReport, buildReportEntry } from '@test/dailyRecords';
+import { buildDailyReport, buildOverwrittenNotes, buildReportEntry } from '@test/dailyRecords';
 import { enterText, moveSlider, pressControl } from '@test/phone/actions';
 import { flushUpdates, openScreen, renderApp } from '@test/phone/renderApp';
 import { buildMembership, buildProject, buildTask, buildUser, MONDAY, TODAY } from '@test/records';
@@ -150,6 +150,19 @@ describe('the report editor', () => {
     expect(await app.readRecords('dailyReport')).toEqual([]);
   });
 
+  test("a colleague's report names its author", async () => {
+    const user = buildUser();
+    const colleague = buildUser({ displayName: 'Ken Mori' });
+    const site = buildProject({ ownerId: user.id });
+
+    await openEditor(
+      [site, buildMembership(site, colleague), buildDailyReport(site, { authorId: colleague.id })],
+      user,
+    );
+
+    expect(screen.getByText('Written by Ken Mori')).toBeOnTheScreen();
+  });
+
   test('a viewer reads the report without edit controls', async () => {
     const user = buildUser();
     const sharedProject = buildProject({ ownerId: buildUser().id });
@@ -195,5 +208,42 @@ describe('notes that a colleague saves while a draft has its own', () => {
     expect(await app.readRecords('dailyReport')).toMatchObject([
       { notes: 'Crane at 8\nPump delayed' },
     ]);
+  });
+});
+
+describe('notes that a concurrent edit overwrote', () => {
+  const report = buildDailyReport(project, { notes: 'Crane stood down' });
+  const records = [project, report, buildOverwrittenNotes(report, 'Drains passed')];
+
+  test.each([
+    ['Keep both', 'Drains passed\nCrane stood down'],
+    ['Use this text', 'Drains passed'],
+  ])('are restored by "%s"', async (label, expectedNotes) => {
+    const app = await openEditor(records);
+
+    await pressControl(label);
+    await pressControl('Save report');
+
+    expect(await app.readRecords('dailyReport')).toMatchObject([{ notes: expectedNotes }]);
+  });
+
+  test('are offered again when the draft that restored them is discarded', async () => {
+    await openEditor(records);
+    await pressControl('Keep both');
+    expect(screen.queryByText('Drains passed')).toBeNull();
+
+    await pressControl('Discard draft');
+    await pressControl('Discard');
+
+    expect(screen.getByText('Drains passed')).toBeOnTheScreen();
+  });
+
+  test('can be dismissed', async () => {
+    await openEditor(records);
+
+    await pressControl('Dismiss');
+    await pressControl('Dismiss');
+
+    expect(screen.queryByText('Drains passed')).toBeNull();
   });
 });

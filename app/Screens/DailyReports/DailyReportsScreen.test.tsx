@@ -1,6 +1,7 @@
+import { buildDailyReport, buildOverwrittenNotes } from '@test/dailyRecords';
 import { moveSlider, pickDate, pressControl } from '@test/phone/actions';
 import { openScreen, renderApp } from '@test/phone/renderApp';
-import { buildProject, buildTask } from '@test/records';
+import { buildProject, buildTask, MONDAY } from '@test/records';
 import { screen } from '@testing-library/react-native';
 
 const project = buildProject();
@@ -26,4 +27,13 @@ test('the picker opens any earlier date', async () => {
   await pickDate('2026-11-02');
 
   expect(await screen.findByText(/2 Nov 2026/)).toBeOnTheScreen();
+});
+
+test('a report with overwritten notes is marked', async () => {
+  const report = buildDailyReport(project, { date: MONDAY });
+  await renderApp({ records: [project, report, buildOverwrittenNotes(report, 'Drains passed')] });
+
+  await openScreen('DailyReports', { projectId: project.id });
+
+  expect(screen.getByRole('button', { name: /Mon/ })).toHaveTextContent(/Two versions/);
 });

@@ -1,8 +1,9 @@
 import { navigationRef } from '@Routes/navigationRef';
-import { buildDailyReport } from '@test/dailyRecords';
-import { moveSlider, pressControl } from '@test/phone/actions';
+import { buildDailyReport, buildOverwrittenNotes } from '@test/dailyRecords';
+import { enterText, moveSlider, pressControl } from '@test/phone/actions';
+import { advanceToDate } from '@test/phone/clock';
 import { flushUpdates, renderApp } from '@test/phone/renderApp';
-import { buildProject, buildTask } from '@test/records';
+import { buildProject, buildTask, buildUser, MONDAY } from '@test/records';
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -75,4 +76,56 @@ test('switched-off daily reports are absent while their data stays', async () =>
   expect(screen.getByText('Formwork')).toBeOnTheScreen();
   expect(screen.queryByText(/Reported|Write report/)).toBeNull();
   expect(await app.readRecords('dailyReport')).toHaveLength(1);
+});
+
+test('a date selected yesterday gives way to today', async () => {
+  await openToday();
+  await pressControl('Monday, 18 January');
+
+  await advanceToDate('2027-01-21');
+
+  expect(screen.getByRole('button', { name: 'Thursday, 21 January' })).toBeSelected();
+});
+
+test("overdue tasks are counted apart from the day's tasks", async () => {
+  await openToday([project, rebar, buildTask(project, { start: '2027-01-04' })]);
+
+  expect(screen.getByText('1 site · 1 task · 1 overdue')).toBeOnTheScreen();
+});
+
+test('a site says that its changes are waiting for a signal', async () => {
+  await renderApp({ records: [project, rebar], user: buildUser() });
+
+  await pressControl('Today', 'tab');
+
+  expect(screen.getByText('2 changes waiting')).toBeOnTheScreen();
+});
+
+describe('the banner of unfinished reports', () => {
+  const MESSAGE = '1 daily report to finish';
+
+  test('leads to a draft once its day is over', async () => {
+    await openToday();
+    await pressControl('Write report: Riverside Clinic');
+    await enterText('Notes', 'Boards delivered');
+    await pressControl('Back');
+    expect(screen.queryByText(MESSAGE)).toBeNull();
+
+    await advanceToDate('2027-01-21');
+    await pressControl(MESSAGE);
+
+    expect(screen.getByDisplayValue('Boards delivered')).toBeOnTheScreen();
+  });
+
+  test('shows for overwritten notes until they are restored', async () => {
+    const report = buildDailyReport(project, { date: MONDAY, notes: 'Crane stood down' });
+    await openToday([project, report, buildOverwrittenNotes(report, 'Drains passed')]);
+
+    await pressControl(MESSAGE);
+    await pressControl('Keep both');
+    await pressControl('Save report');
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+    expect(screen.queryByText(MESSAGE)).toBeNull();
+  });
 });

@@ -17,21 +17,28 @@ export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const today = useToday();
-  // Null follows `today` across midnight.
-  const [otherDate, setOtherDate] = useState<IsoDate | null>(null);
-  const date = otherDate ?? today;
+  // A selection lasts for the day on which it was made, so that each morning starts on `today`.
+  const [selection, setSelection] = useState({ date: today, today });
+  const date = selection.today === today ? selection.date : today;
   const query = useSiteDays(date, today);
   const sites = query.status === 'ready' ? query.data : [];
 
   function selectDate(nextDate: IsoDate): void {
-    setOtherDate(nextDate === today ? null : nextDate);
+    setSelection({ date: nextDate, today });
   }
 
   function getCaption(): string {
-    const taskCounts = sites.map(countTasks).filter((count) => count > 0);
-    if (taskCounts.length === 0) return formatDate(date, 'monthYear');
-    const count = taskCounts.reduce((sum, taskCount) => sum + taskCount);
-    return `${t('today.siteCount', { count: taskCounts.length })} · ${t('common.taskCount', { count })}`;
+    const siteCount = sites.filter((site) => countTasks(site) > 0).length;
+    if (siteCount === 0) return formatDate(date, 'monthYear');
+    const activeCount = sites.flatMap((site) => site.activeTasks).length;
+    const overdueCount = sites.flatMap((site) => site.overdueTasks).length;
+    return [
+      t('today.siteCount', { count: siteCount }),
+      activeCount > 0 && t('common.taskCount', { count: activeCount }),
+      overdueCount > 0 && t('today.overdueCount', { count: overdueCount }),
+    ]
+      .filter(Boolean)
+      .join(' · ');
   }
 
   return (

@@ -65,6 +65,8 @@ export function TaskFields({ task, form, onOpenPicker }: TaskFieldsProps): React
       <FormTextField multiline control={control} name="memo" label={t('taskEditor.memo')} />
       <TextConflictNotice
         recordId={row.taskId}
+        control={control}
+        name="memo"
         onUseText={(text) => form.setValue('memo', text, { shouldDirty: true })}
       />
     </PanelBody>

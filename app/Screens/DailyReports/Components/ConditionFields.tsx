@@ -1,9 +1,7 @@
-import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { FormNumberField } from '@Components/FormNumberField';
 import { Section } from '@Components/Section';
 import { SPACING } from '@Constants/theme';
-import { useRouteProject } from '@Contexts/RouteProjectContext';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { toFormValues } from '@Stores/dailyReports/drafts';
@@ -37,7 +35,6 @@ export const ConditionFields = memo(function ConditionFields({
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const { isNarrow } = useWindowLayout();
-  const hasRequiredFields = useRouteProject().requiredReportFields.length > 0;
   const weather = useFieldRules('weather');
   const temperature = useFieldRules('tempC');
   const headcount = useFieldRules('headcount');
@@ -52,16 +49,7 @@ export const ConditionFields = memo(function ConditionFields({
   }
 
   return (
-    <Section
-      title={weather.label}
-      action={
-        hasRequiredFields && (
-          <AppText variant="caption" tone="secondaryText" style={styles.legend}>
-            {t('dailyReports.requiredLegend')}
-          </AppText>
-        )
-      }
-    >
+    <Section title={weather.label}>
       <WeatherField control={control} isRequired={weather.isRequired} />
       <View style={[styles.numbers, !isNarrow && styles.row]}>
         <FormNumberField
@@ -100,7 +88,6 @@ export const ConditionFields = memo(function ConditionFields({
 });
 
 const styles = StyleSheet.create({
-  legend: { paddingRight: SPACING.gap },
   numbers: { gap: SPACING.gap, marginTop: 4 },
   row: { flexDirection: 'row' },
   number: { flex: 1 },

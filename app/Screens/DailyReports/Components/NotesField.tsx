@@ -61,7 +61,12 @@ export function NotesField(props: NotesFieldProps): ReactElement {
           </View>
         </Card>
       )}
-      <TextConflictNotice recordId={reportId} onUseText={setNotes} />
+      <TextConflictNotice
+        recordId={reportId}
+        control={form.control}
+        name="notes"
+        onUseText={setNotes}
+      />
     </>
   );
 }

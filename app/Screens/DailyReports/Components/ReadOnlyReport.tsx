@@ -18,6 +18,7 @@ import { formatReportNumbers } from '../formatReportNumbers';
 import { useReportActions } from '../hooks/useReportActions';
 import type { ReportProps } from '../types';
 import { DeleteReportRow } from './DeleteReportRow';
+import { ReportAuthor } from './ReportAuthor';
 import { ReportFrame } from './ReportFrame';
 import { ReportTaskList } from './ReportTaskList';
 
@@ -83,6 +84,7 @@ function ConditionsCard({ report }: { report: DailyReport }): ReactElement {
           {weather ? t(`dailyReports.weather.${weather}`) : t('today.report.saved')}
         </AppText>
         {numbers.length > 0 && <AppText tone="secondaryText">{numbers.join(' · ')}</AppText>}
+        <ReportAuthor report={report} />
       </View>
     </Card>
   );

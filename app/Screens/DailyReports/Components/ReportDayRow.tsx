@@ -20,6 +20,7 @@ interface ReportDayRowProps {
   day: ReportDay;
   isToday: boolean;
   isSelected: boolean;
+  hasOverwrittenNotes: boolean;
   canEdit: boolean;
   onPress: () => void;
 }
@@ -42,7 +43,7 @@ function formatSummary({ report, entries }: ReportDay, t: TFunction): string[] {
 }
 
 export function ReportDayRow(props: ReportDayRowProps): ReactElement {
-  const { day, isToday, isSelected, canEdit, onPress } = props;
+  const { day, isToday, isSelected, hasOverwrittenNotes, canEdit, onPress } = props;
   const { date, report, hasDraft } = day;
   const { t } = useTranslation();
   const { formatWeekday } = useDateFormatter();
@@ -85,6 +86,11 @@ export function ReportDayRow(props: ReportDayRowProps): ReactElement {
             {line}
           </AppText>
         ))}
+        {canEdit && hasOverwrittenNotes && (
+          <AppText variant="caption" weight="semibold" tone="warning">
+            {t('dailyReports.unfinished.overwrittenNotes')}
+          </AppText>
+        )}
       </View>
       {renderStatus()}
     </Touchable>

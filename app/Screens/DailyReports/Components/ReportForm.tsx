@@ -1,10 +1,13 @@
+import { AppText } from '@Components/AppText';
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { ListRow } from '@Components/ListRow';
 import { useConfirm } from '@Contexts/ConfirmProvider';
 import type { FlashListRef } from '@shopify/flash-list';
 import { findUnseenNotes, isDraftEmpty } from '@Stores/dailyReports/drafts';
+import { useUnmergedConflicts } from '@Stores/hooks/useUnfinishedReports';
 import type { ReportFormValues } from '@Types/dailyReports';
+import History from 'lucide-react-native/icons/history';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactElement, useRef, useState } from 'react';
@@ -20,6 +23,7 @@ import { ConditionFields } from './ConditionFields';
 import { DeleteReportRow } from './DeleteReportRow';
 import { NotesField } from './NotesField';
 import { RainDayEntry } from './RainDayEntry';
+import { ReportAuthor } from './ReportAuthor';
 import { ReportFrame } from './ReportFrame';
 import { ReportTaskList } from './ReportTaskList';
 
@@ -37,17 +41,24 @@ export function ReportForm({
     onFinish();
   });
   const unseenNotes = findUnseenNotes(draft, source.report);
+  const hasOverwrittenNotes =
+    useUnmergedConflicts(source.reportId, draft.fields.notes ?? source.report?.notes ?? '').length >
+    0;
   const listRef = useRef<FlashListRef<TaskListItem>>(null);
   const [isDraftRestored, setIsDraftRestored] = useState(source.draft !== null);
 
+  function scrollToNotes(): void {
+    listRef.current?.scrollToEnd({ animated: true });
+  }
+
   function scrollToError({ weather, tempC, headcount }: FieldErrors<ReportFormValues>): void {
     if (weather || tempC || headcount) listRef.current?.scrollToTop({ animated: true });
-    else listRef.current?.scrollToEnd({ animated: true });
+    else scrollToNotes();
   }
 
   async function submitForm(): Promise<void> {
     Keyboard.dismiss();
-    if (unseenNotes !== null) listRef.current?.scrollToEnd({ animated: true });
+    if (unseenNotes !== null) scrollToNotes();
     else await form.handleSubmit(() => saveReport(draft), scrollToError)();
   }
 
@@ -68,6 +79,15 @@ export function ReportForm({
       {isDraftRestored && (
         <Banner icon={PencilLine} tone="warning" message={t('dailyReports.draft.restored')} />
       )}
+      {hasOverwrittenNotes && (
+        <Banner
+          icon={History}
+          tone="warning"
+          message={t('dailyReports.unfinished.overwrittenNotes')}
+          onPress={scrollToNotes}
+        />
+      )}
+      {source.report && <ReportAuthor report={source.report} />}
       <ConditionFields form={form} previousReport={source.previousReport} />
       <RainDayEntry source={source} control={form.control} placement="header" />
     </View>
@@ -80,6 +100,11 @@ export function ReportForm({
         unseenNotes={unseenNotes}
         onNotesSeen={markNotesSeen}
       />
+      {source.data.project.requiredReportFields.length > 0 && (
+        <AppText variant="caption" tone="secondaryText">
+          {t('dailyReports.requiredLegend')}
+        </AppText>
+      )}
       <RainDayEntry source={source} control={form.control} placement="footer" />
       {!isDraftEmpty(draft) && (
         <ListRow

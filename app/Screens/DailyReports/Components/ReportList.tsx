@@ -12,6 +12,7 @@ import { useToday } from '@Hooks/useToday';
 import { FlashList } from '@shopify/flash-list';
 import type { ReportDay } from '@Stores/dailyReports/list';
 import { useReportDays } from '@Stores/hooks/useDailyReports';
+import { useUnfinishedReports } from '@Stores/hooks/useUnfinishedReports';
 import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
 import type { IsoDate } from '@Types/dates';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
@@ -38,6 +39,9 @@ export function ReportList({ selectedDate, onOpen }: ReportListProps): ReactElem
   const access = useProjectAccess(project);
   const today = useToday();
   const { days, loadNextPage } = useReportDays(project, today);
+  const overwrittenDates = useUnfinishedReports()
+    .filter(({ projectId, cause }) => projectId === project.id && cause === 'overwrittenNotes')
+    .map(({ date }) => date);
   const isTodayReported = days.status === 'ready' && days.data.at(0)?.report?.date === today;
 
   return (
@@ -87,6 +91,7 @@ export function ReportList({ selectedDate, onOpen }: ReportListProps): ReactElem
                   day={item}
                   isToday={item.date === today}
                   isSelected={item.date === selectedDate}
+                  hasOverwrittenNotes={overwrittenDates.includes(item.date)}
                   canEdit={access.canEdit}
                   onPress={() => onOpen(item.date)}
                 />

@@ -3,6 +3,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ScreenProps } from '@Routes/types';
 import type { IsoDate } from '@Types/dates';
 import { isSupportedDate } from '@Utils/dates';
+import { useEffect } from 'react';
 
 type ReportScreenProps = ScreenProps<'DailyReports' | 'DailyReportEditor'>;
 
@@ -10,9 +11,13 @@ type ReportScreenProps = ScreenProps<'DailyReports' | 'DailyReportEditor'>;
 export function useReportDate(): [IsoDate, (date: IsoDate) => void] {
   const navigation = useNavigation<ReportScreenProps['navigation']>();
   const today = useToday();
-  const { date = today } = useRoute<ReportScreenProps['route']>().params;
-  return [
-    isSupportedDate(date) && date < today ? date : today,
-    (nextDate) => navigation.setParams({ date: nextDate }),
-  ];
+  const { date: routeDate } = useRoute<ReportScreenProps['route']>().params;
+  const date = routeDate && isSupportedDate(routeDate) && routeDate < today ? routeDate : today;
+
+  // Storing the default keeps midnight from replacing the report that is being written.
+  useEffect(() => {
+    if (date !== routeDate) navigation.setParams({ date });
+  }, [date, navigation, routeDate]);
+
+  return [date, (nextDate) => navigation.setParams({ date: nextDate })];
 }

@@ -2,7 +2,7 @@ import { AppText } from '@Components/AppText';
 import { ProgressBar } from '@Components/ProgressBar';
 import { Touchable } from '@Components/Touchable';
 import { SIZE } from '@Constants/theme';
-import { useDateFormatter } from '@Hooks/useDateFormatter';
+import { useFormatDay } from '@Hooks/useFormatDay';
 import { useTheme } from '@Hooks/useTheme';
 import { useNavigation } from '@react-navigation/native';
 import type { DayTask, SiteDay } from '@Stores/siteDays';
@@ -16,21 +16,19 @@ export function DayTaskRow({ site, task }: { site: SiteDay; task: DayTask }): Re
   const { taskId, name, end, progress, color, assigneeNames } = task;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate } = useDateFormatter();
+  const formatDay = useFormatDay();
   const { getAccent } = useTheme();
   const isOverdue = end < date;
 
   function describeDelay(): string {
     const count = calendar.countWorkingDays({ start: addDays(end, 1), end: date });
-    if (count === 0) return t('today.task.due', { date: formatDate(end) });
+    if (count === 0) return t('today.task.due', { date: formatDay(end) });
     return t('today.task.overdue', { count });
   }
 
   function describeEnd(): string {
     if (task.isMilestone) return t('today.task.milestone');
-    return end === date
-      ? t('today.task.lastDay')
-      : t('today.task.until', { date: formatDate(end) });
+    return end === date ? t('today.task.lastDay') : t('today.task.until', { date: formatDay(end) });
   }
 
   return (

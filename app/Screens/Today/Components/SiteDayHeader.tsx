@@ -1,8 +1,10 @@
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
 import { SIZE } from '@Constants/theme';
+import { useSyncIndicator } from '@Hooks/useSyncIndicator';
 import { useNavigation } from '@react-navigation/native';
 import { isFeatureAvailable } from '@Stores/access';
+import { useSyncSummary } from '@Stores/hooks/useSync';
 import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
 import type { SiteDay } from '@Stores/siteDays';
 import type { IsoDate } from '@Types/dates';
@@ -17,17 +19,27 @@ export function SiteDayHeader({ site, today }: { site: SiteDay; today: IsoDate }
   const { project, date, calendar, holidayReason, reportStatus } = site;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role, canEdit } = useProjectAccess(project);
+  const { role, canEdit, readOnlyReason } = useProjectAccess(project);
+  const { failure, pendingCount, rejectedCount } = useSyncSummary(project.id);
+  const { label: syncLabel } = useSyncIndicator(project.id);
+  const hasUnsentChanges = (failure !== null && pendingCount > 0) || rejectedCount > 0;
   const hasReportButton =
     isFeatureAvailable(project, role, 'dailyReports') &&
     date <= today &&
     (canEdit || reportStatus === 'saved');
 
-  function getCaption(): string | null {
+  function describeDay(): string | null {
     if (calendar.isWorkingDay(date)) return countTasks(site) === 0 ? t('today.noWork') : null;
     return holidayReason ? `${t('today.dayOff')} · ${holidayReason}` : t('today.dayOff');
   }
-  const caption = getCaption();
+
+  const caption = [
+    describeDay(),
+    readOnlyReason === 'projectLimit' && t('sites.card.readOnly.projectLimit'),
+    hasUnsentChanges && syncLabel,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <View style={styles.header}>
@@ -38,7 +50,7 @@ export function SiteDayHeader({ site, today }: { site: SiteDay; today: IsoDate }
         <AppText variant="heading" numberOfLines={2}>
           {project.name}
         </AppText>
-        {caption !== null && (
+        {caption !== '' && (
           <AppText variant="caption" tone="secondaryText" numberOfLines={2}>
             {caption}
           </AppText>

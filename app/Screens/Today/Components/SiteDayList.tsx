@@ -17,6 +17,7 @@ import { EmptyDay } from './EmptyDay';
 import { InstructionsBanner } from './InstructionsBanner';
 import { SiteDayCard } from './SiteDayCard';
 import { SiteDayHeader } from './SiteDayHeader';
+import { UnfinishedReportsBanner } from './UnfinishedReportsBanner';
 
 interface SiteDayListProps {
   sites: readonly SiteDay[];
@@ -70,6 +71,7 @@ export function SiteDayList({ sites, today }: SiteDayListProps): ReactElement {
   const header = (
     <>
       <InstructionsBanner />
+      <UnfinishedReportsBanner today={today} />
       {sites.every((site) => countTasks(site) === 0) && <EmptyDay sites={sites} />}
     </>
   );

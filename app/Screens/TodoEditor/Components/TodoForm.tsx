@@ -78,7 +78,12 @@ export function TodoForm({ initialValues, item }: TodoFormProps): ReactElement {
           style={type === 'memo' && styles.memo}
         />
         {item?.type === 'memo' && canEdit && (
-          <TextConflictNotice recordId={item.record.id} onUseText={replaceText} />
+          <TextConflictNotice
+            recordId={item.record.id}
+            control={control}
+            name="text"
+            onUseText={replaceText}
+          />
         )}
         {type === 'todo' && canEdit && (
           <DueDateField value={dueDateField.value} onChange={dueDateField.onChange} />

@@ -1,11 +1,10 @@
-import { MAX_DATE, MIN_DATE } from '@Constants/limits';
-import { useServices } from '@Contexts/RuntimeContext';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
+import { useDatePicker } from '@Hooks/useDatePicker';
 import type { IsoDate } from '@Types/dates';
 import type { DateStyle } from '@Utils/dateFormatter';
 import { getToday } from '@Utils/dates';
 import Calendar from 'lucide-react-native/icons/calendar';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FieldProps } from './Field';
@@ -23,15 +22,20 @@ export function DateField(props: DateFieldProps): ReactElement {
   const {
     value,
     onChange,
-    minimumDate = MIN_DATE,
-    maximumDate = MAX_DATE,
+    minimumDate,
+    maximumDate,
     dateStyle = 'weekdayDayMonthYear',
     ...fieldProps
   } = props;
   const { t } = useTranslation();
-  const { DatePicker } = useServices();
   const { formatDate } = useDateFormatter();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { datePicker, openDatePicker } = useDatePicker({
+    title: fieldProps.label,
+    value: value ?? getToday(),
+    minimumDate,
+    maximumDate,
+    onPick: onChange,
+  });
   return (
     <>
       <SelectField
@@ -39,21 +43,9 @@ export function DateField(props: DateFieldProps): ReactElement {
         icon={Calendar}
         isEmpty={value === null}
         valueLabel={value ? formatDate(value, dateStyle) : t('common.none')}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={openDatePicker}
       />
-      {isPickerOpen && (
-        <DatePicker
-          title={fieldProps.label}
-          value={value ?? getToday()}
-          minimumDate={minimumDate}
-          maximumDate={maximumDate}
-          onCancel={() => setIsPickerOpen(false)}
-          onPick={(date) => {
-            setIsPickerOpen(false);
-            onChange(date);
-          }}
-        />
-      )}
+      {datePicker}
     </>
   );
 }

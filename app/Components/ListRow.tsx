@@ -11,6 +11,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
   title: string;
   subtitle?: string;
+  /** For a subtitle of the user's own text. */
+  maxSubtitleLineCount?: number;
   /** Drawn on a tinted tile. */
   icon?: LucideIcon;
   /** Colours the icon and the title, for example for a destructive action. */
@@ -26,6 +28,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   const {
     title,
     subtitle,
+    maxSubtitleLineCount,
     icon: Icon,
     tone,
     leading,
@@ -33,14 +36,14 @@ export function ListRow(props: ListRowProps): ReactElement {
     onPress,
     ...touchableProps
   } = props;
-  const { colors, getTint } = useTheme();
+  const { colors, isDark, getTint } = useTheme();
   const iconColor = colors[tone ?? 'primaryText'];
   const chevron = onPress && <ChevronRight size={SIZE.icon} color={colors.secondaryText} />;
   const content = (
     <>
       {leading}
       {Icon && (
-        <View style={[styles.tile, { backgroundColor: getTint(iconColor, 0.14) }]}>
+        <View style={[styles.tile, { backgroundColor: getTint(iconColor, isDark ? 0.24 : 0.14) }]}>
           <Icon size={SIZE.icon} color={iconColor} />
         </View>
       )}
@@ -49,7 +52,7 @@ export function ListRow(props: ListRowProps): ReactElement {
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" tone="secondaryText">
+          <AppText variant="caption" tone="secondaryText" numberOfLines={maxSubtitleLineCount}>
             {subtitle}
           </AppText>
         ) : null}

@@ -1,11 +1,7 @@
-import { SIZE } from '@Constants/theme';
-import { useTheme } from '@Hooks/useTheme';
 import type { HexColor } from '@Types/records';
-import Check from 'lucide-react-native/icons/check';
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { ColorDot } from './ColorDot';
-import { ListRow } from './ListRow';
+import { RadioRow } from './RadioRow';
 import { Sheet } from './Sheet';
 
 export interface Option<Value> {
@@ -28,20 +24,13 @@ export function OptionSheet<Value extends string | number | null>(
   props: OptionSheetProps<Value>,
 ): ReactElement {
   const { title, options, selectedValue, onSelect, onClose, children } = props;
-  const { colors } = useTheme();
   return (
     <Sheet title={title} onClose={onClose}>
-      {options.map(({ value, label, description, color }) => (
-        <ListRow
+      {options.map(({ value, ...option }) => (
+        <RadioRow
           key={String(value)}
-          role="radio"
-          aria-checked={value === selectedValue}
-          title={label}
-          subtitle={description}
-          leading={color && <ColorDot color={color} />}
-          trailing={
-            value === selectedValue && <Check size={SIZE.icon} color={colors.primaryText} />
-          }
+          {...option}
+          isSelected={value === selectedValue}
           onPress={() => {
             onClose();
             onSelect(value);

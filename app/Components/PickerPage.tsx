@@ -1,11 +1,10 @@
 import { MAX_NAME_LENGTH } from '@Constants/fields';
-import { SIZE, SPACING } from '@Constants/theme';
+import { SPACING } from '@Constants/theme';
 import { useHardwareBack } from '@Hooks/useHardwareBack';
-import { createStyles, useTheme } from '@Hooks/useTheme';
+import { createStyles } from '@Hooks/useTheme';
 import { useValidators } from '@Hooks/useValidators';
 import { FlashList } from '@shopify/flash-list';
 import { normalizeText } from '@Utils/text';
-import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -15,12 +14,12 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
-import { ColorDot } from './ColorDot';
 import { FieldError } from './Field';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
 import type { Option } from './OptionSheet';
 import { PanelHeader } from './PanelHeader';
+import { RadioRow } from './RadioRow';
 import { SearchField } from './SearchField';
 
 interface PickerPageProps<Value> {
@@ -54,7 +53,7 @@ export function PickerPage<Value>(props: PickerPageProps<Value>): ReactElement {
     onClose,
   } = props;
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { validateText } = useValidators();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const [searchText, setSearchText] = useState('');
@@ -64,6 +63,17 @@ export function PickerPage<Value>(props: PickerPageProps<Value>): ReactElement {
   const query = normalizeText(searchText);
   const matches = options.filter((_, index) => labels[index].includes(query));
   const canCreate = onCreate !== undefined && query !== '' && !labels.includes(query);
+  const newName = searchText.trim();
+  const nameError = validateText(newName, NAME_RULES);
+
+  /** Return chooses the exact match, or else the only row. */
+  function submitSearch(): void {
+    if (query === '') return;
+    const exactMatch = options.find((_, index) => labels[index] === query);
+    if (exactMatch) onSelect(exactMatch.value);
+    else if (matches.length === 1 && !canCreate) onSelect(matches[0].value);
+    else if (matches.length === 0 && canCreate && !nameError) onCreate(newName);
+  }
 
   return (
     <KeyboardAvoidingView
@@ -74,7 +84,13 @@ export function PickerPage<Value>(props: PickerPageProps<Value>): ReactElement {
       <PanelHeader>
         <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onClose} />
         <View style={styles.search}>
-          <SearchField label={searchLabel} value={searchText} onChange={setSearchText} />
+          <SearchField
+            label={searchLabel}
+            value={searchText}
+            autoFocus={options.length === 0 && onCreate !== undefined}
+            onChange={setSearchText}
+            onSubmit={submitSearch}
+          />
         </View>
       </PanelHeader>
       <FlashList
@@ -85,20 +101,16 @@ export function PickerPage<Value>(props: PickerPageProps<Value>): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: SPACING.page, paddingBottom: insets.bottom }}
         renderItem={({ item: { value, label, color } }) => (
-          <ListRow
-            role="radio"
-            aria-checked={value === selectedValue}
-            title={label}
-            subtitle={props.getDescription?.(value)}
-            leading={color && <ColorDot color={color} />}
-            trailing={
-              value === selectedValue && <Check size={SIZE.icon} color={colors.primaryText} />
-            }
+          <RadioRow
+            label={label}
+            description={props.getDescription?.(value)}
+            color={color}
+            isSelected={value === selectedValue}
             onPress={() => onSelect(value)}
           />
         )}
         ListFooterComponent={
-          canCreate ? <CreateRow name={searchText.trim()} onCreate={onCreate} /> : null
+          canCreate ? <CreateRow name={newName} error={nameError} onCreate={onCreate} /> : null
         }
         ListEmptyComponent={
           canCreate ? null : (
@@ -114,18 +126,18 @@ export function PickerPage<Value>(props: PickerPageProps<Value>): ReactElement {
 
 interface CreateRowProps {
   name: string;
+  error?: string;
   onCreate: (name: string) => void;
 }
 
-function CreateRow({ name, onCreate }: CreateRowProps): ReactElement {
+function CreateRow({ name, error, onCreate }: CreateRowProps): ReactElement {
   const { t } = useTranslation();
-  const error = useValidators().validateText(name, NAME_RULES);
   if (error) return <FieldError message={error} />;
   return (
     <ListRow
       icon={Plus}
       tone="primaryText"
-      title={t('taskEditor.create', { name })}
+      title={t('common.addNamed', { name })}
       trailing={null}
       onPress={() => onCreate(name)}
     />

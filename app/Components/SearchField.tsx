@@ -14,10 +14,12 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (value: string) => void;
+  onSubmit?: () => void;
   autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactElement {
+export function SearchField(props: SearchFieldProps): ReactElement {
+  const { label, value, onChange, onSubmit, autoFocus } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -29,6 +31,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         placeholder={label}
         value={value}
         onChangeText={onChange}
+        onSubmitEditing={onSubmit}
         autoFocus={autoFocus}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -2,7 +2,7 @@ import { SPACING } from '@Constants/theme';
 import { useServices } from '@Contexts/RuntimeContext';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -43,5 +43,5 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.page },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 10 },
 });

@@ -14,8 +14,13 @@ interface StatusChipProps {
 
 export function StatusChip({ label, tone, icon: Icon }: StatusChipProps): ReactElement {
   const { colors, getTint } = useTheme();
+  // The outline shows the chip on a card of the same tint.
+  const chipColors = {
+    backgroundColor: getTint(colors[tone]),
+    borderColor: getTint(colors[tone], 0.24),
+  };
   return (
-    <View style={[styles.chip, { backgroundColor: getTint(colors[tone]) }]}>
+    <View style={[styles.chip, chipColors]}>
       {Icon && <Icon size={14} color={colors[tone]} />}
       <AppText variant="caption" weight="semibold" tone={tone} style={styles.label}>
         {label}
@@ -29,8 +34,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 10,
-    paddingVertical: 5,
+    paddingHorizontal: 9,
+    paddingVertical: 4,
+    borderWidth: 1,
     borderRadius: RADIUS.sheet,
   },
   label: { flexShrink: 1 },

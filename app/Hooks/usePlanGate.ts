@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 
 import { type ExplainLimit, useExplainLimit } from './useExplainLimit';
 
-export interface PlanGate {
+interface PlanGate {
   isPaid: boolean;
   /** Returns true when the plan has `feature`; otherwise opens the Plan screen. */
   requireFeature: (feature: PaidFeature) => boolean;

@@ -15,7 +15,7 @@ export interface NumberRules {
 }
 
 /** Each function returns the message for the field, or undefined when `text` is valid. */
-export interface Validators {
+interface Validators {
   validateText: (text: string, rules?: TextRules) => string | undefined;
   validateNumber: (text: string, rules: NumberRules) => string | undefined;
 }

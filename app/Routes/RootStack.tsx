@@ -17,11 +17,11 @@ import { PlanScreen } from '@Screens/Plan/PlanScreen';
 import { ProjectCalendarScreen } from '@Screens/ProjectCalendar/ProjectCalendarScreen';
 import { ProjectSettingsScreen } from '@Screens/ProjectSettings/ProjectSettingsScreen';
 import { ProjectStatusScreen } from '@Screens/ProjectStatus/ProjectStatusScreen';
-import { ProjectTodosScreen } from '@Screens/ProjectTodos/ProjectTodosScreen';
 import { ReportScreen } from '@Screens/Report/ReportScreen';
 import { SignInScreen } from '@Screens/SignIn/SignInScreen';
 import { SyncScreen } from '@Screens/SyncStatus/SyncScreen';
 import { TodoEditorScreen } from '@Screens/TodoEditor/TodoEditorScreen';
+import { ProjectTodosScreen } from '@Screens/Todos/ProjectTodosScreen';
 import { WorkloadScreen } from '@Screens/Workload/WorkloadScreen';
 import type { ReactElement } from 'react';
 

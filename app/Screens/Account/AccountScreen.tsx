@@ -1,22 +1,21 @@
 import { Banner } from '@Components/Banner';
 import { FormScrollView } from '@Components/FormScrollView';
 import { ListRow } from '@Components/ListRow';
+import { PlanRow } from '@Components/PlanRow';
 import { RowGroup } from '@Components/RowGroup';
 import { Screen } from '@Components/Screen';
 import { SignInPrompt } from '@Components/SignInPrompt';
+import { SyncRow } from '@Components/SyncRow';
 import { showToast } from '@Components/Toast';
 import { useConfirm } from '@Contexts/ConfirmProvider';
 import { useRequest } from '@Hooks/useRequest';
 import { useSyncIndicator } from '@Hooks/useSyncIndicator';
 import type { ScreenProps } from '@Routes/types';
-import { hasPaidPlan } from '@Stores/access';
 import { useSyncSummary } from '@Stores/hooks/useSync';
-import { useUser, useWorkspaceState } from '@Stores/hooks/useWorkspaceState';
-import Gem from 'lucide-react-native/icons/gem';
+import { useUser } from '@Stores/hooks/useWorkspaceState';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +27,6 @@ import { ProfileCard } from './Components/ProfileCard';
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
-  const isPaid = useWorkspaceState(hasPaidPlan);
   const syncIndicator = useSyncIndicator();
   const { pendingCount } = useSyncSummary();
   const requestConfirmation = useConfirm();
@@ -75,18 +73,8 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
             title={t('account.changeName')}
             onPress={() => setDialog('name')}
           />
-          <ListRow
-            icon={Gem}
-            title={t('account.plan.title')}
-            subtitle={t(isPaid ? 'account.plan.paid' : 'account.plan.free')}
-            onPress={() => navigation.navigate('Plan')}
-          />
-          <ListRow
-            icon={RefreshCw}
-            title={t('sync.title')}
-            subtitle={syncIndicator.label}
-            onPress={() => navigation.navigate('Sync')}
-          />
+          <SyncRow />
+          <PlanRow />
         </RowGroup>
         <RowGroup>
           <ListRow

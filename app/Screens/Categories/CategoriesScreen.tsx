@@ -1,4 +1,5 @@
 import { Button } from '@Components/Button';
+import { CATEGORY_ICONS } from '@Components/categoryIcons';
 import { EmptyState } from '@Components/EmptyState';
 import { QueryView } from '@Components/QueryView';
 import { ReadOnlyBanner } from '@Components/ReadOnlyBanner';
@@ -15,7 +16,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CATEGORY_ICONS } from './categoryIcons';
 import { CategoryDialog } from './Components/CategoryDialog';
 import { CategoryRow } from './Components/CategoryRow';
 import { DeleteCategoryButton } from './Components/DeleteCategoryButton';

@@ -1,8 +1,8 @@
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
+import { FormColorField } from '@Components/FormColorField';
 import { FormScrollView } from '@Components/FormScrollView';
-import { ProjectColorField } from '@Components/ProjectColorField';
 import { ProjectNameField } from '@Components/ProjectNameField';
 import { QueryView } from '@Components/QueryView';
 import { Screen } from '@Components/Screen';
@@ -69,7 +69,7 @@ export function DuplicateProjectScreen(): ReactElement {
               }}
             />
             <CopyPreview control={control} data={data} />
-            <ProjectColorField control={control} name="color" />
+            <FormColorField control={control} name="color" />
           </FormScrollView>
         )}
       </QueryView>

@@ -1,6 +1,6 @@
 import { Button } from '@Components/Button';
+import { FormColorField } from '@Components/FormColorField';
 import { FormScrollView } from '@Components/FormScrollView';
-import { ProjectColorField } from '@Components/ProjectColorField';
 import { ProjectNameField } from '@Components/ProjectNameField';
 import { ReadOnlyBanner } from '@Components/ReadOnlyBanner';
 import { Screen } from '@Components/Screen';
@@ -53,7 +53,7 @@ export function EditProjectScreen({ navigation }: ScreenProps<'EditProject'>): R
         {access.canEdit && (
           <>
             <ProjectNameField control={control} name="name" />
-            <ProjectColorField control={control} name="color" />
+            <FormColorField control={control} name="color" />
           </>
         )}
       </FormScrollView>

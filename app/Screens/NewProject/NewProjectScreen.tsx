@@ -1,6 +1,6 @@
 import { Button } from '@Components/Button';
+import { FormColorField } from '@Components/FormColorField';
 import { FormScrollView } from '@Components/FormScrollView';
-import { ProjectColorField } from '@Components/ProjectColorField';
 import { ProjectNameField } from '@Components/ProjectNameField';
 import { Screen } from '@Components/Screen';
 import { StartDateField } from '@Components/StartDateField';
@@ -58,7 +58,7 @@ export function NewProjectScreen({ navigation }: ScreenProps<'NewProject'>): Rea
           name="workWeek"
           render={({ field }) => <WorkWeekField value={field.value} onChange={field.onChange} />}
         />
-        <ProjectColorField control={control} name="color" />
+        <FormColorField control={control} name="color" />
       </FormScrollView>
     </Screen>
   );

@@ -34,6 +34,16 @@ test('shows the reason and the use against the limits', async () => {
   expect(screen.getByText('1 of 50')).toBeOnTheScreen();
 });
 
+test('a row of the comparison names both plans for a screen reader', async () => {
+  await renderApp();
+
+  await openScreen('Plan');
+
+  expect(
+    screen.getByLabelText('Critical path, Free: Not included, Paid: Included'),
+  ).toBeOnTheScreen();
+});
+
 test('leads a guest to sign in', async () => {
   await renderApp();
   await openScreen('Plan');

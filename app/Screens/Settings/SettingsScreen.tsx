@@ -1,27 +1,30 @@
 import { Columns } from '@Components/Columns';
 import { IconTile } from '@Components/IconTile';
 import { ListRow } from '@Components/ListRow';
+import { PlanRow } from '@Components/PlanRow';
 import { PRESET_ICONS } from '@Components/presetIcons';
 import { RowGroup } from '@Components/RowGroup';
 import { Section } from '@Components/Section';
+import { SyncRow } from '@Components/SyncRow';
 import { TAB_BAR_CLEARANCE, TabScreen } from '@Components/TabScreen';
 import { SIZE, SPACING } from '@Constants/theme';
 import { useNavigation } from '@react-navigation/native';
 import { getRole } from '@Stores/access';
-import { useProjects, useWorkspaceState } from '@Stores/hooks/useWorkspaceState';
+import { useProjects, useUser, useWorkspaceState } from '@Stores/hooks/useWorkspaceState';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AccountCard } from './Components/AccountCard';
-import { AccountRows } from './Components/AccountRows';
+import { GuestNameRow } from './Components/GuestNameRow';
 import { LanguageRow } from './Components/LanguageRow';
 import { ThemeRow } from './Components/ThemeRow';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const user = useUser();
   const allProjects = useProjects();
   const projects = useWorkspaceState((state) =>
     allProjects.filter((project) => getRole(state, project) !== 'viewer'),
@@ -32,7 +35,10 @@ export function SettingsScreen(): ReactElement {
         <Columns gap={SPACING.gap}>
           <>
             <AccountCard />
-            <AccountRows />
+            <RowGroup>
+              {user ? <SyncRow /> : <GuestNameRow />}
+              <PlanRow />
+            </RowGroup>
           </>
           <>
             <Section title={t('settings.app')}>

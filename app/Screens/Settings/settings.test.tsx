@@ -40,7 +40,7 @@ describe('Settings', () => {
     ['Sign in', 'SignIn', {}],
     [/^Plan/, 'Plan', {}],
     ['About', 'About', {}],
-    ['Account', 'Account', { user }],
+    ['Account: Site office', 'Account', { user }],
     [/^Sync/, 'Sync', { user }],
     ['Riverside Clinic', 'ProjectSettings', { records: [project] }],
   ])('leads from %s to %s', async (label, expectedRoute, options) => {
@@ -49,6 +49,12 @@ describe('Settings', () => {
     await pressControl(label);
 
     expect(getRouteName()).toBe(expectedRoute);
+  });
+
+  it('shows the sync state in its row', async () => {
+    await openSettings({ user, records: [project] });
+
+    expect(screen.getByRole('button', { name: /^Sync/ })).toHaveTextContent(/1 change waiting/);
   });
 
   it("keeps the guest's name after a restart", async () => {

@@ -38,6 +38,16 @@ test('"+" creates the to-do in the site that the filter shows', async () => {
   expect(await readRecords('todo')).toMatchObject([{ projectId: project.id }]);
 });
 
+test('a to-do that is added from another screen is confirmed', async () => {
+  await renderApp();
+  await openScreen('TodoEditor');
+
+  await enterText(TEXT_LABEL, 'Call the surveyor');
+  await pressControl('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('To-do added');
+});
+
 test('a memo is created in the chosen site', async () => {
   const { readRecords } = await openTodos([project]);
 

@@ -1,25 +1,25 @@
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
-import { RADIUS, SPACING } from '@Constants/theme';
-import { createStyles, useTheme } from '@Hooks/useTheme';
+import { PrimaryTile } from '@Components/PrimaryTile';
+import { SPACING } from '@Constants/theme';
+import { useTheme } from '@Hooks/useTheme';
 import type { User } from '@Types/user';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 export function ProfileCard({ user }: { user: User }): ReactElement {
   const { colors } = useTheme();
-  const styles = useStyles();
   const [initial] = user.displayName.toUpperCase();
   return (
     <Card tintColor={colors.primaryText} style={styles.card}>
-      <View aria-hidden style={styles.avatar}>
-        <AppText variant="title" color={colors.onPrimary} maxFontSizeMultiplier={1.3}>
+      <PrimaryTile>
+        <AppText variant="figure" color={colors.onPrimary} maxFontSizeMultiplier={1.3}>
           {initial}
         </AppText>
-      </View>
+      </PrimaryTile>
       <View style={styles.names}>
         <AppText variant="figure">{user.displayName}</AppText>
-        <AppText selectable tone="secondaryText">
+        <AppText selectable variant="caption" tone="secondaryText">
           {user.email}
         </AppText>
       </View>
@@ -27,15 +27,7 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  avatar: {
-    width: 56,
-    height: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.primary,
-  },
   names: { flex: 1 },
-}));
+});

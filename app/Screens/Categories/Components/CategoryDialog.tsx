@@ -1,5 +1,5 @@
-import { ColorField } from '@Components/ColorField';
 import { Dialog } from '@Components/Dialog';
+import { FormColorField } from '@Components/FormColorField';
 import { FormTextField } from '@Components/FormTextField';
 import { MAX_NAME_LENGTH } from '@Constants/fields';
 import { useRunEdit } from '@Hooks/useRunEdit';
@@ -13,7 +13,7 @@ import {
 import type { Category } from '@Types/records';
 import { suggestAccent } from '@Utils/suggestAccent';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 const NAME_RULES = { isRequired: true, maxLength: MAX_NAME_LENGTH };
@@ -72,11 +72,7 @@ export function CategoryDialog(props: CategoryDialogProps): ReactElement {
         label={t('projectSettings.categories.name')}
         rules={NAME_RULES}
       />
-      <Controller
-        control={control}
-        name="color"
-        render={({ field }) => <ColorField value={field.value} onChange={field.onChange} />}
-      />
+      <FormColorField control={control} name="color" />
     </Dialog>
   );
 }

@@ -1,4 +1,5 @@
 import { Card } from '@Components/Card';
+import { CATEGORY_ICONS } from '@Components/categoryIcons';
 import { IconTile } from '@Components/IconTile';
 import { ListRow } from '@Components/ListRow';
 import { useTheme } from '@Hooks/useTheme';
@@ -7,8 +8,6 @@ import type { Category } from '@Types/records';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
-import { CATEGORY_ICONS } from '../categoryIcons';
 
 interface CategoryRowProps extends PropsWithChildren {
   type: CategoryType;

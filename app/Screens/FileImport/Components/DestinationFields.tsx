@@ -1,7 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { DateField } from '@Components/DateField';
 import { Field } from '@Components/Field';
-import { ProjectColorField } from '@Components/ProjectColorField';
+import { FormColorField } from '@Components/FormColorField';
 import { ProjectNameField } from '@Components/ProjectNameField';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import { WorkWeekField } from '@Components/WorkWeekField';
@@ -66,7 +66,7 @@ export function DestinationFields(props: DestinationFieldsProps): ReactElement {
             value={options.workWeek ?? schedule.calendar.workWeek}
             onChange={(workWeek) => onChange({ workWeek })}
           />
-          <ProjectColorField control={control} name="color" />
+          <FormColorField control={control} name="color" />
         </>
       )}
     </>

@@ -3,6 +3,7 @@ import { RowGroup } from '@Components/RowGroup';
 import { SIZE } from '@Constants/theme';
 import { useTheme } from '@Hooks/useTheme';
 import { FREE_PROJECT_LIMIT, FREE_ROW_LIMIT, type PlanReason } from '@Stores/access';
+import type { TFunction } from 'i18next';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -46,24 +47,30 @@ function TextCell({ tone, children }: PropsWithChildren<CellProps>): ReactElemen
   );
 }
 
+function describeAllowance(t: TFunction, allowance: Allowance): string {
+  if (allowance === Infinity) return t('plan.comparison.unlimited');
+  if (typeof allowance === 'number') return String(allowance);
+  return t(allowance ? 'plan.comparison.included' : 'plan.comparison.excluded');
+}
+
+/** A screen reader has no columns, so each row names the plans itself. */
+function describeRow(t: TFunction, { feature, free, paid }: (typeof ROWS)[number]): string {
+  return [
+    t(`plan.features.${feature}`),
+    `${t('account.plan.free')}: ${describeAllowance(t, free)}`,
+    `${t('account.plan.paid')}: ${describeAllowance(t, paid)}`,
+  ].join(', ');
+}
+
 function AllowanceCell({ allowance, tone }: AllowanceCellProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (typeof allowance === 'number') {
-    return (
-      <TextCell tone={tone}>
-        {allowance === Infinity ? t('plan.comparison.unlimited') : allowance}
-      </TextCell>
-    );
+    return <TextCell tone={tone}>{describeAllowance(t, allowance)}</TextCell>;
   }
   const Icon = allowance ? Check : Minus;
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t(allowance ? 'plan.comparison.included' : 'plan.comparison.excluded')}
-      style={styles.iconCell}
-    >
+    <View role="img" aria-label={describeAllowance(t, allowance)} style={styles.iconCell}>
       <Icon size={SIZE.icon} color={colors[tone]} />
     </View>
   );
@@ -81,8 +88,8 @@ export function ComparisonTable({ reason }: { reason?: PlanReason }): ReactEleme
         <TextCell tone="secondaryText">{t('account.plan.free')}</TextCell>
         <TextCell tone="primaryText">{t('account.plan.paid')}</TextCell>
       </View>
-      {ROWS.map(({ feature, free, paid }) => (
-        <View key={feature} style={styles.row}>
+      {ROWS.map(({ feature, free, paid }, index) => (
+        <View key={feature} accessible aria-label={describeRow(t, ROWS[index])} style={styles.row}>
           <AppText
             weight={feature === reason ? 'semibold' : 'medium'}
             tone={feature === reason ? 'primaryText' : 'text'}

@@ -3,8 +3,9 @@ import { ProgressBar } from '@Components/ProgressBar';
 import { LoadError, LoadingIndicator } from '@Components/QueryView';
 import { SPACING } from '@Constants/theme';
 import { useTheme } from '@Hooks/useTheme';
+import { useToday } from '@Hooks/useToday';
 import { FREE_PROJECT_LIMIT, FREE_ROW_LIMIT, listOwnedProjects } from '@Stores/access';
-import { useProjectDataList } from '@Stores/hooks/useProjectDataList';
+import { useSites } from '@Stores/hooks/useSites';
 import { useWorkspaceState } from '@Stores/hooks/useWorkspaceState';
 import type { Project } from '@Types/records';
 import type { ReactElement } from 'react';
@@ -53,18 +54,20 @@ function Meter({ label, usedCount, limit }: MeterProps): ReactElement {
   );
 }
 
-/** The rows of the largest of `projects`, which is not empty. */
-function RowMeter({ projects, limit }: RowMeterProps): ReactElement {
+/** The rows of the largest of `projects`. */
+function RowMeter({ projects, limit }: RowMeterProps): ReactElement | null {
   const { t } = useTranslation();
-  const query = useProjectDataList(projects);
+  const query = useSites(useToday(), true);
   if (query.status === 'error') return <LoadError onRetry={query.retry} />;
   if (query.status === 'loading') return <LoadingIndicator />;
 
-  const [{ project, tasks }] = [...query.data].sort(
-    (left, right) => right.tasks.length - left.tasks.length,
-  );
+  const [largestSite] = query.data
+    .filter((site) => projects.some(({ id }) => id === site.project.id))
+    .sort((left, right) => right.summary.taskCount - left.summary.taskCount);
+  if (!largestSite) return null;
+  const { project, summary } = largestSite;
   const label = t('plan.usage.rows', { name: project.name });
-  return <Meter label={label} usedCount={tasks.length} limit={limit} />;
+  return <Meter label={label} usedCount={summary.taskCount} limit={limit} />;
 }
 
 export function UsageMeters({ isPaid }: { isPaid: boolean }): ReactElement {

@@ -1,3 +1,4 @@
+import { CATEGORY_ICONS } from '@Components/categoryIcons';
 import { ListRow } from '@Components/ListRow';
 import { RowGroup } from '@Components/RowGroup';
 import { useNavigation } from '@react-navigation/native';
@@ -7,8 +8,6 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { CATEGORY_ICONS } from '../../Categories/categoryIcons';
 
 const CATEGORY_TYPES: readonly CategoryType[] = ['workType', 'group'];
 const MAX_PREVIEW_NAME_COUNT = 3;
@@ -38,6 +37,7 @@ export function ProjectLinks({ data, canEdit }: ProjectLinksProps): ReactElement
           icon={Pencil}
           title={t('sites.edit.title')}
           subtitle={name}
+          maxSubtitleLineCount={2}
           onPress={() => navigation.navigate('EditProject', { projectId })}
         />
       )}
@@ -56,6 +56,7 @@ export function ProjectLinks({ data, canEdit }: ProjectLinksProps): ReactElement
           icon={CATEGORY_ICONS[type]}
           title={t(`projectSettings.${type}.title`)}
           subtitle={describeCategories(type)}
+          maxSubtitleLineCount={2}
           onPress={() => navigation.navigate('Categories', { projectId, type })}
         />
       ))}

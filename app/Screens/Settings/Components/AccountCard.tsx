@@ -1,8 +1,9 @@
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
+import { PrimaryTile } from '@Components/PrimaryTile';
 import { Touchable } from '@Components/Touchable';
-import { RADIUS, SIZE, SPACING } from '@Constants/theme';
-import { createStyles, useTheme } from '@Hooks/useTheme';
+import { SIZE, SPACING } from '@Constants/theme';
+import { useTheme } from '@Hooks/useTheme';
 import { useNavigation } from '@react-navigation/native';
 import { useUser } from '@Stores/hooks/useWorkspaceState';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -10,7 +11,7 @@ import HardHat from 'lucide-react-native/icons/hard-hat';
 import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 /** Opens the account of a signed-in user, and the sign-in form for a guest. */
 export function AccountCard(): ReactElement {
@@ -18,20 +19,19 @@ export function AccountCard(): ReactElement {
   const navigation = useNavigation();
   const user = useUser();
   const { colors } = useTheme();
-  const styles = useStyles();
   const Icon = user ? HardHat : LogIn;
   const label = t(user ? 'settings.account' : 'settings.signIn');
   const description = user?.email ?? t('settings.signInHint');
   return (
     <Touchable
-      aria-label={label}
+      aria-label={user ? `${label}: ${user.displayName}` : label}
       accessibilityHint={description}
       onPress={() => navigation.navigate(user ? 'Account' : 'SignIn')}
     >
       <Card tintColor={colors.primaryText} style={styles.card}>
-        <View style={styles.tile}>
+        <PrimaryTile>
           <Icon size={24} color={colors.onPrimary} />
-        </View>
+        </PrimaryTile>
         <View style={styles.text}>
           <AppText variant="heading" numberOfLines={2}>
             {user?.displayName || label}
@@ -46,15 +46,7 @@ export function AccountCard(): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  tile: {
-    width: 48,
-    height: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.primary,
-  },
   text: { flex: 1 },
-}));
+});

@@ -45,9 +45,11 @@ export function useTodoForm(initialValues: TodoValues, item?: TodoItem): TodoFor
   }
 
   const saveItem = handleSubmit(async (values) => {
-    await commitAndClose((workspace) =>
+    const isSaved = await commitAndClose((workspace) =>
       item ? updateTodoItem(workspace, item, values) : createTodoItem(workspace, values),
     );
+    // The screen below may not list the new item.
+    if (isSaved && !item) showToast({ message: t(`todos.${values.type}.added`) });
   });
 
   async function deleteItem(storedItem: TodoItem): Promise<void> {

@@ -2,15 +2,14 @@ import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { IconButton } from '@Components/IconButton';
 import { Touchable } from '@Components/Touchable';
-import { MAX_DATE, MIN_DATE } from '@Constants/limits';
 import { SIZE } from '@Constants/theme';
-import { useServices } from '@Contexts/RuntimeContext';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
+import { useDatePicker } from '@Hooks/useDatePicker';
 import { useToday } from '@Hooks/useToday';
 import type { DateRange, IsoDate } from '@Types/dates';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -24,19 +23,22 @@ interface PeriodBarProps {
 export function PeriodBar({ period, onShift, onDatePick }: PeriodBarProps): ReactElement {
   const { start, end } = period;
   const { t } = useTranslation();
-  const { DatePicker } = useServices();
   const { formatRange } = useDateFormatter();
   const today = useToday();
   const year = start.slice(0, 4);
   // `formatRange` names the years itself when the period spans two.
   const hasYearLine = !today.startsWith(year) && end.startsWith(year);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { datePicker, openDatePicker } = useDatePicker({
+    title: t('workload.goToDate'),
+    value: start,
+    onPick: onDatePick,
+  });
   return (
     <Card style={styles.bar}>
       <IconButton icon={ChevronLeft} label={t('workload.earlier')} onPress={() => onShift(-1)} />
       <Touchable
         accessibilityHint={t('workload.goToDate')}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={openDatePicker}
         style={styles.period}
       >
         <AppText variant="caption" weight="semibold" style={styles.label}>
@@ -49,19 +51,7 @@ export function PeriodBar({ period, onShift, onDatePick }: PeriodBarProps): Reac
         )}
       </Touchable>
       <IconButton icon={ChevronRight} label={t('workload.later')} onPress={() => onShift(1)} />
-      {isPickerOpen && (
-        <DatePicker
-          title={t('workload.goToDate')}
-          value={start}
-          minimumDate={MIN_DATE}
-          maximumDate={MAX_DATE}
-          onCancel={() => setIsPickerOpen(false)}
-          onPick={(date) => {
-            setIsPickerOpen(false);
-            onDatePick(date);
-          }}
-        />
-      )}
+      {datePicker}
     </Card>
   );
 }

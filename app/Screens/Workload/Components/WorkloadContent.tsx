@@ -4,7 +4,7 @@ import { Chip } from '@Components/Chip';
 import { EmptyState } from '@Components/EmptyState';
 import { SPACING } from '@Constants/theme';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
-import { useDateFormatter } from '@Hooks/useDateFormatter';
+import { useFormatDay } from '@Hooks/useFormatDay';
 import { useNavigation } from '@react-navigation/native';
 import type { IsoDate } from '@Types/dates';
 import type { ProjectData } from '@Types/projectData';
@@ -36,7 +36,7 @@ export function WorkloadContent({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const project = useRouteProject();
-  const { formatDate } = useDateFormatter();
+  const formatDay = useFormatDay();
   const workload = useWorkload(dataList, date);
   const { period, rows, nextOverloadDate, nearestBookedDate } = workload;
   const [isOverloadsOnly, setIsOverloadsOnly] = useState(false);
@@ -95,7 +95,7 @@ export function WorkloadContent({
           <Banner
             icon={CalendarSearch}
             tone="primaryText"
-            message={t('workload.noWork', { date: formatDate(nearestBookedDate, 'dayMonthYear') })}
+            message={t('workload.noWork', { date: formatDay(nearestBookedDate) })}
             onPress={() => onDateChange(nearestBookedDate)}
           />
         )}
@@ -103,9 +103,7 @@ export function WorkloadContent({
           <Banner
             icon={TriangleAlert}
             tone="warning"
-            message={t('workload.nextOverload', {
-              date: formatDate(nextOverloadDate, 'weekdayDayMonthYear'),
-            })}
+            message={t('workload.nextOverload', { date: formatDay(nextOverloadDate) })}
             onPress={() => showOverloads(nextOverloadDate)}
           />
         )}

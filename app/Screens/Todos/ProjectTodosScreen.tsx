@@ -9,9 +9,9 @@ import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { filterTodoItems } from '../Todos/buildTodoRows';
-import { NewMemoButton } from '../Todos/Components/NewMemoButton';
-import { TodoList } from '../Todos/Components/TodoList';
+import { filterTodoItems } from './buildTodoRows';
+import { NewMemoButton } from './Components/NewMemoButton';
+import { TodoList } from './Components/TodoList';
 
 export function ProjectTodosScreen(): ReactElement {
   const { t } = useTranslation();

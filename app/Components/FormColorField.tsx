@@ -1,20 +1,19 @@
 import { ACCENTS, SIZE } from '@Constants/theme';
 import { useTheme } from '@Hooks/useTheme';
-import type { HexColor } from '@Types/records';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
+import { type FieldValues, useController, type UseControllerProps } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Field } from './Field';
 import { Touchable } from './Touchable';
 
-interface ColorFieldProps {
-  value: HexColor;
-  onChange: (color: HexColor) => void;
-}
-
-export function ColorField({ value, onChange }: ColorFieldProps): ReactElement {
+/** A choice of one of the accents, bound to react-hook-form. */
+export function FormColorField<Values extends FieldValues>(
+  props: UseControllerProps<Values>,
+): ReactElement {
+  const { value, onChange } = useController(props).field;
   const { t } = useTranslation();
   const { colors, getAccent } = useTheme();
   return (

@@ -15,7 +15,6 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@gorhom',
   '@sentry/react-native',
-  '@shopify/flash-list',
   'lucide-react-native',
   'uuid',
 ];
@@ -23,8 +22,19 @@ const UNTRANSPILED_PACKAGES = [
 const sharedConfig = {
   moduleNameMapper,
   roots: ['<rootDir>/app', '<rootDir>/desktop', '<rootDir>/dev', '<rootDir>/test'],
-  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  // A global is slow to look up in Jest's sandbox, and React reads these in its inner loops.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Number', 'Object', 'String'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    '/node_modules/react-native-(svg|screens|safe-area-context)/lib/commonjs/.*\\.js$',
+  ],
 };
+
+/** Transforms as Metro does for Hermes. Without `engine`, Babel compiles everything to ES5. */
+function createTransform(platform) {
+  const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform };
+  return { '\\.[jt]sx?$': ['babel-jest', { caller }], '\\.mjs$': ['babel-jest', { caller }] };
+}
 
 function createPhoneProject(platform) {
   return {
@@ -33,8 +43,11 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: { '\\.mjs$': 'babel-jest' },
-    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    transform: createTransform(platform),
+    setupFiles: [
+      '<rootDir>/test/phone/reduceOverhead.ts',
+      'react-native-gesture-handler/jestSetup.js',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/phone/setUp.ts'],
   };
 }
@@ -43,10 +56,16 @@ function createPhoneProject(platform) {
 module.exports = {
   // The default leaves one core unused, which is half of a small CI machine.
   maxWorkers: process.env.CI ? '100%' : '50%',
-  workerIdleMemoryLimit: '1500MB',
+  // Not set locally, because it makes `--runInBand` start a worker.
+  workerIdleMemoryLimit: process.env.CI ? '1500MB' : undefined,
   testTimeout: 120_000,
   projects: [
-    { ...sharedConfig, displayName: 'node', testMatch: ['**/*.test.ts'] },
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts'],
+      transform: createTransform(),
+    },
     createPhoneProject('ios'),
     createPhoneProject('android'),
   ],

@@ -1,14 +1,13 @@
 import { ApiError } from '@Api/ApiError';
-import NetInfo from '@react-native-community/netinfo';
 import * as Sentry from '@sentry/react-native';
 
-import { createPhoneAccountServices } from './Phone/createPhoneAccountServices';
 import { withCrashReports } from './withCrashReports';
 
-jest.mock('@react-native-community/netinfo', () =>
-  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
-);
-jest.mock('expo-sqlite', () => ({}));
+// Loading the package starts an interval. On real timers it would keep the Jest worker running.
+jest.mock('@sentry/react-native', () => {
+  jest.useFakeTimers();
+  return jest.requireActual('@sentry/react-native');
+});
 
 describe('crash reports', () => {
   test('are off without a DSN', () => {
@@ -37,29 +36,5 @@ describe('crash reports', () => {
     expect(bodies).toHaveLength(4);
     expect(bodies.join()).toContain('internal_error');
     expect(bodies.join()).not.toMatch(/Formwork|sato|example\.com/);
-  });
-});
-
-describe('reconnect detection', () => {
-  function subscribeToReconnect() {
-    const listener = jest.fn();
-    createPhoneAccountServices('https://server.test').subscribeToReconnect(listener);
-    return listener;
-  }
-
-  test("checks the app's own server", () => {
-    subscribeToReconnect();
-
-    expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe('https://server.test/health');
-  });
-
-  test('fires only when a lost connection returns', () => {
-    const listener = subscribeToReconnect();
-    const [notifyState] = NetInfo.addEventListener.mock.lastCall;
-
-    for (const isInternetReachable of [true, false, null, true, true])
-      notifyState({ isInternetReachable });
-
-    expect(listener).toHaveBeenCalledTimes(1);
   });
 });

@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
@@ -16,5 +17,7 @@ module.exports = function createMetroConfig(projectRoot) {
   config.watchFolders = [__dirname];
   config.resolver.assetExts.push('wasm');
   config.resolver.blockList.push(...IGNORED_DIRECTORIES.map(createDirectoryPattern));
+  // The default leaves one core unused, which is half of a small CI machine.
+  if (process.env.CI) config.maxWorkers = availableParallelism();
   return config;
 };

@@ -46,7 +46,7 @@ export function NewProjectScreen({ navigation }: ScreenProps<'NewProject'>): Rea
       }
     >
       <FormScrollView>
-        <ProjectNameField control={control} name="name" />
+        <ProjectNameField autoFocus control={control} name="name" />
         <StartDateField control={control} name="startDate" />
         <Controller
           control={control}

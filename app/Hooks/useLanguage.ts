@@ -1,6 +1,7 @@
+import { LanguageContext } from '@Contexts/LanguageContext';
 import type { Language } from '@Types/language';
-import { useTranslation } from 'react-i18next';
+import { useContext } from 'react';
 
 export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
+  return useContext(LanguageContext);
 }

@@ -7,8 +7,6 @@ import type { IsoDate, IsoDateTime, IsoWeekday } from '@Types/dates';
 import type { Language } from '@Types/language';
 import moment from 'moment';
 
-import { parseIsoDate } from './dates';
-
 // Importing a locale also makes it moment's default.
 moment.locale('en');
 
@@ -94,8 +92,11 @@ export function createDateFormatter(language: Language): DateFormatter {
 
   function formatDate(date: IsoDate, style: DateStyle = 'dayMonth'): string {
     const key = `${style} ${date}`;
-    const text = textsByKey.get(key) ?? parseIsoDate(date).locale(locale).format(patterns[style]);
-    textsByKey.set(key, text);
+    let text = textsByKey.get(key);
+    if (text === undefined) {
+      text = moment.utc(Date.parse(date)).locale(locale).format(patterns[style]);
+      textsByKey.set(key, text);
+    }
     return text;
   }
 
@@ -106,9 +107,10 @@ export function createDateFormatter(language: Language): DateFormatter {
   }
 
   function formatWeekday(weekday: IsoWeekday, width = 'short'): string {
-    const day = moment.utc().isoWeekday(weekday).locale(locale);
-    if (width === 'narrow') return day.format('dd').charAt(0).toUpperCase();
-    return day.format(width === 'long' ? 'dddd' : 'ddd');
+    const names = moment.localeData(locale);
+    const index = weekday % 7;
+    if (width === 'narrow') return names.weekdaysMin()[index].charAt(0).toUpperCase();
+    return (width === 'long' ? names.weekdays() : names.weekdaysShort())[index];
   }
 
   return {

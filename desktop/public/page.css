@@ -33,6 +33,11 @@ body {
   box-shadow: inset 0 0 0 4px var(--background);
 }
 
+/* The parts of the Gantt that a scroll moves. As compositor layers, they move without a repaint. */
+[data-testid^='gantt-scroll'] {
+  will-change: transform;
+}
+
 /* The date dialog shows its own month. */
 ::-webkit-calendar-picker-indicator {
   display: none;

@@ -25,6 +25,8 @@ export function subscribeToMouse(view: View, listener: MouseListener): () => voi
 
   function handleWheel(event: WheelEvent): void {
     event.preventDefault();
+    // Otherwise each gesture handler inside the view tracks the wheel too.
+    event.stopPropagation();
     const unit = [1, WHEEL_LINE_HEIGHT, window.innerHeight][event.deltaMode];
     listener.onWheel({
       ...getPoint(event),

@@ -5,6 +5,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { TouchState } from './gestures/touchState';
 import type { ChartModel } from './hooks/useChartModel';
 import type { ScheduleCommands } from './hooks/useScheduleCommands';
+import type { ChartRange } from './model/chartRange';
 import type { DragState } from './model/dragState';
 import type { SelectionState } from './model/selection';
 import type { ChartBounds, Viewport } from './model/viewport';
@@ -23,6 +24,7 @@ export interface Chart {
   model: ChartModel;
   bounds: ChartBounds;
   viewport: Viewport;
+  rangeStore: StoreApi<ChartRange>;
   touch: TouchState;
   dragStore: StoreApi<DragState>;
   commands: ScheduleCommands;

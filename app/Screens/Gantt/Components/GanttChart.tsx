@@ -1,21 +1,22 @@
 import { useServices } from '@Contexts/RuntimeContext';
 import type { UpdateGanttView } from '@Stores/hooks/useGanttView';
-import { type ReactElement, useMemo, useRef } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { createChartGesture } from '../gestures/createChartGesture';
 import { useDragHandlers } from '../hooks/useDragHandlers';
 import type { Gantt } from '../hooks/useGantt';
-import { useMountedRange } from '../hooks/useMountedRange';
 import { ChartLayers } from './ChartLayers';
 import { DragOverlay } from './DragOverlay';
 import { MouseLayer } from './Mouse/MouseLayer';
+import { RangeTracker } from './RangeTracker';
 import { NameField } from './Rows/NameField';
 import { ScrollIndicator } from './ScrollIndicator';
 import { CellEditor } from './Table/CellEditor';
 import { TableHeader } from './Table/TableHeader';
 import { TableResizer } from './Table/TableResizer';
+import { DateTargetLayer } from './Timeline/DateTargetLayer';
 import { HeaderCorner } from './Timeline/HeaderCorner';
 
 interface GanttChartProps {
@@ -30,7 +31,8 @@ export function GanttChart({ gantt, updateView }: GanttChartProps): ReactElement
   const { deskInput } = useServices();
   const chartRef = useRef<View>(null);
   const hasTable = columns.length > 0;
-  const range = useMountedRange(viewport, bounds);
+  // The first render has only what is in view. The overscan and the unseen controls follow.
+  const isComplete = useDeferredValue(true, false);
   const handlers = useDragHandlers(model, commands, dragStore, touch.dayOffsetLimits);
   const context = useMemo(
     () => ({ viewport, bounds, touch, handlers }),
@@ -48,13 +50,23 @@ export function GanttChart({ gantt, updateView }: GanttChartProps): ReactElement
           ) : (
             <HeaderCorner onTogglePane={() => updateView({ isPaneNarrow: !isPaneNarrow })} />
           )}
-          {range && <ChartLayers range={range} />}
+          <ChartLayers />
+          {isComplete && model.access.canEdit && <DateTargetLayer />}
           <DragOverlay context={context} />
         </View>
       </GestureDetector>
       <NameField naming={gantt.naming} revealPosition={revealPosition} />
-      {deskInput ? <MouseLayer chartRef={chartRef} updateView={updateView} /> : <ScrollIndicator />}
-      {hasTable && <TableResizer onResize={(tableWidth) => updateView({ tableWidth })} />}
+      {isComplete && (
+        <>
+          <RangeTracker />
+          {deskInput ? (
+            <MouseLayer chartRef={chartRef} updateView={updateView} />
+          ) : (
+            <ScrollIndicator />
+          )}
+          {hasTable && <TableResizer onResize={(tableWidth) => updateView({ tableWidth })} />}
+        </>
+      )}
     </View>
   );
 }

@@ -3,13 +3,9 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useChart } from '../ChartContext';
+import { useMountedColumns, useTimeScale } from '../hooks/useChartRange';
 import { TILE_WIDTH } from '../model/metrics';
 import type { TimeScale } from '../model/timeScale';
-
-interface TimeLayerProps extends PropsWithChildren {
-  scale: TimeScale;
-  lastColumn: number;
-}
 
 // A layer draws nothing. It is as large as what it holds, since Android hides a view outside its
 // parent from screen readers.
@@ -20,27 +16,40 @@ export function RowLayer({ children }: PropsWithChildren): ReactElement {
   const { scrollY } = viewport;
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollY.get() }] }));
   return (
-    <Animated.View style={[styles.rowLayer, { height: bounds.contentHeight }, scrollStyle]}>
+    <Animated.View
+      testID="gantt-scroll-layer"
+      style={[styles.rowLayer, { height: bounds.contentHeight }, scrollStyle]}
+    >
       {children}
     </Animated.View>
   );
 }
 
 /** Scrolls its children with the days, and stretches them during a pinch. */
-export function TimeLayer(props: TimeLayerProps): ReactElement {
+export function TimeLayer({ children }: PropsWithChildren): ReactElement {
+  const scale = useTimeScale();
   // A remount applies a new scale and its transform in one frame; an update would take two.
-  return <ScaledTimeLayer key={`${props.scale.dayWidth} ${props.scale.originX}`} {...props} />;
+  return (
+    <ScaledTimeLayer key={`${scale.dayWidth} ${scale.originX}`} scale={scale}>
+      {children}
+    </ScaledTimeLayer>
+  );
 }
 
-function ScaledTimeLayer({ scale, lastColumn, children }: TimeLayerProps): ReactElement {
+function ScaledTimeLayer({
+  scale,
+  children,
+}: PropsWithChildren<{ scale: TimeScale }>): ReactElement {
   const { scrollX, dayWidth } = useChart().viewport;
   const scrollStyle = useAnimatedStyle(() => {
     const scaleX = dayWidth.get() / scale.dayWidth;
     return { transform: [{ translateX: scale.originX * scaleX - scrollX.get() }, { scaleX }] };
   });
-  const width = (lastColumn + 1) * TILE_WIDTH - scale.originX;
+  const width = (Math.max(...useMountedColumns()) + 1) * TILE_WIDTH - scale.originX;
   return (
-    <Animated.View style={[styles.timeLayer, { width }, scrollStyle]}>{children}</Animated.View>
+    <Animated.View testID="gantt-scroll-layer" style={[styles.timeLayer, { width }, scrollStyle]}>
+      {children}
+    </Animated.View>
   );
 }
 

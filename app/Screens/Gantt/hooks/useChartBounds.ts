@@ -1,4 +1,3 @@
-import { useToday } from '@Hooks/useToday';
 import { toDayNumber } from '@Scheduling/index';
 import type { GanttView } from '@Stores/ganttView';
 import { useMemo, useState } from 'react';
@@ -43,13 +42,12 @@ function getPaneWidth(chartWidth: number, options: BoundsOptions): number {
 
 /** Returns the chart's bounds and its `onLayout`. Until that fires, the window gives the size. */
 export function useChartBounds(
-  { layout, projectExtent }: ChartModel,
+  { layout, projectExtent, today }: ChartModel,
   options: BoundsOptions,
 ): [ChartBounds, (event: LayoutChangeEvent) => void] {
   const { rowHeight, keyboardHeight } = options;
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const today = toDayNumber(useToday());
   const [frame, setFrame] = useState<LayoutRectangle | null>(null);
 
   // A screen that another one covers can be measured as empty.
@@ -57,14 +55,33 @@ export function useChartBounds(
   const height = frame?.height || windowSize.height - insets.top - TOOLBAR_HEIGHT;
   const paneWidth = insets.left + getPaneWidth(width, options);
   const timelineWidth = width - paneWidth;
+  const safeTimelineWidth = timelineWidth - insets.right;
   const bodyHeight = height - HEADER_HEIGHT - Math.max(insets.bottom, keyboardHeight);
   const contentHeight = layout.rows.length * rowHeight + FOOTER_HEIGHT;
-  const startDay = Math.min(projectExtent.startDay, today) - MARGIN_DAYS;
-  const endDay = Math.max(projectExtent.endDay, today) + MARGIN_DAYS;
+  const startDay = Math.min(projectExtent.startDay, toDayNumber(today)) - MARGIN_DAYS;
+  const endDay = Math.max(projectExtent.endDay, toDayNumber(today)) + MARGIN_DAYS;
 
   const bounds = useMemo(
-    () => ({ paneWidth, timelineWidth, bodyHeight, contentHeight, rowHeight, startDay, endDay }),
-    [paneWidth, timelineWidth, bodyHeight, contentHeight, rowHeight, startDay, endDay],
+    () => ({
+      paneWidth,
+      timelineWidth,
+      safeTimelineWidth,
+      bodyHeight,
+      contentHeight,
+      rowHeight,
+      startDay,
+      endDay,
+    }),
+    [
+      paneWidth,
+      timelineWidth,
+      safeTimelineWidth,
+      bodyHeight,
+      contentHeight,
+      rowHeight,
+      startDay,
+      endDay,
+    ],
   );
   return [bounds, (event) => setFrame(event.nativeEvent.layout)];
 }

@@ -1,4 +1,5 @@
 import { usePlanGate } from '@Hooks/usePlanGate';
+import { useToday } from '@Hooks/useToday';
 import {
   type Baseline,
   type DayExtent,
@@ -11,6 +12,7 @@ import {
 import type { ProjectAccess } from '@Stores/access';
 import { findRowAbove } from '@Stores/ganttEdits';
 import type { GanttView } from '@Stores/ganttView';
+import type { IsoDate } from '@Types/dates';
 import type { ProjectData } from '@Types/projectData';
 import type { Category, HexColor } from '@Types/records';
 import { groupBy, indexById, sortByOrder } from '@Utils/collections';
@@ -25,6 +27,7 @@ import type { NamingTarget } from './useRowNaming';
 export interface ChartModel {
   data: ProjectData;
   schedule: Schedule;
+  today: IsoDate;
   access: ProjectAccess;
   layout: RowLayout;
   /** The days of all tasks; without tasks, the project's start date. */
@@ -58,6 +61,7 @@ export function useChartModel(
   namingTarget: NamingTarget | null,
 ): ChartModel {
   const { t } = useTranslation();
+  const today = useToday();
   const showsCriticalPath = usePlanGate().isPaid && view.showsCriticalPath;
   const {
     colorBy,
@@ -82,22 +86,26 @@ export function useChartModel(
 
     const categories = colorBy === 'group' ? data.groups : data.workTypes;
     const categoriesById = indexById(categories);
+    const categoryField = `${colorBy}Id` as const;
     const findCategory = (taskId: string): Category | undefined =>
-      categoriesById.get(tasksById.get(taskId)?.[`${colorBy}Id`] ?? '');
-    const usedCategories = new Set(
-      schedule.rows.filter((row) => !row.isSummary).map((row) => findCategory(row.taskId)),
-    );
+      categoriesById.get(tasksById.get(taskId)?.[categoryField] ?? '');
+    const usedCategoryIds = new Set<string | null>();
+    for (const task of data.tasks) {
+      if (usedCategoryIds.has(task[categoryField])) continue;
+      if (!schedule.rowsByTaskId.get(task.id)?.isSummary) usedCategoryIds.add(task[categoryField]);
+    }
 
     return {
       data,
       schedule,
+      today,
       access,
       layout,
       projectExtent: toDayExtent(schedule.span ?? { start: startDate, end: startDate }),
       queryDependencies: createDependencyQuery(data.dependencies, schedule, layout),
       collapsedTaskIds,
       filterGroup,
-      legendCategories: sortByOrder(categories).filter((category) => usedCategories.has(category)),
+      legendCategories: sortByOrder(categories).filter(({ id }) => usedCategoryIds.has(id)),
       showsCriticalPath,
       showsProgressLine,
       baseline: showsBaseline ? getBaseline(data) : null,
@@ -118,5 +126,6 @@ export function useChartModel(
     showsCriticalPath,
     showsProgressLine,
     t,
+    today,
   ]);
 }

@@ -83,7 +83,7 @@ export function useGantt({ data, view, updateView, onOpenTask }: GanttOptions): 
     keyboardHeight: namingTarget || isTableFocused ? keyboardHeight : 0,
   };
   const [bounds, handleChartLayout] = useChartBounds(model, boundsOptions);
-  const viewport = useViewport(model, bounds, view.dayWidth ?? ZOOM_DAY_WIDTHS.day);
+  const { viewport, rangeStore } = useViewport(model, bounds, view.dayWidth ?? ZOOM_DAY_WIDTHS.day);
   const viewportCommands = useViewportCommands(viewport, bounds, model, updateView);
   const selectedRow = useSelectedRow(selection, model, viewportCommands, updateView);
   const naming = useRowNaming(namingStore, model, selectTask);
@@ -141,6 +141,7 @@ export function useGantt({ data, view, updateView, onOpenTask }: GanttOptions): 
       model,
       bounds,
       viewport,
+      rangeStore,
       touch,
       dragStore,
       commands,
@@ -156,6 +157,7 @@ export function useGantt({ data, view, updateView, onOpenTask }: GanttOptions): 
       model,
       bounds,
       viewport,
+      rangeStore,
       touch,
       dragStore,
       commands,

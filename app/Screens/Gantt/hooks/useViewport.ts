@@ -1,11 +1,11 @@
-import { useToday } from '@Hooks/useToday';
 import { toDayNumber } from '@Scheduling/index';
-import type { IsoDate } from '@Types/dates';
 import type { Point } from '@Utils/dependencyPath';
 import { useEffect, useMemo, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { type ChartRange, getChartRange } from '../model/chartRange';
 import { BAR_MARGIN, TODAY_MARGIN } from '../model/metrics';
 import {
   type ChartBounds,
@@ -21,8 +21,7 @@ const FIRST_SCREEN_ROW_COUNT = 5;
 
 /** Opens on today and its first row, or on the project's start when today is outside it. */
 function getInitialScroll(
-  { layout, projectExtent }: ChartModel,
-  today: IsoDate,
+  { layout, projectExtent, today }: ChartModel,
   dayWidth: number,
   rowHeight: number,
 ): Point {
@@ -36,20 +35,27 @@ function getInitialScroll(
   };
 }
 
-/** Creates the scroll and zoom state, and keeps it inside `bounds`. */
+/** Creates the scroll and zoom state with the range that it shows, and keeps it inside `bounds`. */
 export function useViewport(
   model: ChartModel,
   bounds: ChartBounds,
   initialDayWidth: number,
-): Viewport {
-  const today = useToday();
+): { viewport: Viewport; rangeStore: StoreApi<ChartRange> } {
   const [initialScroll] = useState(() =>
-    getInitialScroll(model, today, initialDayWidth, bounds.rowHeight),
+    getInitialScroll(model, initialDayWidth, bounds.rowHeight),
   );
   const scrollX = useSharedValue(initialScroll.x);
   const scrollY = useSharedValue(initialScroll.y);
   const dayWidth = useSharedValue(initialDayWidth);
   const layoutDayWidth = useSharedValue(initialDayWidth);
+  const [rangeStore] = useState(() =>
+    createStore(() =>
+      getChartRange(
+        { ...initialScroll, dayWidth: initialDayWidth, layoutDayWidth: initialDayWidth },
+        bounds,
+      ),
+    ),
+  );
 
   useEffect(() => {
     scheduleOnUI(() => {
@@ -62,8 +68,9 @@ export function useViewport(
     });
   }, [bounds, dayWidth, scrollX, scrollY]);
 
-  return useMemo(
+  const viewport = useMemo(
     () => ({ scrollX, scrollY, dayWidth, layoutDayWidth }),
     [scrollX, scrollY, dayWidth, layoutDayWidth],
   );
+  return { viewport, rangeStore };
 }

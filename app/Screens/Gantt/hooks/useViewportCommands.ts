@@ -1,9 +1,7 @@
-import { useToday } from '@Hooks/useToday';
 import { getRowExtent, type ScheduleRow, toDayNumber } from '@Scheduling/index';
 import type { UpdateGanttView } from '@Stores/hooks/useGanttView';
 import { useMemo } from 'react';
 import { withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { BAR_MARGIN, TODAY_MARGIN } from '../model/metrics';
@@ -35,11 +33,13 @@ const FIT_MARGIN = 20;
 export function useViewportCommands(
   viewport: Viewport,
   bounds: ChartBounds,
-  { layout, projectExtent: { startDay, endDay } }: ChartModel,
+  model: ChartModel,
   updateView: UpdateGanttView,
 ): ViewportCommands {
-  const today = toDayNumber(useToday());
-  const safeWidth = bounds.timelineWidth - useSafeAreaInsets().right;
+  const { layout } = model;
+  const { startDay, endDay } = model.projectExtent;
+  const today = toDayNumber(model.today);
+  const safeWidth = bounds.safeTimelineWidth;
 
   return useMemo(() => {
     const fitDayWidth = clampToLimits((safeWidth - FIT_MARGIN * 2) / (endDay - startDay), [

@@ -103,7 +103,7 @@ describe('the dependency query', () => {
     }));
     const queryLines = createDependencyQuery(dependencies, schedule, layout);
     return (first, last) =>
-      queryLines(first, last).map((line) => [line.firstPosition, line.lastPosition]);
+      queryLines(first, last).map((line) => [line.from.rowIndex, line.to.rowIndex]);
   }
 
   test('returns exactly the lines that cross its rows', () => {

@@ -1,5 +1,4 @@
 import { getProgressLineDay, getRowExtent, type ScheduleRow, toDayNumber } from '@Scheduling/index';
-import type { IsoDate } from '@Types/dates';
 
 import type { ChartModel } from '../hooks/useChartModel';
 import { TILE_ROW_COUNT, TILE_WIDTH } from './metrics';
@@ -10,9 +9,8 @@ export const PROGRESS_LINE_WIDTH = 2;
 
 /** Returns SVG path data relative to the tile, or null when the line does not cross it. */
 export function buildProgressLinePath(
-  { schedule, layout, collapsedTaskIds }: ChartModel,
+  { schedule, layout, collapsedTaskIds, today }: ChartModel,
   { band, column, dayWidth, rowHeight }: Tile,
-  today: IsoDate,
 ): string | null {
   const scale = { dayWidth, originX: column * TILE_WIDTH };
   const todayX = getDayX(scale, toDayNumber(today) + 0.5);

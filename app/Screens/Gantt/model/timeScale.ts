@@ -1,4 +1,5 @@
 import { type DayExtent, fromDayNumber, type WorkingCalendar } from '@Scheduling/index';
+import type { IsoWeekday } from '@Types/dates';
 
 import { TILE_WIDTH } from './metrics';
 
@@ -31,6 +32,11 @@ export function listColumnDays(column: number, dayWidth: number): number[] {
   const startDay = Math.ceil((column * TILE_WIDTH) / dayWidth);
   const endDay = Math.ceil(((column + 1) * TILE_WIDTH) / dayWidth);
   return Array.from({ length: endDay - startDay }, (_, offset) => startDay + offset);
+}
+
+/** Day 0 is a Monday. */
+export function getDayWeekday(day: number): IsoWeekday {
+  return day - Math.floor(day / 7) * 7 + 1;
 }
 
 export function isUnitStart(day: number, unit: TimeUnit): boolean {

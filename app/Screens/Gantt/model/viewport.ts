@@ -2,7 +2,7 @@
 import type { DayExtent } from '@Scheduling/index';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { HEADER_HEIGHT, TILE_ROW_COUNT, TILE_WIDTH } from './metrics';
+import { HEADER_HEIGHT } from './metrics';
 import { MAX_DAY_WIDTH, MIN_DAY_WIDTH } from './timeScale';
 
 /** The scroll and zoom state, which lives on the UI thread. */
@@ -20,20 +20,12 @@ export interface ChartBounds extends DayExtent {
   /** Includes the left safe area. */
   paneWidth: number;
   timelineWidth: number;
+  /** Without the right safe area. */
+  safeTimelineWidth: number;
   /** The height below the header that neither the keyboard nor the home bar covers. */
   bodyHeight: number;
   contentHeight: number;
   rowHeight: number;
-}
-
-/** The tiles that are mounted. The last column and band are included. */
-export interface MountedRange {
-  dayWidth: number;
-  firstColumn: number;
-  lastColumn: number;
-  /** A band is `TILE_ROW_COUNT` rows. */
-  firstBand: number;
-  lastBand: number;
 }
 
 /** A day width, with `day` at `x` in the timeline. */
@@ -45,8 +37,6 @@ interface Zoom {
 
 export type Limits = [min: number, max: number];
 
-/** The part of a tile that is mounted beyond each edge of the viewport. */
-const OVERSCAN = 0.75;
 /** A continuous zoom stretches the layers; past this ratio React lays them out again. */
 const MAX_STRETCH = 1.25;
 
@@ -87,20 +77,4 @@ export function stretchViewport(viewport: Viewport, bounds: ChartBounds, zoom: Z
   zoomViewport(viewport, bounds, { dayWidth, day: zoom.day, x: zoom.x });
   const stretch = dayWidth / viewport.layoutDayWidth.get();
   if (Math.max(stretch, 1 / stretch) > MAX_STRETCH) viewport.layoutDayWidth.set(dayWidth);
-}
-
-export function getMountedRange(viewport: Viewport, bounds: ChartBounds): MountedRange {
-  'worklet';
-  const dayWidth = viewport.layoutDayWidth.get();
-  const columnWidth = (TILE_WIDTH * viewport.dayWidth.get()) / dayWidth;
-  const bandHeight = TILE_ROW_COUNT * bounds.rowHeight;
-  const scrollX = viewport.scrollX.get();
-  const scrollY = viewport.scrollY.get();
-  return {
-    dayWidth,
-    firstColumn: Math.floor(scrollX / columnWidth - OVERSCAN),
-    lastColumn: Math.floor((scrollX + bounds.timelineWidth) / columnWidth + OVERSCAN),
-    firstBand: Math.max(Math.floor(scrollY / bandHeight - OVERSCAN), 0),
-    lastBand: Math.floor((scrollY + bounds.bodyHeight) / bandHeight + OVERSCAN),
-  };
 }

@@ -18,7 +18,7 @@ export interface TableColumn {
 }
 
 /** The name column also takes the width that the others leave. */
-const MIN_WIDTHS: Record<TableField, number> = {
+export const COLUMN_WIDTHS: Record<TableField, number> = {
   wbs: 52,
   name: 168,
   start: 112,
@@ -28,7 +28,7 @@ const MIN_WIDTHS: Record<TableField, number> = {
   predecessors: 108,
 };
 
-export const MIN_TABLE_WIDTH = MIN_WIDTHS.wbs + MIN_WIDTHS.name;
+export const MIN_TABLE_WIDTH = COLUMN_WIDTHS.wbs + COLUMN_WIDTHS.name;
 export const DEFAULT_TABLE_WIDTH = 780;
 export const CELL_PADDING = 8;
 
@@ -41,7 +41,7 @@ export function layOutColumns(left: number, right: number): TableColumn[] {
   const columns: TableColumn[] = [];
   let x = left;
   for (const field of ['wbs', ...VALUE_FIELDS] as const) {
-    const width = MIN_WIDTHS[field];
+    const width = COLUMN_WIDTHS[field];
     if (x + width > right) break;
     columns.push({ field, left: x, width });
     x += width;

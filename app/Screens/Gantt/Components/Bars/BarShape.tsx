@@ -10,6 +10,7 @@ import { ProgressTrack } from './ProgressTrack';
 
 interface BarShapeProps {
   row: ScheduleRow;
+  startDay: number;
   /** Decides what fits. The shape itself fills its parent, whose width can be animated. */
   width: number;
   hasHandles: boolean;
@@ -19,9 +20,9 @@ const HANDLE_WIDTH = 7;
 const BRACKET_SIZE = 7;
 
 /** A bar, bracket or diamond. It is made of plain views, which need no bitmap however long. */
-export function BarShape({ row, width, hasHandles }: BarShapeProps): ReactElement {
+export function BarShape({ row, startDay, width, hasHandles }: BarShapeProps): ReactElement {
   const styles = useStyles();
-  const { colors, getAccent } = useTheme();
+  const { colors, getAccent, getTint } = useTheme();
   const { model, bounds } = useChart();
   const isCritical = model.showsCriticalPath && row.isCritical;
 
@@ -37,23 +38,41 @@ export function BarShape({ row, width, hasHandles }: BarShapeProps): ReactElemen
     return <View style={[styles.diamond, isCritical && styles.criticalDiamond]} />;
 
   const color = isCritical ? colors.danger : getAccent(model.getColor(row.taskId));
+  const trackStyle = {
+    height: getBarHeight(bounds.rowHeight),
+    borderColor: color,
+    backgroundColor: getTint(color, 0.28),
+  };
+  const track = (
+    <View
+      style={[
+        trackStyle,
+        styles.track,
+        row.progress > 0 && styles.started,
+        isCritical && styles.critical,
+      ]}
+    >
+      {row.progress > 0 && (
+        <ProgressTrack progress={row.progress} startDay={startDay} width={width} color={color} />
+      )}
+    </View>
+  );
+  if (!hasHandles) return track;
+
   const handleOffset = width < SHORT_BAR_WIDTH ? -HANDLE_WIDTH - 4 : -HANDLE_WIDTH / 2;
   return (
-    <View style={{ height: getBarHeight(bounds.rowHeight) }}>
-      <ProgressTrack row={row} width={width} color={color} />
-      <View style={[styles.border, { borderColor: color, borderWidth: isCritical ? 2.5 : 1 }]} />
-      {hasHandles && (
-        <>
-          <View style={[styles.handle, { left: handleOffset, borderColor: color }]} />
-          <View style={[styles.handle, { right: handleOffset, borderColor: color }]} />
-        </>
-      )}
+    <View>
+      {track}
+      <View style={[styles.handle, { left: handleOffset, borderColor: color }]} />
+      <View style={[styles.handle, { right: handleOffset, borderColor: color }]} />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  border: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 0, borderRadius: BAR_RADIUS },
+  track: { borderWidth: 1, borderRadius: BAR_RADIUS },
+  started: { justifyContent: 'center', overflow: 'hidden' },
+  critical: { borderWidth: 2.5 },
   handle: {
     position: 'absolute',
     top: 4,

@@ -1,5 +1,5 @@
 import { createStyles } from '@Hooks/useTheme';
-import { getBaselineExtent, type ScheduleRow } from '@Scheduling/index';
+import { getBaselineExtent } from '@Scheduling/index';
 import { getBarHeight } from '@Utils/dependencyPath';
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
@@ -7,6 +7,7 @@ import { View, type ViewProps } from 'react-native';
 import { useChart } from '../../ChartContext';
 import { getBarBox } from '../../model/barExtent';
 import type { TimeScale } from '../../model/timeScale';
+import type { MountedRow } from '../../hooks/useChartRange';
 
 const THICKNESS = 4;
 const MILESTONE_WIDTH = 8;
@@ -14,11 +15,9 @@ const MILESTONE_WIDTH = 8;
 /** The thin bar under a task's own. Renders nothing when the shown baseline lacks the task. */
 export function BaselineBar({
   row,
+  position,
   scale,
-}: {
-  row: ScheduleRow;
-  scale: TimeScale;
-}): ReactElement | null {
+}: MountedRow & { scale: TimeScale }): ReactElement | null {
   const { model, bounds } = useChart();
   const extent = getBaselineExtent(model.baseline, row);
   if (!extent) return null;
@@ -26,7 +25,7 @@ export function BaselineBar({
   const box = getBarBox(scale, extent);
   const width = extent.startDay === extent.endDay ? MILESTONE_WIDTH : box.width;
   const left = box.left + (box.width - width) / 2;
-  const top = (bounds.rowHeight + getBarHeight(bounds.rowHeight)) / 2 + 1;
+  const top = (position + 0.5) * bounds.rowHeight + getBarHeight(bounds.rowHeight) / 2 + 1;
   return (
     <BaselineMark testID="gantt-baseline-bar" style={{ position: 'absolute', top, left, width }} />
   );

@@ -7,44 +7,36 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useChart } from '../../ChartContext';
-import { usePreviewExtent } from '../../hooks/usePreviewExtent';
+import { useMountedColumns, useTimeScale } from '../../hooks/useChartRange';
 import { getBarBox } from '../../model/barExtent';
-import type { BarDrag } from '../../model/dragState';
+import { type BarDrag, getPreviewExtent } from '../../model/dragState';
 import { BAR_RADIUS, TILE_WIDTH } from '../../model/metrics';
-import type { TimeScale } from '../../model/timeScale';
-import { clampToLimits, type MountedRange } from '../../model/viewport';
+import { clampToLimits } from '../../model/viewport';
 import { RowFrame } from '../Rows/RowFrame';
 import { BarShape } from './BarShape';
 
-interface DraggedBarProps {
-  scale: TimeScale;
-  range: MountedRange;
-}
-
 /** The bar under the finger and the dashed placeholder at its origin. Its `TaskBar` shows the snap. */
-export function DraggedBar(props: DraggedBarProps): ReactElement | null {
+export function DraggedBar(): ReactElement | null {
   const { model, dragStore } = useChart();
   const barDrag = useStore(dragStore, (state) => state.barDrag);
   const row = barDrag && model.schedule.rowsByTaskId.get(barDrag.row.taskId);
   if (!row || barDrag.isReleased) return null;
   return (
     <RowFrame position={model.layout.positions[row.rowIndex]}>
-      <MovingBar {...props} barDrag={barDrag} />
+      <MovingBar barDrag={barDrag} />
     </RowFrame>
   );
 }
 
-function MovingBar({
-  scale,
-  range,
-  barDrag,
-}: DraggedBarProps & { barDrag: BarDrag }): ReactElement {
+function MovingBar({ barDrag }: { barDrag: BarDrag }): ReactElement {
+  const scale = useTimeScale();
+  const columns = useMountedColumns();
   const styles = useStyles();
-  const { bounds, touch } = useChart();
+  const { model, bounds, touch } = useChart();
   const { dayOffset, dayOffsetLimits } = touch;
   const { row, mode } = barDrag;
   const { left, width } = getBarBox(scale, getRowExtent(row));
-  const snappedWidth = getBarBox(scale, usePreviewExtent(row)).width;
+  const snappedExtent = getPreviewExtent(row, barDrag, model.schedule.workingCalendar);
 
   const dragStyle = useAnimatedStyle(() => {
     const offset = clampToLimits(dayOffset.get(), dayOffsetLimits.get()) * scale.dayWidth;
@@ -54,11 +46,9 @@ function MovingBar({
   });
 
   // iOS draws a dashed border into a bitmap, so the placeholder ends with the mounted tiles.
-  const placeholderLeft = Math.max(left, range.firstColumn * TILE_WIDTH - scale.originX);
-  const placeholderRight = Math.min(
-    left + width,
-    (range.lastColumn + 1) * TILE_WIDTH - scale.originX,
-  );
+  const tilesLeft = columns[0] * TILE_WIDTH - scale.originX;
+  const placeholderLeft = Math.max(left, tilesLeft);
+  const placeholderRight = Math.min(left + width, tilesLeft + columns.length * TILE_WIDTH);
   const placeholderBox = {
     left: placeholderLeft,
     width: Math.max(placeholderRight - placeholderLeft, 0),
@@ -68,7 +58,12 @@ function MovingBar({
     <>
       <View style={[styles.placeholder, placeholderBox]} />
       <Animated.View style={[styles.bar, { left }, dragStyle]}>
-        <BarShape row={row} width={snappedWidth} hasHandles />
+        <BarShape
+          row={row}
+          startDay={snappedExtent.startDay}
+          width={getBarBox(scale, snappedExtent).width}
+          hasHandles
+        />
       </Animated.View>
     </>
   );

@@ -1,17 +1,16 @@
 import { ChartText } from '@Components/ChartText';
 import { useTheme } from '@Hooks/useTheme';
-import type { ScheduleRow } from '@Scheduling/index';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useChart } from '../../ChartContext';
-import { usePreviewExtent } from '../../hooks/usePreviewExtent';
-import { BAR_RADIUS } from '../../model/metrics';
-import { clampToLimits } from '../../model/viewport';
+import { useChartRange } from '../../hooks/useChartRange';
+import { clampToLimits, type Limits } from '../../model/viewport';
 
 interface ProgressTrackProps {
-  row: ScheduleRow;
+  progress: number;
+  startDay: number;
   width: number;
   color: string;
 }
@@ -19,52 +18,67 @@ interface ProgressTrackProps {
 /** The width that a percentage needs inside a bar. */
 export const PROGRESS_LABEL_WIDTH = 42;
 
-/** A bar's tint, its solid part and its percentage. */
-export function ProgressTrack({ row, width, color }: ProgressTrackProps): ReactElement {
-  const { colors, getTint } = useTheme();
-  const hasLabel = row.progress > 0 && width >= PROGRESS_LABEL_WIDTH;
+/** A bar's solid part and its percentage. */
+export function ProgressTrack({
+  progress,
+  startDay,
+  width,
+  color,
+}: ProgressTrackProps): ReactElement {
+  const { colors } = useTheme();
+  const isAtLeftEdge = useChartRange(
+    ({ firstDay, dayWidth }) => startDay <= firstDay && firstDay < startDay + width / dayWidth,
+  );
+  const doneWidth = (width * progress) / 100;
+  const maxX = width - PROGRESS_LABEL_WIDTH;
+  const minX = doneWidth >= PROGRESS_LABEL_WIDTH ? 0 : Math.min(doneWidth, maxX);
+  const labelRight = isAtLeftEdge ? width : minX + PROGRESS_LABEL_WIDTH;
+
+  function renderLabel(textColor: string): ReactElement | null {
+    if (maxX < 0) return null;
+    const label = (
+      <ChartText
+        variant="small"
+        weight="semibold"
+        color={textColor}
+        style={[styles.label, !isAtLeftEdge && { position: 'absolute', left: minX }]}
+      >
+        {`${progress}%`}
+      </ChartText>
+    );
+    if (!isAtLeftEdge) return label;
+    return (
+      <StickyLabel startDay={startDay} limits={[minX, maxX]}>
+        {label}
+      </StickyLabel>
+    );
+  }
+
   // The solid part covers the first label and clips the second, so each part shows a legible one.
   return (
-    <View style={[styles.track, { backgroundColor: getTint(color, 0.28) }]}>
-      {hasLabel && <ProgressLabel row={row} width={width} color={colors.text} />}
-      <View
-        aria-hidden
-        style={[styles.done, { width: `${row.progress}%`, backgroundColor: color }]}
-      >
-        {hasLabel && <ProgressLabel row={row} width={width} color={colors.background} />}
+    <>
+      {labelRight > doneWidth && renderLabel(colors.text)}
+      <View style={[{ width: `${progress}%`, backgroundColor: color }, styles.done]}>
+        {minX < doneWidth && renderLabel(colors.background)}
       </View>
-    </View>
+    </>
   );
 }
 
 /** Stays in view when the start of its bar scrolls away. */
-function ProgressLabel({ row, width, color }: ProgressTrackProps): ReactElement {
+function StickyLabel(props: PropsWithChildren<{ startDay: number; limits: Limits }>): ReactElement {
+  const { startDay, limits, children } = props;
+  const [minX, maxX] = limits;
   const { scrollX, dayWidth } = useChart().viewport;
-  const { startDay } = usePreviewExtent(row);
-  const doneWidth = (width * row.progress) / 100;
-  const minX = doneWidth >= PROGRESS_LABEL_WIDTH ? 0 : doneWidth;
   const stickyStyle = useAnimatedStyle(() => {
     const hiddenWidth = scrollX.get() - startDay * dayWidth.get();
-    const x = clampToLimits(hiddenWidth, [minX, width - PROGRESS_LABEL_WIDTH]);
-    return { transform: [{ translateX: x }] };
+    return { transform: [{ translateX: clampToLimits(hiddenWidth, [minX, maxX]) }] };
   });
-  return (
-    <Animated.View style={[styles.label, stickyStyle]}>
-      <ChartText variant="small" weight="semibold" color={color}>
-        {`${row.progress}%`}
-      </ChartText>
-    </Animated.View>
-  );
+  return <Animated.View style={[styles.sticky, stickyStyle]}>{children}</Animated.View>;
 }
 
 const styles = StyleSheet.create({
-  track: { flex: 1, overflow: 'hidden', borderRadius: BAR_RADIUS },
-  done: { height: '100%', overflow: 'hidden' },
-  label: {
-    position: 'absolute',
-    width: PROGRESS_LABEL_WIDTH,
-    height: '100%',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  done: { height: '100%', justifyContent: 'center', overflow: 'hidden' },
+  sticky: { position: 'absolute', left: 0, width: PROGRESS_LABEL_WIDTH },
+  label: { minWidth: PROGRESS_LABEL_WIDTH, textAlign: 'center' },
 });

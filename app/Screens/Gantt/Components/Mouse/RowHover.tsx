@@ -12,7 +12,7 @@ import {
   getBarEdges,
 } from '../../model/hitTest';
 import { HEADER_HEIGHT } from '../../model/metrics';
-import type { RowProps } from '../Rows/NameRow';
+import type { MountedRow } from '../../hooks/useChartRange';
 
 const HANDLE_SIZE = 12;
 
@@ -21,7 +21,7 @@ export function RowHover({
   row,
   position,
   isOverBar,
-}: RowProps & { isOverBar: boolean }): ReactElement | null {
+}: MountedRow & { isOverBar: boolean }): ReactElement | null {
   const styles = useStyles();
   const { bounds, viewport, dragStore } = useChart();
   const { scrollY } = viewport;

@@ -35,7 +35,7 @@ function measureThumb(axis: Axis, bounds: ChartBounds, offset: number, dayWidth:
   const length = Math.max(trackLength ** 2 / (trackLength + range), MIN_THUMB_LENGTH);
   const scrollRatio = range / (trackLength - length);
   return {
-    start: (clampToLimits(offset, limits) - limits[0]) / scrollRatio,
+    start: Math.round((clampToLimits(offset, limits) - limits[0]) / scrollRatio),
     length,
     limits,
     scrollRatio,

@@ -2,7 +2,6 @@ import { ChartText } from '@Components/ChartText';
 import { IconButton } from '@Components/IconButton';
 import { Touchable } from '@Components/Touchable';
 import { createStyles, useTheme } from '@Hooks/useTheme';
-import type { ScheduleRow } from '@Scheduling/index';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
@@ -11,16 +10,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LinearTransition } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { useChart } from '../../ChartContext';
-import { useIsSelected } from '../../hooks/useIsSelected';
 import { PANE_PADDING } from '../../model/metrics';
 import { RowFrame } from './RowFrame';
-
-export interface RowProps {
-  row: ScheduleRow;
-  position: number;
-}
+import type { MountedRow } from '../../hooks/useChartRange';
 
 /** Only the selected row springs to a new position, so that rows never pile up. */
 const REORDER_TRANSITION = LinearTransition.springify(200);
@@ -30,15 +25,15 @@ const INDENT_WIDTH = 12;
 const MAX_WBS_WIDTH = 66;
 
 /** A row's background across the chart, and its cell in the name pane. */
-export const NameRow = memo(function NameRow({ row, position }: RowProps): ReactElement {
+export const NameRow = memo(function NameRow({ row, position }: MountedRow): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { model, bounds, rowActions, isPaneNarrow } = useChart();
+  const { model, bounds, rowActions, selectionStore, isPaneNarrow } = useChart();
   const name = model.getName(row.taskId);
   const assignees = row.isSummary ? '' : model.getAssignees(row.taskId);
-  const isSelected = useIsSelected(row);
+  const isSelected = useStore(selectionStore, ({ selection }) => selection?.taskId === row.taskId);
   const isCollapsed = model.collapsedTaskIds.has(row.taskId);
   const wbsWidth = Math.min(WBS_WIDTH + row.depth * INDENT_WIDTH, MAX_WBS_WIDTH);
 

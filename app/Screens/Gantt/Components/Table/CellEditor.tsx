@@ -84,6 +84,7 @@ export function CellEditor({
   return (
     <>
       <Animated.View
+        testID="gantt-scroll-editor"
         style={[
           styles.row,
           styles.frame,

@@ -20,7 +20,7 @@ export const TableHeader = memo(function TableHeader(): ReactElement {
   return (
     <View style={[styles.table, { width: bounds.paneWidth }]}>
       <ChartText variant="caption" weight="semibold" style={styles.month}>
-        {month && formatDate(month, 'monthYear')}
+        {formatDate(month, 'monthYear')}
       </ChartText>
       {columns.map(({ field, left, width }) => (
         <View key={field} style={[styles.column, { left, width }]}>

@@ -1,4 +1,4 @@
-import { ChartText } from '@Components/ChartText';
+import { ChartText, UNCLIPPED_TEXT } from '@Components/ChartText';
 import { Touchable } from '@Components/Touchable';
 import { TEXT_VARIANTS } from '@Constants/theme';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
@@ -8,57 +8,53 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, type TextStyle, View, type ViewStyle } from 'react-native';
 
 import { useChart } from '../../ChartContext';
 import { isPressSuppressed } from '../../gestures/touchState';
+import { MOUSE_ROW_HEIGHT, TOUCH_ROW_HEIGHT } from '../../model/metrics';
 import { formatCell } from '../../table/cellText';
-import { CELL_PADDING, getNameIndent, isNumericField } from '../../table/columns';
-import type { RowProps } from '../Rows/NameRow';
+import { CELL_PADDING, COLUMN_WIDTHS, getNameIndent } from '../../table/columns';
+import type { MountedRow } from '../../hooks/useChartRange';
 
 const TOGGLE_ICON_SIZE = 16;
 
 /** A row's line across the chart, and its cells. `TableMarks` draws all that the cursor changes. */
-export const TableRow = memo(function TableRow({ row, position }: RowProps): ReactElement {
+export const TableRow = memo(function TableRow({ row, position }: MountedRow): ReactElement {
   const styles = useStyles();
-  const { bounds, columns } = useChart();
-  const { rowHeight } = bounds;
-  const rowBox = { top: position * rowHeight, height: rowHeight, paddingLeft: columns[0].left };
+  const { model, bounds, columns, table, touch } = useChart();
+  const { formatDate } = useDateFormatter();
+  const isPastLimit = model.access.canEdit && !model.canEditRow(row);
+  const heightStyles = bounds.rowHeight === MOUSE_ROW_HEIGHT ? mouseStyles : touchStyles;
+  const rowBox = {
+    top: position * bounds.rowHeight,
+    left: columns[0].left,
+    paddingRight: bounds.timelineWidth,
+  };
   return (
-    <View testID="task-table-row" style={[styles.row, rowBox]}>
-      <RowCells row={row} />
+    <View testID="task-table-row" style={[rowBox, styles.row, heightStyles.row]}>
+      {columns.map(({ field }) => (
+        // A cell is one text, without a view around it.
+        <ChartText
+          key={field}
+          suppressHighlighting
+          variant="caption"
+          weight={row.isSummary ? 'semibold' : 'medium'}
+          tone={field === 'wbs' || isPastLimit ? 'secondaryText' : 'text'}
+          onPress={() => isPressSuppressed(touch) || table.pressCell(row.taskId, field)}
+          style={[
+            heightStyles.cell,
+            cellStyles[field],
+            field === 'name' && row.depth > 0 && { paddingLeft: getNameIndent(row.depth) },
+          ]}
+        >
+          {formatCell(model, row, field, formatDate)}
+        </ChartText>
+      ))}
       {row.isSummary && <CollapseToggle row={row} />}
     </View>
   );
 });
-
-/** A cell is one text, without a view around it. */
-function RowCells({ row }: { row: ScheduleRow }): ReactElement[] {
-  const { model, bounds, columns, table, touch } = useChart();
-  const { rowHeight } = bounds;
-  const { formatDate } = useDateFormatter();
-  const isPastLimit = model.access.canEdit && !model.canEditRow(row);
-  return columns.map(({ field, width }) => (
-    <ChartText
-      key={field}
-      suppressHighlighting
-      variant="caption"
-      weight={row.isSummary ? 'semibold' : 'medium'}
-      tone={field === 'wbs' || isPastLimit ? 'secondaryText' : 'text'}
-      onPress={() => isPressSuppressed(touch) || table.pressCell(row.taskId, field)}
-      style={{
-        width,
-        minHeight: rowHeight,
-        paddingVertical: (rowHeight - TEXT_VARIANTS.caption.lineHeight) / 2,
-        paddingLeft: field === 'name' ? getNameIndent(row.depth) : CELL_PADDING,
-        paddingRight: isNumericField(field) ? CELL_PADDING : 0,
-        textAlign: isNumericField(field) ? 'right' : 'left',
-      }}
-    >
-      {formatCell(model, row, field, formatDate)}
-    </ChartText>
-  ));
-}
 
 function CollapseToggle({ row }: { row: ScheduleRow }): ReactElement {
   const { t } = useTranslation();
@@ -81,6 +77,30 @@ function CollapseToggle({ row }: { row: ScheduleRow }): ReactElement {
     </Touchable>
   );
 }
+
+function createHeightStyles(rowHeight: number): { row: ViewStyle; cell: TextStyle } {
+  const paddingVertical = (rowHeight - TEXT_VARIANTS.caption.lineHeight) / 2;
+  return StyleSheet.create({
+    row: { height: rowHeight },
+    cell: { minHeight: rowHeight, paddingVertical },
+  });
+}
+
+const mouseStyles = createHeightStyles(MOUSE_ROW_HEIGHT);
+const touchStyles = createHeightStyles(TOUCH_ROW_HEIGHT);
+
+const DATE_CELL = { ...UNCLIPPED_TEXT, paddingLeft: CELL_PADDING };
+const NUMBER_CELL = { ...UNCLIPPED_TEXT, paddingRight: CELL_PADDING, textAlign: 'right' } as const;
+
+const cellStyles = StyleSheet.create({
+  wbs: { width: COLUMN_WIDTHS.wbs, paddingLeft: CELL_PADDING },
+  name: { flex: 1, paddingLeft: getNameIndent(0) },
+  start: { ...DATE_CELL, width: COLUMN_WIDTHS.start },
+  end: { ...DATE_CELL, width: COLUMN_WIDTHS.end },
+  duration: { ...NUMBER_CELL, width: COLUMN_WIDTHS.duration },
+  progress: { ...NUMBER_CELL, width: COLUMN_WIDTHS.progress },
+  predecessors: { width: COLUMN_WIDTHS.predecessors, paddingLeft: CELL_PADDING },
+});
 
 const useStyles = createStyles(({ colors, getTint }) => ({
   row: {

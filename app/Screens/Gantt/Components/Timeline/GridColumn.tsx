@@ -1,10 +1,10 @@
 import { createStyles } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
-import { toDayNumber } from '@Scheduling/index';
+import { toDayNumber, type WorkingCalendar } from '@Scheduling/index';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useChart } from '../../ChartContext';
+import { useTimeScale } from '../../hooks/useChartRange';
 import { getBarBox } from '../../model/barExtent';
 import {
   getDayX,
@@ -12,18 +12,16 @@ import {
   isUnitStart,
   listColumnDays,
   listDayOffExtents,
-  type TimeScale,
 } from '../../model/timeScale';
-
-export interface ColumnProps {
-  column: number;
-  scale: TimeScale;
-}
+import type { ColumnProps } from './TileColumns';
 
 /** The days off and the week, month or year lines of one tile column. */
-export const GridColumn = memo(function GridColumn({ column, scale }: ColumnProps): ReactElement {
+export const GridColumn = memo(function GridColumn({
+  column,
+  scale,
+  workingCalendar,
+}: ColumnProps): ReactElement {
   const styles = useStyles();
-  const { workingCalendar } = useChart().model.schedule;
   const unit = getTimeUnit(scale.dayWidth);
   const lineUnit = unit === 'day' ? 'week' : unit;
   const days = listColumnDays(column, scale.dayWidth);
@@ -45,11 +43,12 @@ export const GridColumn = memo(function GridColumn({ column, scale }: ColumnProp
   );
 });
 
-export const TodayLine = memo(function TodayLine({ scale }: { scale: TimeScale }): ReactElement {
+export function TodayLine(): ReactElement {
+  const scale = useTimeScale();
   const styles = useStyles();
   const centerX = getDayX(scale, toDayNumber(useToday()) + 0.5);
   return <View style={[styles.line, styles.today, { left: centerX - 1 }]} />;
-});
+}
 
 const useStyles = createStyles(({ colors }) => ({
   dayOff: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.dayOff },

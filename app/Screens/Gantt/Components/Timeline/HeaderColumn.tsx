@@ -1,27 +1,28 @@
-import { ChartText } from '@Components/ChartText';
+import { ChartText, UNCLIPPED_TEXT } from '@Components/ChartText';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { createStyles, useTheme } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
 import { fromDayNumber, toDayNumber } from '@Scheduling/index';
 import type { IsoDate } from '@Types/dates';
-import { getWeekday } from '@Utils/dates';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useChart } from '../../ChartContext';
+import { useTimeScale } from '../../hooks/useChartRange';
+import { getBarBox } from '../../model/barExtent';
 import { HEADER_HEIGHT } from '../../model/metrics';
 import {
+  getDayWeekday,
   getDayX,
   getTimeUnit,
   isUnitStart,
   listColumnDays,
-  type TimeScale,
   type TimeUnit,
 } from '../../model/timeScale';
-import type { ColumnProps } from './GridColumn';
+import type { ColumnProps } from './TileColumns';
 
 const TIER_HEIGHT = HEADER_HEIGHT / 2;
-const DAY_CELL_WIDTH = 44;
+/** A label extends this far beyond each side of its day, so that a month's name fits. */
+const DAY_OVERHANG = 12;
 const PILL_WIDTH = 26;
 /** A lower-tier label that starts this far before or after today would touch the pill. */
 const PILL_CLEARANCE = { week: 36, month: 48, after: 9 };
@@ -35,45 +36,57 @@ export const HeaderColumn = memo(function HeaderColumn(props: ColumnProps): Reac
   const days = listColumnDays(props.column, props.scale.dayWidth);
   const unit = getTimeUnit(props.scale.dayWidth);
   return unit === 'day' ? (
-    <DayLabels days={days} scale={props.scale} />
+    <DayLabels {...props} days={days} />
   ) : (
-    <PeriodLabels days={days} scale={props.scale} unit={unit} />
+    <PeriodLabels {...props} days={days} unit={unit} />
   );
 });
 
-interface LabelsProps {
+interface LabelsProps extends ColumnProps {
   days: number[];
-  scale: TimeScale;
 }
 
 /** Weekdays above dates. The first day of a month has the month's name instead. */
-function DayLabels({ days, scale }: LabelsProps): ReactElement[] {
+function DayLabels({ days, scale, workingCalendar }: LabelsProps): ReactElement {
   const styles = useStyles();
   const { formatDate, formatWeekday } = useDateFormatter();
-  const { workingCalendar } = useChart().model.schedule;
-  return days.map((day) => {
-    const date = fromDayNumber(day);
-    const isMonthStart = isUnitStart(day, 'month');
-    const left = getDayX(scale, day + 0.5) - DAY_CELL_WIDTH / 2;
-    return (
-      <View key={day} style={[styles.dayCell, { left }]}>
-        <ChartText
-          variant="small"
-          weight={isMonthStart ? 'semibold' : 'medium'}
-          tone={isMonthStart ? 'primaryText' : 'secondaryText'}
-        >
-          {isMonthStart ? formatDate(date, 'month') : formatWeekday(getWeekday(date), 'narrow')}
-        </ChartText>
-        <ChartText
-          variant="caption"
-          weight="semibold"
-          tone={workingCalendar.isWorkingDay(date) ? 'text' : 'secondaryText'}
-        >
-          {formatDayOfMonth(date)}
-        </ChartText>
+  const box = getBarBox(scale, { startDay: days[0], endDay: days[0] + days.length });
+  return (
+    <View style={[styles.days, box]}>
+      <View style={styles.tier}>
+        {days.map((day) =>
+          isUnitStart(day, 'month') ? (
+            <ChartText
+              key={day}
+              variant="small"
+              weight="semibold"
+              tone="primaryText"
+              style={styles.day}
+            >
+              {formatDate(fromDayNumber(day), 'month')}
+            </ChartText>
+          ) : (
+            <ChartText key={day} variant="small" tone="secondaryText" style={styles.day}>
+              {formatWeekday(getDayWeekday(day), 'narrow')}
+            </ChartText>
+          ),
+        )}
       </View>
-    );
-  });
+      <View style={styles.tier}>
+        {days.map(fromDayNumber).map((date) => (
+          <ChartText
+            key={date}
+            variant="caption"
+            weight="semibold"
+            tone={workingCalendar.isWorkingDay(date) ? 'text' : 'secondaryText'}
+            style={styles.day}
+          >
+            {formatDayOfMonth(date)}
+          </ChartText>
+        ))}
+      </View>
+    </View>
+  );
 }
 
 /** Months above the dates of Mondays, years above months, or years alone. */
@@ -116,7 +129,8 @@ function PeriodLabels(props: LabelsProps & { unit: Exclude<TimeUnit, 'day'> }): 
   );
 }
 
-export const TodayPill = memo(function TodayPill({ scale }: { scale: TimeScale }): ReactElement {
+export function TodayPill(): ReactElement {
+  const scale = useTimeScale();
   const styles = useStyles();
   const { onPrimary } = useTheme().colors;
   const { formatWeekday } = useDateFormatter();
@@ -127,7 +141,7 @@ export const TodayPill = memo(function TodayPill({ scale }: { scale: TimeScale }
       <View style={styles.pill}>
         {getTimeUnit(scale.dayWidth) === 'day' && (
           <ChartText variant="small" color={onPrimary} style={styles.pillWeekday}>
-            {formatWeekday(getWeekday(today), 'narrow')}
+            {formatWeekday(getDayWeekday(toDayNumber(today)), 'narrow')}
           </ChartText>
         )}
         <ChartText variant="caption" weight="semibold" color={onPrimary}>
@@ -137,15 +151,18 @@ export const TodayPill = memo(function TodayPill({ scale }: { scale: TimeScale }
       <View style={styles.stem} />
     </View>
   );
-});
+}
 
 const useStyles = createStyles(({ colors }) => ({
-  dayCell: {
-    position: 'absolute',
-    width: DAY_CELL_WIDTH,
-    height: HEADER_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
+  days: { position: 'absolute', height: HEADER_HEIGHT, justifyContent: 'center' },
+  tier: { flexDirection: 'row' },
+  day: {
+    ...UNCLIPPED_TEXT,
+    flexGrow: 1,
+    flexBasis: DAY_OVERHANG * 2,
+    minWidth: 0,
+    marginHorizontal: -DAY_OVERHANG,
+    textAlign: 'center',
   },
   period: {
     position: 'absolute',

@@ -28,13 +28,13 @@ export function HeaderCorner({ onTogglePane }: { onTogglePane: () => void }): Re
         <Touchable aria-label={t('gantt.pane.widen')} onPress={onTogglePane} style={styles.narrow}>
           <PanelLeftOpen size={18} color={colors.secondaryText} />
           <ChartText variant="caption" weight="semibold">
-            {month && formatDate(month, 'month')}
+            {formatDate(month, 'month')}
           </ChartText>
         </Touchable>
       ) : (
         <>
           <ChartText weight="semibold" style={styles.month}>
-            {month && formatDate(month, 'monthYear')}
+            {formatDate(month, 'monthYear')}
           </ChartText>
           <IconButton
             icon={PanelLeftClose}

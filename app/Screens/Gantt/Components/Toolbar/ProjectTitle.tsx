@@ -3,7 +3,6 @@ import { SyncBadge } from '@Components/SyncBadge';
 import { Touchable } from '@Components/Touchable';
 import { SIZE } from '@Constants/theme';
 import { useDelayLabel } from '@Hooks/useDelayLabel';
-import { useToday } from '@Hooks/useToday';
 import { useNavigation } from '@react-navigation/native';
 import { computeProjectStatus } from '@Scheduling/index';
 import type { ReactElement } from 'react';
@@ -15,8 +14,8 @@ import { useChart } from '../../ChartContext';
 export function ProjectTitle({ isNarrow }: { isNarrow: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data, schedule } = useChart().model;
-  const { label, tone } = useDelayLabel(computeProjectStatus(schedule, useToday()).delayDays);
+  const { data, schedule, today } = useChart().model;
+  const { label, tone } = useDelayLabel(computeProjectStatus(schedule, today).delayDays);
   return (
     <Touchable
       accessibilityHint={t('status.title')}

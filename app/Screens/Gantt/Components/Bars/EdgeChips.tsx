@@ -3,43 +3,53 @@ import { Touchable } from '@Components/Touchable';
 import { RADIUS } from '@Constants/theme';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { createStyles, useTheme } from '@Hooks/useTheme';
+import type { DayExtent } from '@Scheduling/index';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAnimatedReaction } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useChart } from '../../ChartContext';
-import { usePreviewExtent } from '../../hooks/usePreviewExtent';
+import { type MountedRow, useMountedRows } from '../../hooks/useChartRange';
+import type { ChartRange } from '../../model/chartRange';
+import { getPreviewExtent } from '../../model/dragState';
 import { SCROLLBAR_SIZE } from '../../model/metrics';
-import type { RowProps } from '../Rows/NameRow';
 
 type Side = 'left' | 'right';
 
-/** Points to a bar that is off screen, with its nearest date, and scrolls to it. */
-export const EdgeChip = memo(function EdgeChip(props: RowProps): ReactElement | null {
-  const { viewport, bounds } = useChart();
-  const { scrollX, dayWidth } = viewport;
-  const safeWidth = bounds.timelineWidth - useSafeAreaInsets().right;
-  const { startDay, endDay } = usePreviewExtent(props.row);
-  const [side, setSide] = useState<Side | null>(null);
+function findHiddenSide({ startDay, endDay }: DayExtent, range: ChartRange): Side | null {
+  if (endDay <= range.firstDay) return 'left';
+  return startDay > range.lastDay ? 'right' : null;
+}
 
-  useAnimatedReaction(
-    (): Side | null => {
-      if (endDay * dayWidth.get() <= scrollX.get()) return 'left';
-      return startDay * dayWidth.get() >= scrollX.get() + safeWidth ? 'right' : null;
-    },
-    (next, previous) => {
-      if (next !== previous) scheduleOnRN(setSide, next);
-    },
+/** One chip for each mounted row whose bar is off screen. */
+export function EdgeChips(): ReactNode {
+  const { model, dragStore, rangeStore } = useChart();
+  const rows = useMountedRows();
+  const barDrag = useStore(dragStore, (state) => state.barDrag);
+  const extents = rows.map(({ row }) =>
+    getPreviewExtent(row, barDrag, model.schedule.workingCalendar),
   );
-  return side && <EdgeChipButton {...props} side={side} />;
-});
+  const sides = useStore(
+    rangeStore,
+    useShallow((range) => extents.map((extent) => findHiddenSide(extent, range))),
+  );
+  return rows.map(({ row, position }, index) => {
+    const side = sides[index];
+    return side && <EdgeChip key={row.taskId} row={row} position={position} side={side} />;
+  });
+}
 
-function EdgeChipButton({ row, position, side }: RowProps & { side: Side }): ReactElement {
+/** Points to a bar, with its nearest date, and scrolls to it. */
+const EdgeChip = memo(function EdgeChip({
+  row,
+  position,
+  side,
+}: MountedRow & { side: Side }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate } = useDateFormatter();
@@ -68,7 +78,7 @@ function EdgeChipButton({ row, position, side }: RowProps & { side: Side }): Rea
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   target: { position: 'absolute', justifyContent: 'center', paddingHorizontal: 6 },

@@ -7,7 +7,7 @@ const SHORT_MAX_HEIGHT = 500;
 const NARROW_MAX_WIDTH = 319;
 const MIN_CARD_WIDTH = 360;
 
-export interface WindowLayout {
+interface WindowLayout {
   /** A tablet or a PC window. */
   isWide: boolean;
   /** A phone in landscape. */

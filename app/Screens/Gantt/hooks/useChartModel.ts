@@ -3,6 +3,7 @@ import { useToday } from '@Hooks/useToday';
 import {
   type Baseline,
   type DayExtent,
+  findRecord,
   getBaseline,
   getSchedule,
   type Schedule,
@@ -14,7 +15,7 @@ import { findRowAbove } from '@Stores/ganttEdits';
 import type { GanttView } from '@Stores/ganttView';
 import type { IsoDate } from '@Types/dates';
 import type { ProjectData } from '@Types/projectData';
-import type { Category, HexColor } from '@Types/records';
+import type { Category, HexColor, Task } from '@Types/records';
 import { groupBy, indexById, sortByOrder } from '@Utils/collections';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,13 +75,13 @@ export function useChartModel(
   return useMemo(() => {
     const schedule = getSchedule(data);
     const { startDate } = data.project;
-    const tasksById = indexById(data.tasks);
+    const findTask = (taskId: string): Task | undefined => findRecord(data.tasks, taskId);
     const assignmentsByTaskId = groupBy(data.assignments, ({ taskId }) => taskId);
     const collapsedTaskIds = new Set(collapsedIdList);
     const filterGroup = data.groups.find(({ id }) => id === groupId) ?? null;
     const layout = buildRowLayout(schedule, {
       collapsedTaskIds,
-      matchesFilter: filterGroup && (({ taskId }) => tasksById.get(taskId)?.groupId === groupId),
+      matchesFilter: filterGroup && (({ taskId }) => findTask(taskId)?.groupId === groupId),
       draftRowIndex: getDraftRowIndex(schedule, namingTarget),
     });
 
@@ -88,7 +89,7 @@ export function useChartModel(
     const categoriesById = indexById(categories);
     const categoryField = `${colorBy}Id` as const;
     const findCategory = (taskId: string): Category | undefined =>
-      categoriesById.get(tasksById.get(taskId)?.[categoryField] ?? '');
+      categoriesById.get(findTask(taskId)?.[categoryField] ?? '');
     const usedCategoryIds = new Set<string | null>();
     for (const task of data.tasks) {
       if (usedCategoryIds.has(task[categoryField])) continue;
@@ -109,7 +110,7 @@ export function useChartModel(
       showsCriticalPath,
       showsProgressLine,
       baseline: showsBaseline ? getBaseline(data) : null,
-      getName: (taskId) => tasksById.get(taskId)?.name || t('common.untitledTask'),
+      getName: (taskId) => findTask(taskId)?.name || t('common.untitledTask'),
       getAssignees: (taskId) =>
         (assignmentsByTaskId.get(taskId) ?? []).map(({ personName }) => personName).join(', '),
       getColor: (taskId) => findCategory(taskId)?.color ?? data.project.color,

@@ -13,7 +13,7 @@ export type LineKind = (typeof LINE_KINDS)[number];
 export const IGNORED_LINE_DASHES = '4 3';
 
 /** SVG path data, relative to the tile. All lines of one kind share a path. */
-export type TilePaths = Partial<Record<`${LineKind}${'Lines' | 'Arrows'}`, string>>;
+type TilePaths = Partial<Record<`${LineKind}${'Lines' | 'Arrows'}`, string>>;
 
 export interface Tile {
   band: number;

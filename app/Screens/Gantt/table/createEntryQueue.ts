@@ -16,7 +16,7 @@ interface Entry {
   isAppended: boolean;
 }
 
-export interface UnsavedCell extends Cell {
+interface UnsavedCell extends Cell {
   text: string;
   /** Why the text was refused; null while it is being written. */
   message: string | null;

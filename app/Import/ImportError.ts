@@ -14,6 +14,7 @@ export type ImportErrorCode =
   | 'unbalancedQuote'
   | 'fileTooLarge'
   | 'unpackedTooLarge'
+  | 'cellLimit'
   | 'calendarTooLarge'
   | 'taskLimit'
   | 'dependencyLimit'

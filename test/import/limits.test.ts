@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
 
-import { openScheduleFile, parseScheduleFile } from '@Import/index';
+import { parseScheduleFile } from '@Import/index';
 import { zipSync } from 'fflate';
 
 import { buildProjectXml } from './fixtures';
-import { buildWorkbookWithRows, getFailure, parseLines, parseText } from './parsing';
+import { getFailure, parseLines, parseText } from './parsing';
+import { buildRowMarkup, buildWorkbookFromMarkup, buildXlsWithNumbers } from './rawWorkbooks';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -27,15 +28,53 @@ test('a workbook is refused by its declared unpacked size', () => {
   expect(getFailureCode('plan.xlsx', archive)).toBe('unpackedTooLarge');
 });
 
-test('a sheet of 200,000 filled rows is refused before it is parsed', () => {
-  const bytes = buildWorkbookWithRows('<row><c><v>1</v></c></row>'.repeat(200_000));
-  const steps = openScheduleFile({ fileName: 'plan.xlsx', bytes });
-  expect(getFailure(() => steps.next()).code).toBe('taskLimit');
+test('a sheet of more than 100,000 filled rows is refused', () => {
+  const bytes = buildWorkbookFromMarkup(['<row><c/><c><v>1</v></c></row>'.repeat(100_000)]);
+  expect(getFailureCode('plan.xlsx', bytes)).toBe('taskLimit');
 });
 
 test('rows that are only formatted do not count towards the limit', () => {
-  const bytes = buildWorkbookWithRows('<row><c s="0"/></row>'.repeat(200_000));
+  const rows = `<row><c t="str"><v>A</v></c></row>${'<row><c s="0"/></row>'.repeat(100_000)}`;
+  const bytes = buildWorkbookFromMarkup([rows]);
   expect(parseScheduleFile({ fileName: 'plan.xlsx', bytes }).tasks).toHaveLength(1);
+});
+
+describe('a cell in the last column of each row', () => {
+  function buildWideWorkbook(lastCell) {
+    const rows = Array.from({ length: 200 }, (_, index) =>
+      buildRowMarkup(index + 2, [' t="str"><v>Formwork</v></c>']).replace(
+        '</row>',
+        `<c r="XFD${index + 2}"${lastCell}</row>`,
+      ),
+    );
+    return buildWorkbookFromMarkup([rows.join('')]);
+  }
+
+  test.each([
+    ['only formatted', ' s="0"/>'],
+    ['a formula with an empty result', ' t="str"><f>IF(B1,"x","")</f><v></v></c>'],
+  ])('does not count when it is %s', (_, lastCell) => {
+    const bytes = buildWideWorkbook(lastCell);
+    expect(parseScheduleFile({ fileName: 'plan.xlsx', bytes }).tasks).toHaveLength(200);
+  });
+
+  test('is refused when it has a value', () => {
+    expect(getFailureCode('plan.xlsx', buildWideWorkbook('><v>1</v></c>'))).toBe('cellLimit');
+  });
+});
+
+test('a workbook with more than 24 MB of texts is refused', () => {
+  const bytes = buildWorkbookFromMarkup([''], `<si><t>${'x'.repeat(24 * MEGABYTE)}</t></si>`);
+  expect(getFailureCode('plan.xlsx', bytes)).toBe('cellLimit');
+});
+
+test('an XLS workbook with more than 300,000 filled cells is refused', () => {
+  expect(getFailureCode('plan.xls', buildXlsWithNumbers(300_000))).toBe('cellLimit');
+});
+
+test('a CSV file of more than 3,000,000 cells is refused', () => {
+  const lines = buildLines('name,memo', 3_000, () => `A${','.repeat(1_000)}`);
+  expect(getFailure(() => parseLines(lines)).code).toBe('cellLimit');
 });
 
 test.each([

@@ -2,7 +2,6 @@ import { utils, write } from '@e965/xlsx';
 import { ImportError } from '@Import/ImportError';
 import { parseScheduleFile } from '@Import/index';
 import { computeSchedule } from '@Scheduling/index';
-import { unzipSync, zipSync } from 'fflate';
 
 export function parseText(text: string, options = {}) {
   return parseScheduleFile({ fileName: 'plan', bytes: new TextEncoder().encode(text), ...options });
@@ -22,7 +21,9 @@ export function buildWorkbook(sheets, { bookType = 'xlsx', date1904 = false } = 
       name,
     );
   }
-  return new Uint8Array(write(workbook, { type: 'array', bookType, compression: true }));
+  return new Uint8Array(
+    write(workbook, { type: 'array', bookType, bookSST: true, compression: true }),
+  );
 }
 
 /** Returns the rows as the scheduler places them, with their names. */
@@ -49,15 +50,4 @@ export function getFailure(operation: () => unknown) {
     throw error;
   }
   throw new Error('The import did not fail.');
-}
-
-/** Returns a workbook of one task, followed by the `<row>` elements of `rowMarkup`. */
-export function buildWorkbookWithRows(rowMarkup: string) {
-  const parts = unzipSync(buildWorkbook({ Plan: [['Name'], ['Formwork']] }));
-  const sheetPath = 'xl/worksheets/sheet1.xml';
-  const sheet = Buffer.from(parts[sheetPath])
-    .toString()
-    .replace(/<dimension .*?>/, '')
-    .replace('</sheetData>', `${rowMarkup}</sheetData>`);
-  return zipSync({ ...parts, [sheetPath]: Buffer.from(sheet) }, { level: 1 });
 }

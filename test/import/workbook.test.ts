@@ -3,6 +3,7 @@ import { parseScheduleFile } from '@Import/index';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { buildWorkbook, getFailure, getRows } from './parsing';
+import { buildWorkbookFromMarkup } from './rawWorkbooks';
 
 const MARCH_1_SERIAL = 46_447;
 const DATE_1904_OFFSET = 1462;
@@ -69,6 +70,24 @@ test("a cell's indent nests its task", () => {
     styles.replace('/></cellXfs>', '><alignment indent="1"/></xf></cellXfs>'),
   );
   expect(getRows(parseBytes(zipSync(parts))).map(({ wbs }) => wbs)).toEqual(['1', '1.1', '2']);
+});
+
+test('a cell without an address keeps its column after an empty cell', () => {
+  const bytes = buildWorkbookFromMarkup([
+    '<row r="2"><c r="A2" s="0"/><c t="str"><v>Not a name</v></c></row>' +
+      '<row r="3"><c t="str"><v>Formwork</v></c></row>',
+  ]);
+  expect(parseBytes(bytes).tasks).toMatchObject([{ name: 'Formwork' }]);
+});
+
+test("a formula's stored result is read", () => {
+  const bytes = buildWorkbook({
+    Plan: [
+      ['Task', 'Start'],
+      ['A', { t: 'n', v: MARCH_1_SERIAL, f: 'IF(C2<1,D2,E2)', z: 'm/d' }],
+    ],
+  });
+  expect(parseBytes(bytes).tasks).toMatchObject([{ start: '2027-03-01' }]);
 });
 
 test('an error value in a date column names its cell', () => {

@@ -3,7 +3,8 @@ import Papa from 'papaparse';
 import { ImportError } from '../ImportError';
 import { cleanText } from '../text';
 import { findHeader, HEADER_SEARCH_ROW_COUNT } from './findTable';
-import { hasContent, MAX_SHEET_ROW_COUNT, type Sheet, type SheetRow } from './sheet';
+import { hasContent, type Sheet, type SheetRow } from './sheet';
+import { assertCellCount, assertSheetRowCount } from './sheetLimits';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
 const SAMPLE_LENGTH = 16_384;
@@ -44,6 +45,7 @@ export function readDelimitedText(fileText: string): Sheet {
   const delimiter = DELIMITERS.includes(delimiterHint) ? delimiterHint : chooseDelimiter(text);
   const rows: SheetRow[] = [];
   let rowNumber = 0;
+  let cellCount = 0;
   Papa.parse<string[]>(removeSpaceBeforeQuotes(text, delimiter), {
     delimiter,
     newline: '\n',
@@ -52,8 +54,11 @@ export function readDelimitedText(fileText: string): Sheet {
     step: ({ data: cells, errors }) => {
       rowNumber++;
       if (errors.length > 0) throw new ImportError('unbalancedQuote', { rowNumber });
-      if (cells.some(hasContent)) rows.push({ rowNumber, cells });
-      if (rows.length > MAX_SHEET_ROW_COUNT) throw new ImportError('taskLimit');
+      if (!cells.some(hasContent)) return;
+      rows.push({ rowNumber, cells });
+      cellCount += cells.length;
+      assertSheetRowCount(rows.length);
+      assertCellCount(cellCount);
     },
   });
   return { name: '', rows };

@@ -1,21 +1,19 @@
-import { MAX_UNPACKED_IMPORT_BYTES } from '@Constants/limits';
 import { type CellObject, type Range, read, SSF, type WorkBook, type WorkSheet } from '@e965/xlsx';
-import { strFromU8, type Unzipped, unzipSync, zipSync } from 'fflate';
+import { zipSync } from 'fflate';
 
 import { buildIsoDate } from '../dates';
 import { ImportError } from '../ImportError';
 import { iterateInSteps, scaleSteps, type Steps } from '../steps';
 import { cleanText } from '../text';
+import { assertXlsCellCount } from './assertXlsCellCount';
+import { compactArchive, unpackArchive } from './compactArchive';
 import { readIndents, type SheetIndents } from './readIndents';
-import { hasContent, MAX_SHEET_ROW_COUNT, type Sheet, type SheetRow } from './sheet';
+import { hasContent, type Sheet, type SheetRow } from './sheet';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** The container of Excel 97–2003 workbooks, and of every encrypted workbook. */
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 const ERROR_CELL_TEXT = '#ERROR';
-/** From a row's first value to its end. A row that is only formatted has no value. */
-const FILLED_ROW = /<\/(?:v|is)>[^]*?(?:<\/row>|$)/g;
-const SCAN_CHUNK_BYTES = 1024 * 1024;
 
 function hasSignature(bytes: Uint8Array, signature: readonly number[]): boolean {
   return signature.every((byte, index) => bytes[index] === byte);
@@ -30,37 +28,9 @@ function translateFailure<Result>(operation: () => Result): Result {
   try {
     return operation();
   } catch (cause) {
+    if (cause instanceof ImportError) throw cause;
     const isEncrypted = cause instanceof Error && /password|encrypt/i.test(cause.message);
     throw new ImportError(isEncrypted ? 'passwordProtected' : 'damagedWorkbook', {}, { cause });
-  }
-}
-
-/** Checks the declared sizes first. fflate inflates no part beyond its declared size. */
-function unpackArchive(bytes: Uint8Array): Unzipped {
-  let unpackedByteCount = 0;
-  translateFailure(() =>
-    unzipSync(bytes, {
-      filter: ({ originalSize, size }) => {
-        unpackedByteCount += Math.max(originalSize, size);
-        return false;
-      },
-    }),
-  );
-  if (unpackedByteCount > MAX_UNPACKED_IMPORT_BYTES) throw new ImportError('unpackedTooLarge');
-  return translateFailure(() =>
-    unzipSync(bytes, { filter: ({ name }) => !name.includes('/media/') }),
-  );
-}
-
-/** SheetJS holds every cell in memory, so an oversized sheet is refused before it is parsed. */
-function assertRowCounts(parts: Unzipped): void {
-  for (const part of Object.values(parts)) {
-    let rowCount = 0;
-    for (let start = 0; start < part.length; start += SCAN_CHUNK_BYTES) {
-      const markup = strFromU8(part.subarray(start, start + SCAN_CHUNK_BYTES), true);
-      rowCount += markup.match(FILLED_ROW)?.length ?? 0;
-      if (rowCount > MAX_SHEET_ROW_COUNT) throw new ImportError('taskLimit');
-    }
   }
 }
 
@@ -123,9 +93,12 @@ function* readRows(
 
 /** Returns the visible sheets that have content. */
 export function* readWorkbook(bytes: Uint8Array): Steps<Sheet[]> {
-  const parts = hasSignature(bytes, ZIP_SIGNATURE) ? unpackArchive(bytes) : null;
-  if (parts) assertRowCounts(parts);
-  yield 0.1;
+  const parts = hasSignature(bytes, ZIP_SIGNATURE)
+    ? translateFailure(() => unpackArchive(bytes))
+    : null;
+  if (parts) yield* scaleSteps(compactArchive(parts), 0, 0.3);
+  else translateFailure(() => assertXlsCellCount(bytes));
+  yield 0.3;
   // SheetJS inflates without a size limit, so it gets the checked parts, stored uncompressed.
   const workbook = parseWorkbook(parts ? zipSync(parts, { level: 0 }) : bytes);
   yield 0.7;

@@ -34,9 +34,6 @@ export interface Table {
   isGuessed: boolean;
 }
 
-/** Leaves room for titles and spacing around the most tasks that a project can have. */
-export const MAX_SHEET_ROW_COUNT = 100_000;
-
 export function hasContent(cell: string | undefined): cell is string {
   return cell !== undefined && cell.trim() !== '';
 }

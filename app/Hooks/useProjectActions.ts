@@ -20,6 +20,8 @@ import { useTranslation } from 'react-i18next';
 export interface ProjectAction {
   label: string;
   icon: LucideIcon;
+  /** Set on the shortcut that a site card marks with its count of open instructions. */
+  hasBadge?: boolean;
   onPress: () => void;
 }
 
@@ -28,7 +30,7 @@ interface ProjectActions {
   shortcuts: ProjectAction[];
   /** The project's other screens. */
   screens: ProjectAction[];
-  /** The screens that change or copy the project itself. */
+  /** The screens that rename or copy the project. */
   management: ProjectAction[];
 }
 
@@ -54,6 +56,7 @@ export function useProjectActions(project: Project): ProjectActions {
       isFeatureAvailable(project, role, 'instructions') && {
         label: t('common.features.instructions'),
         icon: Megaphone,
+        hasBadge: true,
         onPress: () => navigation.navigate('Instructions', params),
       },
       {
@@ -83,8 +86,6 @@ export function useProjectActions(project: Project): ProjectActions {
         icon: Users,
         onPress: () => navigation.navigate('Members', params),
       },
-    ]),
-    management: omitUnavailable([
       canEdit && {
         label: t('sites.menu.import'),
         icon: FileInput,
@@ -95,6 +96,8 @@ export function useProjectActions(project: Project): ProjectActions {
         icon: SlidersHorizontal,
         onPress: () => navigation.navigate('ProjectSettings', params),
       },
+    ]),
+    management: omitUnavailable([
       canEdit && {
         label: t('sites.edit.title'),
         icon: Pencil,

@@ -20,7 +20,7 @@ interface ProjectMenuProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** The menu of a site card and of the Gantt, open while it is mounted. `children` come last. */
+/** The menu of a site card and the Gantt, open while it is mounted. `children` follow its tiles. */
 export function ProjectMenu({ project, onClose, children }: ProjectMenuProps): ReactElement {
   const { t } = useTranslation();
   const { colors, getAccent } = useTheme();
@@ -68,13 +68,13 @@ export function ProjectMenu({ project, onClose, children }: ProjectMenuProps): R
 
   return (
     <Sheet title={project.name} onClose={onClose}>
-      <ActionGrid
-        columnCount={3}
-        actions={isShort ? [...screenItems, ...managementItems] : screenItems}
-      />
-      {!isShort && (
-        <View style={styles.rows}>
-          {managementItems.map((item) => (
+      <ActionGrid columnCount={3} actions={screenItems} />
+      {children}
+      <View style={styles.management}>
+        {isShort ? (
+          <ActionGrid columnCount={3} actions={managementItems} />
+        ) : (
+          managementItems.map((item) => (
             <ListRow
               key={item.label}
               title={item.label}
@@ -83,12 +83,11 @@ export function ProjectMenu({ project, onClose, children }: ProjectMenuProps): R
               trailing={null}
               onPress={item.onPress}
             />
-          ))}
-        </View>
-      )}
-      {children}
+          ))
+        )}
+      </View>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ rows: { marginTop: 6 } });
+const styles = StyleSheet.create({ management: { marginTop: 6 } });

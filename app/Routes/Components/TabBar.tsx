@@ -30,12 +30,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { colors } = useTheme();
   const height = BAR_HEIGHT + insets.bottom;
   const tabNames = state.routeNames as (keyof TabParamList)[];
+
+  function selectTab(index: number): void {
+    // `useScrollToTop` listens for this event.
+    navigation.emit({ type: 'tabPress', target: state.routes[index].key, canPreventDefault: true });
+    navigation.navigate(tabNames[index]);
+  }
+
   const tabButtons = tabNames.map((name, index) => (
     <TabButton
       key={name}
       name={name}
       isSelected={index === state.index}
-      onPress={() => navigation.navigate(name)}
+      onPress={() => selectTab(index)}
     />
   ));
   return (

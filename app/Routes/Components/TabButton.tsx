@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { TabParamList } from '../types';
-import { InstructionsBadge } from './InstructionsBadge';
+import { InstructionsBadge, TodosBadge } from './TabBadges';
 
 interface TabButtonProps {
   name: keyof TabParamList;
@@ -51,6 +51,7 @@ export function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactE
         {t(`navigation.tabs.${name}`)}
       </AppText>
       {name === 'Today' && <InstructionsBadge />}
+      {name === 'Todos' && <TodosBadge />}
     </Touchable>
   );
 }

@@ -58,6 +58,23 @@ describe('an invite', () => {
     ]);
   });
 
+  test('takes the address and role of a member of another site', async () => {
+    const otherProject = buildProject({ ownerId: owner.id });
+    const partner = buildUser({ displayName: 'Maria', email: 'maria@example.com' });
+    const otherMembership = buildMembership(otherProject, partner, {
+      role: 'viewer',
+      email: partner.email,
+    });
+    await renderApp({ user: owner, records: [...records, otherProject, otherMembership] });
+    await openScreen('Members', { projectId: project.id });
+    await pressControl('Invite by e-mail');
+
+    await pressControl('Maria');
+
+    expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('maria@example.com');
+    expect(screen.getByRole('radio', { name: /^Viewer/ })).toBeChecked();
+  });
+
   test('follows the upload of pending changes', async () => {
     const server = await openMembers(owner, { isReachable: false });
     server.isReachable = true;
@@ -108,7 +125,7 @@ test.each([
     { memberId: membership.id },
   ],
   ['Resend invitation', /sato@/, 'Resend', `/members/${invite.id}/resend`, undefined],
-  ['Cancel invitation', /sato@/, 'Withdraw', `/members/${invite.id}`, undefined],
+  ['Withdraw invitation', /sato@/, 'Withdraw', `/members/${invite.id}`, undefined],
 ])('%s is sent only after confirmation', async (action, rowName, confirmLabel, url, body) => {
   const server = await openMembers(owner);
   await pressControl(rowName);

@@ -1,9 +1,12 @@
 import { navigationRef } from '@Routes/navigationRef';
+import { buildInstruction, getInstant } from '@test/dailyRecords';
 import { enterText, pressControl } from '@test/phone/actions';
-import { getRouteName, renderApp } from '@test/phone/renderApp';
+import { flushUpdates, getRouteName, renderApp } from '@test/phone/renderApp';
 import { buildProjects, listSiteNames } from '@test/phone/sites';
-import { buildProject, buildTask, buildUser, TODAY } from '@test/records';
-import { screen } from '@testing-library/react-native';
+import { buildMembership, buildProject, buildTask, buildUser, TODAY } from '@test/records';
+import { MemoryServer } from '@test/sync/MemoryServer';
+import { act, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 const PAID_USER = buildUser({ plan: 'paid' });
 
@@ -26,6 +29,14 @@ test('without a site it offers to import one', async () => {
   await pressControl('Import');
 
   expect(getRouteName()).toBe('Import');
+});
+
+test('without a site it offers a guest to sign in', async () => {
+  await renderApp();
+
+  await pressControl(/Sign in$/);
+
+  expect(getRouteName()).toBe('SignIn');
 });
 
 test('an account that has never synced is not shown as empty', async () => {
@@ -128,4 +139,68 @@ test('the theme switch is remembered after a restart', async () => {
   await restartApp();
 
   expect(screen.getByRole('button', { name: 'Switch to light theme' })).toBeOnTheScreen();
+});
+
+test('a single site has no sort or filter controls', async () => {
+  await renderApp({ records: buildProjects(1) });
+
+  expect(listSiteNames()).toEqual(['Site 1']);
+  expect(screen.queryByLabelText(/^(Sort|Behind)/)).toBeNull();
+});
+
+test.each([
+  ['editor', '2 instructions not received'],
+  ['viewer', '1 instruction not received'],
+])('a card counts the open instructions that concern the role %s', async (role, expectedLabel) => {
+  const user = buildUser();
+  const project = buildProject({ ownerId: buildUser().id });
+  const instructions = [
+    {},
+    { toId: user.id },
+    { receivedAt: getInstant('09:00') },
+    { withdrawnAt: getInstant('09:00') },
+  ].map((fields) => buildInstruction(project, fields));
+
+  await renderApp({
+    user,
+    records: [project, buildMembership(project, user, { role }), ...instructions],
+  });
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('pulling the list down syncs', async () => {
+  const server = Object.assign(new MemoryServer(), { isReachable: false });
+  const services = { httpClient: server.createHttpClient() };
+  await renderApp({ user: server.user, records: buildProjects(1), services });
+  server.isReachable = true;
+
+  await act(async () => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await flushUpdates();
+
+  expect(screen.getByText('Synced')).toBeOnTheScreen();
+});
+
+describe('the end of a paid plan', () => {
+  function renderWithExpiry(date: string) {
+    const user = buildUser({ plan: 'paid', planExpiresAt: getInstant('12:00', date) });
+    return renderApp({ user, records: buildProjects(1) });
+  }
+
+  test.each([
+    ['2027-01-27', 'Your paid plan ends on Wed 27 Jan'],
+    ['2027-01-13', /^Your paid plan ended on Wed 13 Jan/],
+  ])('on %s has a banner that opens Plan', async (date, expectedMessage) => {
+    await renderWithExpiry(date);
+
+    await pressControl(expectedMessage);
+
+    expect(getRouteName()).toBe('Plan');
+  });
+
+  test.each(['2027-01-28', '2027-01-12'])('on %s, over a week away, has none', async (date) => {
+    await renderWithExpiry(date);
+
+    expect(screen.queryByText(/^Your paid plan/)).toBeNull();
+  });
 });

@@ -129,3 +129,13 @@ describe('the banner of unfinished reports', () => {
     expect(screen.queryByText(MESSAGE)).toBeNull();
   });
 });
+
+test('a task is named with its summary, here and in the report', async () => {
+  const floor = buildTask(project, { name: 'Level 2' });
+  await openToday([project, floor, buildTask(project, { parentId: floor.id })]);
+  expect(screen.getByText('Formwork · Level 2')).toBeOnTheScreen();
+
+  await pressControl('Write report: Riverside Clinic');
+
+  expect(screen.getByText('Formwork · Level 2')).toBeOnTheScreen();
+});

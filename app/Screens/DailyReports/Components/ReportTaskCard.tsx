@@ -3,6 +3,7 @@ import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { ProgressBar } from '@Components/ProgressBar';
 import { ProgressSlider } from '@Components/ProgressSlider';
+import { TaskName } from '@Components/TaskName';
 import { SPACING } from '@Constants/theme';
 import { usePlanGate } from '@Hooks/usePlanGate';
 import { useTheme } from '@Hooks/useTheme';
@@ -53,7 +54,7 @@ export const ReportTaskCard = memo(function ReportTaskCard(
     <Card style={styles.card}>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <AppText numberOfLines={3}>{name}</AppText>
+          <TaskName name={name} parentName={task.parentName} numberOfLines={3} />
           <AppText variant="caption" tone="secondaryText">
             {getCaption()}
           </AppText>

@@ -1,14 +1,15 @@
 import { Dialog } from '@Components/Dialog';
-import { FormTextField } from '@Components/FormTextField';
+import { EmailField } from '@Components/EmailField';
 import { showToast } from '@Components/Toast';
 import { useRequest } from '@Hooks/useRequest';
 import { getMemberName, type Invite, inviteMember, type InviteResult } from '@Stores/members';
-import { hasEmailForm, normalizeEmail } from '@Utils/email';
+import { normalizeEmail } from '@Utils/email';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { InviteSuggestions } from './InviteSuggestions';
 import { RoleField } from './RoleField';
 
 interface InviteDialogProps {
@@ -27,16 +28,13 @@ function describeInvite(t: TFunction, { membership, isMailSent }: InviteResult):
 export function InviteDialog({ projectId, onClose }: InviteDialogProps): ReactElement {
   const { t } = useTranslation();
   const { isBusy, runRequest } = useRequest();
-  const { control, handleSubmit, setError } = useForm<Invite>({
+  const { control, handleSubmit, reset, setError } = useForm<Invite>({
     defaultValues: { email: '', role: 'editor' },
   });
+  const typedText = useWatch({ control, name: 'email' });
 
   const sendInvite = handleSubmit(async ({ email, role }) => {
     if (isBusy) return;
-    if (!hasEmailForm(email)) {
-      setError('email', { message: t('account.errors.invalid_email') });
-      return;
-    }
     const result = await runRequest((session) =>
       inviteMember(session, projectId, { email: normalizeEmail(email), role }),
     );
@@ -56,16 +54,11 @@ export function InviteDialog({ projectId, onClose }: InviteDialogProps): ReactEl
       onConfirm={sendInvite}
       onCancel={onClose}
     >
-      <FormTextField
-        control={control}
-        name="email"
-        label={t('account.email')}
-        autoFocus
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        inputMode="email"
-        enterKeyHint="done"
+      <EmailField control={control} name="email" autoFocus autoComplete="off" enterKeyHint="done" />
+      <InviteSuggestions
+        projectId={projectId}
+        typedText={typedText}
+        onSelect={({ email, role }) => reset({ email, role })}
       />
       <Controller
         control={control}

@@ -1,10 +1,10 @@
-import { FormTextField } from '@Components/FormTextField';
+import { EmailField } from '@Components/EmailField';
 import { ListRow } from '@Components/ListRow';
 import { RowGroup } from '@Components/RowGroup';
 import { useLanguage } from '@Hooks/useLanguage';
 import { useRequest } from '@Hooks/useRequest';
 import { useUser, useWorkspaceState } from '@Stores/hooks/useWorkspaceState';
-import { hasEmailForm, normalizeEmail } from '@Utils/email';
+import { normalizeEmail } from '@Utils/email';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Mail from 'lucide-react-native/icons/mail';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
@@ -30,10 +30,6 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
 
   const sendCode = handleSubmit(async (values) => {
     if (isBusy) return;
-    if (!hasEmailForm(values.email)) {
-      setError('email', { message: t('account.errors.invalid_email') });
-      return;
-    }
     const email = normalizeEmail(values.email);
     const result = await runRequest((session) => session.requestCode(email, language));
     if (result.isOk) onCodeSent(email);
@@ -49,15 +45,11 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
       isBusy={isBusy}
       onSubmit={sendCode}
     >
-      <FormTextField
+      <EmailField
         control={control}
         name="email"
-        label={t('account.email')}
         autoFocus
-        autoCapitalize="none"
         autoComplete="email"
-        autoCorrect={false}
-        inputMode="email"
         enterKeyHint="send"
         onSubmitEditing={() => sendCode()}
       />

@@ -26,6 +26,7 @@ function useEmptyReason(): keyof typeof ICONS {
 export function NoSites(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isGuest = useUser() === null;
   const reason = useEmptyReason();
   return (
     <ScrollView contentContainerStyle={styles.content}>
@@ -45,6 +46,13 @@ export function NoSites(): ReactElement {
           label={t('sites.menu.import')}
           onPress={() => navigation.navigate('Import')}
         />
+        {isGuest && (
+          <Button
+            variant="text"
+            label={t('sites.empty.signIn')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        )}
         {reason === 'notDownloaded' && (
           <Button
             variant="text"

@@ -1,10 +1,13 @@
 import { Card } from '@Components/Card';
+import { CountBadge } from '@Components/CountBadge';
 import { IconButton } from '@Components/IconButton';
 import { SyncBadge } from '@Components/SyncBadge';
 import { Touchable } from '@Components/Touchable';
 import { useProjectActions } from '@Hooks/useProjectActions';
 import { useTheme } from '@Hooks/useTheme';
 import { useNavigation } from '@react-navigation/native';
+import type { OpenInstruction } from '@Stores/hooks/useInstructionDelivery';
+import { useProjectAccess, useUser } from '@Stores/hooks/useWorkspaceState';
 import type { Site } from '@Stores/siteOverview';
 import type { IsoDate } from '@Types/dates';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -18,15 +21,26 @@ import { SiteProgress } from './SiteProgress';
 interface SiteCardProps {
   site: Site;
   today: IsoDate;
+  openInstructions: readonly OpenInstruction[];
   onOpenMenu: () => void;
 }
 
-export function SiteCard({ site, today, onOpenMenu }: SiteCardProps): ReactElement {
+export function SiteCard({
+  site,
+  today,
+  openInstructions,
+  onOpenMenu,
+}: SiteCardProps): ReactElement {
   const { project } = site;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const accent = useTheme().getAccent(project.color);
   const { shortcuts } = useProjectActions(project);
+  const { role } = useProjectAccess(project);
+  const userId = useUser()?.id;
+  const openCount = openInstructions.filter(
+    ({ toId }) => role !== 'viewer' || toId === userId,
+  ).length;
   const openGantt = (): void => navigation.navigate('Gantt', { projectId: project.id });
   return (
     <Card testID="site-card" tintColor={accent} style={styles.card}>
@@ -35,17 +49,25 @@ export function SiteCard({ site, today, onOpenMenu }: SiteCardProps): ReactEleme
         <SiteProgress site={site} today={today} accent={accent} />
       </Touchable>
       <View style={styles.footer}>
-        <View style={styles.badge}>
+        <View style={styles.sync}>
           <SyncBadge projectId={project.id} />
         </View>
-        {shortcuts.map(({ label, icon, onPress }) => (
-          <IconButton
-            key={label}
-            icon={icon}
-            label={`${label}: ${project.name}`}
-            color={accent}
-            onPress={onPress}
-          />
+        {shortcuts.map(({ label, icon, hasBadge, onPress }) => (
+          <View key={label}>
+            <IconButton
+              icon={icon}
+              label={`${label}: ${project.name}`}
+              color={accent}
+              onPress={onPress}
+            />
+            {hasBadge && (
+              <CountBadge
+                count={openCount}
+                label={t('sites.card.openInstructions', { count: openCount })}
+                style={styles.count}
+              />
+            )}
+          </View>
         ))}
         <IconButton
           icon={Ellipsis}
@@ -59,8 +81,8 @@ export function SiteCard({ site, today, onOpenMenu }: SiteCardProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
-  progress: { paddingHorizontal: 14, paddingTop: 12 },
+  card: { flexGrow: 1, padding: 0 },
+  progress: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: 14, paddingTop: 12 },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -68,5 +90,6 @@ const styles = StyleSheet.create({
     paddingRight: 2,
     paddingBottom: 2,
   },
-  badge: { flex: 1, flexDirection: 'row' },
+  count: { top: 2, right: 0 },
+  sync: { flex: 1, flexDirection: 'row' },
 });

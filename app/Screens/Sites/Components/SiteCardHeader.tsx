@@ -12,7 +12,7 @@ import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
 import { isSiteFinished, type Site } from '@Stores/siteOverview';
 import type { IsoDate } from '@Types/dates';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -36,6 +36,7 @@ export function SiteCardHeader({
   const { colors } = useTheme();
   const { isNarrow } = useWindowLayout();
   const { readOnlyReason } = useProjectAccess(project);
+  const [statusWidth, setStatusWidth] = useState(0);
   const Icon = PRESET_ICONS[project.industryPreset];
   const formatDay = (date: IsoDate): string =>
     formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'dayMonthYear');
@@ -43,8 +44,8 @@ export function SiteCardHeader({
     date: formatDay(summary.span?.end ?? project.startDate),
   });
   return (
-    <View style={!isNarrow && styles.row}>
-      <Touchable onPress={onPress} style={[styles.main, !isNarrow && styles.mainInRow]}>
+    <View>
+      <Touchable onPress={onPress} style={styles.main}>
         <View style={[styles.tile, { backgroundColor: accent }]}>
           <Icon size={24} color={colors.background} />
         </View>
@@ -52,22 +53,29 @@ export function SiteCardHeader({
           <AppText variant="heading" numberOfLines={3}>
             {project.name}
           </AppText>
-          <AppText variant="caption" tone="secondaryText">
-            {readOnlyReason
-              ? `${dateCaption} · ${t(`sites.card.readOnly.${readOnlyReason}`)}`
-              : dateCaption}
-          </AppText>
-          {lateFinish && (
-            <AppText variant="caption" tone="danger">
-              {t('status.cardForecast', { date: formatDay(lateFinish) })}
+          <View style={[styles.captions, !isNarrow && { paddingRight: statusWidth }]}>
+            <AppText variant="caption" tone="secondaryText">
+              {dateCaption}
             </AppText>
-          )}
+            {lateFinish && (
+              <AppText variant="caption" tone="danger">
+                {t('status.cardForecast', { date: formatDay(lateFinish) })}
+              </AppText>
+            )}
+            {readOnlyReason && (
+              <AppText variant="caption" weight="semibold">
+                {t(`sites.card.readOnly.${readOnlyReason}`)}
+              </AppText>
+            )}
+          </View>
         </View>
       </Touchable>
+      {/* A button cannot contain another, so this one lies over the end of the captions. */}
       <Touchable
         accessibilityHint={t('status.title')}
         onPress={() => navigation.navigate('ProjectStatus', { projectId: project.id })}
-        style={isNarrow ? styles.stackedStatus : styles.status}
+        onLayout={({ nativeEvent }) => setStatusWidth(nativeEvent.layout.width)}
+        style={[styles.status, isNarrow ? styles.stackedStatus : styles.overlaidStatus]}
       >
         <SiteStatusChip site={site} />
       </Touchable>
@@ -86,16 +94,11 @@ function SiteStatusChip({ site }: { site: Site }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  main: { flexDirection: 'row', alignItems: 'center', paddingLeft: 14, paddingTop: 14 },
-  mainInRow: { flex: 1 },
+  main: { flexDirection: 'row', gap: SPACING.gap, paddingHorizontal: 14, paddingTop: 14 },
   tile: { width: 48, height: 48, alignItems: 'center', justifyContent: 'center', borderRadius: 14 },
-  titles: { flex: 1, marginLeft: SPACING.gap, marginRight: 6 },
-  status: { maxWidth: '43%', justifyContent: 'center', paddingRight: 14, paddingTop: 14 },
-  stackedStatus: {
-    minHeight: SIZE.touchTarget,
-    alignSelf: 'flex-start',
-    paddingHorizontal: 14,
-    paddingTop: 10,
-  },
+  titles: { flex: 1 },
+  captions: { minHeight: 28, justifyContent: 'center' },
+  status: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
+  overlaidStatus: { position: 'absolute', right: 14, bottom: -9, maxWidth: '43%', paddingLeft: 6 },
+  stackedStatus: { alignSelf: 'flex-start', paddingHorizontal: 14 },
 });

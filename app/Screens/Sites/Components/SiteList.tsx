@@ -6,8 +6,10 @@ import { TAB_BAR_CLEARANCE } from '@Components/TabScreen';
 import { SPACING } from '@Constants/theme';
 import { useLanguage } from '@Hooks/useLanguage';
 import { usePlanGate } from '@Hooks/usePlanGate';
+import { useTabListProps } from '@Hooks/useTabListProps';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { FlashList } from '@shopify/flash-list';
+import { useOpenInstructions } from '@Stores/hooks/useInstructionDelivery';
 import {
   filterSites,
   type Site,
@@ -22,6 +24,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { PlanExpiryBanner } from './PlanExpiryBanner';
 import { SiteCard } from './SiteCard';
 import { SiteListControls } from './SiteListControls';
 
@@ -34,9 +37,6 @@ interface SiteListProps {
   onSearchTextChange: (searchText: string | null) => void;
 }
 
-/** FlashList would otherwise follow the first card to its new position after a sort. */
-const KEEP_SCROLL_OFFSET = { disabled: true };
-
 export function SiteList({
   sites,
   today,
@@ -47,14 +47,18 @@ export function SiteList({
   const language = useLanguage();
   const { cardColumnCount } = useWindowLayout();
   const { isPaid } = usePlanGate();
+  const listProps = useTabListProps<Site>();
+  const openInstructions = useOpenInstructions();
   const [filter, setFilter] = useState<SiteFilter>('all');
   const [sortKey, setSortKey] = useState<SiteSortKey>('delay');
   const [menuProjectId, setMenuProjectId] = useState<string | null>(null);
 
   const foundSites = sites.filter(({ project }) => matchesQuery(project.name, searchText ?? ''));
-  const listedSites = isPaid
-    ? sortSites(filterSites(foundSites, filter), sortKey, language)
-    : foundSites;
+  const hasControls = sites.length > 1;
+  const listedSites =
+    isPaid && hasControls
+      ? sortSites(filterSites(foundSites, filter), sortKey, language)
+      : foundSites;
   const menuProject = sites.find(({ project }) => project.id === menuProjectId)?.project;
 
   function showAllSites(): void {
@@ -79,25 +83,33 @@ export function SiteList({
           />
         </View>
       )}
-      <SiteListControls
-        sites={foundSites}
-        filter={isPaid ? filter : 'all'}
-        sortKey={sortKey}
-        onFilterChange={setFilter}
-        onSortKeyChange={setSortKey}
-      />
+      {hasControls && (
+        <SiteListControls
+          sites={foundSites}
+          filter={isPaid ? filter : 'all'}
+          sortKey={sortKey}
+          onFilterChange={setFilter}
+          onSortKeyChange={setSortKey}
+        />
+      )}
       <FlashList
+        {...listProps}
         data={listedSites}
         numColumns={cardColumnCount}
         keyExtractor={({ project }) => project.id}
-        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         renderItem={({ item: site }) => (
           <View style={styles.cell}>
-            <SiteCard site={site} today={today} onOpenMenu={() => openMenu(site.project.id)} />
+            <SiteCard
+              site={site}
+              today={today}
+              openInstructions={openInstructions.get(site.project.id) ?? []}
+              onOpenMenu={() => openMenu(site.project.id)}
+            />
           </View>
         )}
+        ListHeaderComponent={<PlanExpiryBanner today={today} />}
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
@@ -116,5 +128,5 @@ export function SiteList({
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.page, paddingVertical: 4 },
   list: { paddingHorizontal: SPACING.page - SPACING.gap / 2, paddingBottom: TAB_BAR_CLEARANCE },
-  cell: { padding: SPACING.gap / 2 },
+  cell: { flexGrow: 1, padding: SPACING.gap / 2 },
 });

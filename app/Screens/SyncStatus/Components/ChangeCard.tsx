@@ -24,7 +24,10 @@ export function ChangeCard({ summary, rejection }: ChangeCardProps): ReactElemen
     <Card tintColor={rejection && colors.warning} style={styles.card}>
       <View style={styles.row}>
         <View style={styles.text}>
-          <AppText weight="semibold" numberOfLines={2}>
+          <AppText
+            weight="semibold"
+            numberOfLines={fields.some(({ value }) => value === title) ? 1 : 2}
+          >
             {title}
           </AppText>
           <AppText variant="caption" tone="secondaryText" numberOfLines={2}>

@@ -1,5 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { ProgressBar } from '@Components/ProgressBar';
+import { TaskName } from '@Components/TaskName';
 import { Touchable } from '@Components/Touchable';
 import { SIZE } from '@Constants/theme';
 import { useFormatDay } from '@Hooks/useFormatDay';
@@ -13,7 +14,7 @@ import { StyleSheet, View } from 'react-native';
 
 export function DayTaskRow({ site, task }: { site: SiteDay; task: DayTask }): ReactElement {
   const { project, date, calendar } = site;
-  const { taskId, name, end, progress, color, assigneeNames } = task;
+  const { taskId, name, parentName, end, progress, color, assigneeNames } = task;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatDay = useFormatDay();
@@ -37,7 +38,7 @@ export function DayTaskRow({ site, task }: { site: SiteDay; task: DayTask }): Re
       style={styles.row}
     >
       <View style={styles.titles}>
-        <AppText numberOfLines={2}>{name || t('common.untitledTask')}</AppText>
+        <TaskName name={name} parentName={parentName} numberOfLines={2} />
         <AppText variant="caption" tone={isOverdue ? 'danger' : 'secondaryText'} numberOfLines={2}>
           {isOverdue
             ? describeDelay()

@@ -1,6 +1,7 @@
 import { Button } from '@Components/Button';
 import { TAB_BAR_CLEARANCE } from '@Components/TabScreen';
 import { RADIUS, SPACING } from '@Constants/theme';
+import { useTabListProps } from '@Hooks/useTabListProps';
 import { useTheme } from '@Hooks/useTheme';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { FlashList } from '@shopify/flash-list';
@@ -29,6 +30,8 @@ export function SiteDayList({ sites, today }: SiteDayListProps): ReactElement {
   const { getAccent, getTint } = useTheme();
   const { isWide, cardColumnCount } = useWindowLayout();
   const [expandedIds, setExpandedIds] = useState<readonly string[]>([]);
+  const gridProps = useTabListProps<ListItem[]>();
+  const listProps = useTabListProps<ListItem>();
   const cards = useMemo(() => buildCards(sites, expandedIds), [sites, expandedIds]);
 
   function renderContent(item: ListItem): ReactElement {
@@ -80,11 +83,12 @@ export function SiteDayList({ sites, today }: SiteDayListProps): ReactElement {
     return (
       <FlashList
         key={cardColumnCount}
+        {...gridProps}
         masonry
         data={cards}
         numColumns={cardColumnCount}
         keyExtractor={([firstItem]) => firstItem.key}
-        maintainVisibleContentPosition={{ disabled: true }}
+
         contentContainerStyle={styles.grid}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.gridHeader}
@@ -94,10 +98,11 @@ export function SiteDayList({ sites, today }: SiteDayListProps): ReactElement {
   }
   return (
     <FlashList
+      {...listProps}
       data={cards.flat()}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      maintainVisibleContentPosition={{ disabled: true }}
+
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       renderItem={renderRow}

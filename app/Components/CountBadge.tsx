@@ -1,24 +1,29 @@
-import { AppText } from '@Components/AppText';
 import { DARK_THEME } from '@Constants/theme';
-import { useUnreceivedInstructions } from '@Stores/hooks/useInstructions';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { AppText } from './AppText';
+
+interface CountBadgeProps {
+  count: number;
+  /** Says what is counted, for screen readers. */
+  label: string;
+  /** Positions the badge in its parent. */
+  style: StyleProp<ViewStyle>;
+}
 
 const MAX_SHOWN_COUNT = 99;
 
-/** The tab bar is dark in both themes. */
+/** The same in both themes, since the tab bar is always dark. */
 const { colors } = DARK_THEME;
 
-/** Counts the instructions that the user has yet to receive, over the corner of a tab's icon. */
-export function InstructionsBadge(): ReactElement | null {
-  const { t } = useTranslation();
-  const count = useUnreceivedInstructions().length;
+/** A count over the corner of an icon. Renders nothing for 0. */
+export function CountBadge({ count, label, style }: CountBadgeProps): ReactElement | null {
   if (count === 0) return null;
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, style]}>
       <AppText
-        aria-label={t('today.unreceivedCount', { count })}
+        aria-label={label}
         variant="small"
         weight="semibold"
         color={colors.tabBar}
@@ -33,15 +38,12 @@ export function InstructionsBadge(): ReactElement | null {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: '50%',
-    left: '50%',
     minWidth: 17,
     alignItems: 'center',
-    marginTop: -27,
-    marginLeft: 4,
     paddingHorizontal: 4,
     paddingVertical: 1,
     borderRadius: 10,
     backgroundColor: colors.warning,
+    pointerEvents: 'none',
   },
 });

@@ -22,6 +22,13 @@ describe('invites', () => {
     ]);
   });
 
+  it('end their mail with APP_URL', async () => {
+    const instance = await server.startInstance({ APP_URL: 'https://app.example.com' });
+    const { body } = await sendInvite(owner.cloneDevice(instance), project).expect(200);
+    const [{ text }] = instance.getMails(body.membership.email);
+    expect(text.trim().split('\n').at(-1)).toBe('https://app.example.com');
+  });
+
   it('become active when the address signs in', async () => {
     const invite = await createInvite();
     const invitee = await server.signIn(invite.email);

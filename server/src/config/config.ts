@@ -11,6 +11,7 @@ const configSchema = z.object({
   ACCESS_TOKEN_TTL_SECONDS: createLimitSchema(3600),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
+  APP_URL: z.url({ protocol: /^https?$/ }).optional(),
   CORS_ORIGINS: z
     .string()
     .default('')

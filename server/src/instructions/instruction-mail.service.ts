@@ -41,7 +41,7 @@ export class InstructionMailService implements OnApplicationShutdown {
       await this.rateLimit.consumeQuota('RATE_LIMIT_INSTRUCTION_MAILS_PER_USER', senderId);
       const { email, locale } = await this.users.getUser(toId);
       const project = await this.records.getRecord('project', projectId);
-      await this.mail.sendMail(
+      await this.mail.sendWithAppUrl(
         email,
         MAIL_TEMPLATES[locale].instruction({
           sender: fromName,

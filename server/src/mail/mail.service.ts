@@ -13,8 +13,10 @@ const SMTP_TIMEOUT_MS = 8000;
 export class MailService {
   private readonly logger = new Logger(MailService.name);
   private readonly transporter: Transporter;
+  private readonly appUrl: string;
 
   constructor(config: ConfigService<Config, true>) {
+    this.appUrl = config.get('APP_URL', '');
     this.transporter = createTransport(
       {
         url: config.get<string>('SMTP_URL'),
@@ -24,6 +26,11 @@ export class MailService {
       },
       { from: config.get<string>('MAIL_FROM') },
     );
+  }
+
+  /** `sendMail` for a mail that asks its reader to open the app. It ends with `APP_URL`, if set. */
+  sendWithAppUrl(address: string, { subject, paragraphs }: MailContent): Promise<boolean> {
+    return this.sendMail(address, { subject, paragraphs: [...paragraphs, this.appUrl] });
   }
 
   /** Returns whether the SMTP server accepted the mail. */

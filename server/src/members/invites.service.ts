@@ -92,6 +92,6 @@ export class InvitesService {
       project: project.values.name,
       canEdit: membership.role === 'editor',
     });
-    return { membership, isMailSent: await this.mail.sendMail(membership.email, content) };
+    return { membership, isMailSent: await this.mail.sendWithAppUrl(membership.email, content) };
   }
 }

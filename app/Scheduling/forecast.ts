@@ -1,8 +1,8 @@
 import type { IsoDate } from '@Types/dates';
 import type { ScheduleInput } from '@Types/schedule';
 
-import { countDoneDays, getPace } from './pace';
-import type { Positions } from './positions';
+import { getPace, getResumedStartIndex } from './pace';
+import { getIndexOffset, type Positions } from './positions';
 import { buildSchedule, getSchedule, repositionLeaves } from './schedule';
 import { isUnfinishedLeaf } from './status';
 import type { ScheduleRow } from './types';
@@ -39,7 +39,7 @@ export function findLastUnfinishedLeaf(rows: readonly ScheduleRow[]): ScheduleRo
 /** Returns the start that puts the remaining days of `leaf` at today, or at its start if later. */
 function getForecastStartIndex(leaf: ScheduleRow, todayIndex: number): number {
   if (leaf.progress === 100 || getPace(leaf, todayIndex) === 'onPlan') return leaf.startIndex;
-  return Math.max(todayIndex, leaf.startIndex) - countDoneDays(leaf);
+  return getResumedStartIndex(leaf, Math.max(todayIndex, leaf.startIndex - getIndexOffset(leaf)));
 }
 
 /** Lays out the remaining work from `today`. No dependency moves a task that has started. */

@@ -6,7 +6,7 @@ import type { ScheduleInput } from '@Types/schedule';
 import { markStartedLeaves } from './forecast';
 import { UNBOUNDED } from './graph';
 import { getPositions } from './memoization';
-import { countDoneDays, getFirstLateIndex } from './pace';
+import { getFirstLateIndex, getResumedStartIndex } from './pace';
 import { getSchedule } from './schedule';
 import { isUnfinishedLeaf, type ScheduleSummary } from './status';
 import { getWorkingCalendar } from './workingCalendar';
@@ -32,7 +32,7 @@ export function summarizeForecast(input: ScheduleInput): ForecastStep[] {
 
   const leafSteps = leaves.map((leaf) => ({
     fromIndex: getFirstLateIndex(leaf),
-    offsetDays: 0 - latestIndexes[leaf.rowIndex] - countDoneDays(leaf),
+    offsetDays: getResumedStartIndex(leaf, 0) - latestIndexes[leaf.rowIndex],
   }));
   const steps: ForecastStep[] = [];
   for (const step of leafSteps.sort((left, right) => left.fromIndex - right.fromIndex)) {

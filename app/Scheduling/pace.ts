@@ -2,17 +2,19 @@ import { PROGRESS_STEP } from '@Constants/limits';
 import type { IsoDate } from '@Types/dates';
 
 import { toDayNumber } from './dayNumbers';
+import { getIndexOffset } from './positions';
 import type { ScheduleRow } from './types';
 import type { WorkingCalendar } from './workingCalendar';
 
-/** Rounds down, so that the remaining days round up. */
-export function countDoneDays({ durationDays, progress }: ScheduleRow): number {
-  return Math.floor((durationDays * progress) / 100);
+/** Returns the start index of `leaf` that puts its remaining days, rounded up, at `dayIndex`. */
+export function getResumedStartIndex(leaf: ScheduleRow, dayIndex: number): number {
+  return dayIndex + getIndexOffset(leaf) - Math.floor((leaf.durationDays * leaf.progress) / 100);
 }
 
 /** Returns the first working-day index on which `row` trails its plan by over `PROGRESS_STEP`. */
-export function getFirstLateIndex({ startIndex, durationDays, progress }: ScheduleRow): number {
-  return startIndex + Math.floor((durationDays * (progress + PROGRESS_STEP)) / 100) + 1;
+export function getFirstLateIndex(row: ScheduleRow): number {
+  const toleratedDays = Math.floor((row.durationDays * (row.progress + PROGRESS_STEP)) / 100);
+  return row.startIndex - getIndexOffset(row) + toleratedDays + 1;
 }
 
 /** Today's work may or may not have been reported yet, so both count as on plan. */

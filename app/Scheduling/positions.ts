@@ -16,7 +16,7 @@ export interface Positions {
 }
 
 /** Returns 1 for an end-of-day milestone, whose index is that of the next working day; else 0. */
-export function getIndexOffset(task: ScheduleTask): number {
+export function getIndexOffset(task: Pick<ScheduleTask, 'isEndOfDay' | 'durationDays'>): number {
   return task.isEndOfDay && task.durationDays === 0 ? 1 : 0;
 }
 

@@ -3,6 +3,7 @@ import type { ProjectData } from '@Types/projectData';
 import type { BaselineTask } from '@Types/records';
 
 import { computeForecast, type Forecast } from './forecast';
+import { getIndexOffset } from './positions';
 import { getSchedule } from './schedule';
 import { isUnfinishedLeaf } from './status';
 import type { ScheduleRow } from './types';
@@ -95,7 +96,7 @@ function computeForecastCurve(
   if (!latestPoint || leaves.length === 0) return [];
   const getShare = createShareQuery(rows);
   const intervals = leaves.map((leaf) => {
-    const startIndex = Math.max(leaf.startIndex - Number(leaf.isEndOfDay), latestPoint.index);
+    const startIndex = Math.max(leaf.startIndex - getIndexOffset(leaf), latestPoint.index);
     const endIndex = Math.max(leaf.endIndex, startIndex + 1);
     return { startIndex, endIndex, percent: getShare(leaf) * (100 - leaf.progress) };
   });

@@ -131,9 +131,11 @@ export async function assertEditAllowed(
   if (rowLimit === Infinity || origin === 'import') return;
 
   const data = await loadProjectData(workspace, sql, projectId);
+  // A closed day, and its undo, adjust durations and lags to keep finished tasks on their dates.
+  const isCalendarEdit = changes.some(({ type }) => type === 'calendarException');
   if (
     addsRowsPastLimit(data, limitedChanges, rowLimit) ||
-    editsRowsPastLimit(data, limitedChanges, rowLimit, origin)
+    (!isCalendarEdit && editsRowsPastLimit(data, limitedChanges, rowLimit, origin))
   ) {
     throw new PlanLimitError('rowLimit', role, projectId);
   }

@@ -102,6 +102,18 @@ describe('with late rows past the free row limit', () => {
     ]);
   });
 
+  test('a day inside a finished row past the limit can be closed and opened again', async () => {
+    const finishedTask = buildTask(project, { progress: 100 });
+    const workspace = await createWorkspace([...largeProject, finishedTask]);
+    const expected = await readSchedule(workspace);
+
+    await commitDayClosure(workspace, project.id, closure);
+    expect(await readSchedule(workspace)).not.toEqual(expected);
+    await revertLastStep(workspace, project.id, 'undo');
+
+    expect(await readSchedule(workspace)).toEqual(expected);
+  });
+
   test('rescheduling is refused', async () => {
     const workspace = await createWorkspace(largeProject);
     await expect(commitForecast(workspace, project.id, TODAY)).rejects.toMatchObject({

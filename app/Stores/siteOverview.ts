@@ -40,7 +40,7 @@ export type SiteFilter = (typeof SITE_FILTERS)[number];
 export const SITE_SORT_KEYS = ['delay', 'name', 'endDate', 'progress'] as const;
 export type SiteSortKey = (typeof SITE_SORT_KEYS)[number];
 
-const SUMMARY_CACHE_KEY = 'summary.v2';
+const SUMMARY_CACHE_KEY = 'summary.v3';
 
 function computeSummary(input: ScheduleInput): CachedSummary {
   return { ...summarizeSchedule(getSchedule(input)), forecastSteps: summarizeForecast(input) };

@@ -13,7 +13,14 @@ import { EditError } from '@Types/EditError';
 import { listDates } from '@Utils/dates';
 import fc from 'fast-check';
 
-import { createData, createDependency, createException, createTask, MONDAY } from './fixtures';
+import {
+  createData,
+  createDependency,
+  createException,
+  createTask,
+  mapProgress,
+  MONDAY,
+} from './fixtures';
 import { changeDependency, deleteDependency } from './predecessorEdits';
 
 export const PROPERTY_OPTIONS = { seed: 20270301, numRuns: 400 };
@@ -74,6 +81,11 @@ export const dataArbitrary = fc.integer({ min: 1, max: 12 }).chain((taskCount) =
       ),
     );
 });
+
+/** About half of the tasks have not started, and a fifth have finished. */
+export const progressDataArbitrary = dataArbitrary.map((data) =>
+  mapProgress(data, ({ progress }) => Math.min(Math.max(progress * 3 - 140, 0), 100)),
+);
 
 const EDITS = {
   drag: (data, { taskId, mode, deltaDays }) => dragTask(data, taskId, mode, deltaDays).changes,

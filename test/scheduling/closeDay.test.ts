@@ -1,7 +1,12 @@
 import { closeDay, getSchedule } from '@Scheduling/index';
 import fc from 'fast-check';
 
-import { dataArbitrary, dateArbitrary, PROPERTY_OPTIONS } from './arbitraries';
+import {
+  dataArbitrary,
+  dateArbitrary,
+  progressDataArbitrary,
+  PROPERTY_OPTIONS,
+} from './arbitraries';
 import {
   createChain,
   createData,
@@ -9,6 +14,7 @@ import {
   createTask,
   FRIDAY,
   getRows,
+  mapProgress,
   NEXT_MONDAY,
   SATURDAY,
   THURSDAY,
@@ -48,6 +54,37 @@ test('a finished task keeps its end', () => {
   expect(getClosedRows(data).a.end).toBe(FRIDAY);
 });
 
+test('a day that is closed afterwards moves no finished successor, nor the work after it', () => {
+  const data = createData(
+    [
+      createTask('pour', { progress: 100 }),
+      createTask('strip', { progress: 100 }),
+      createTask('walls'),
+    ],
+    [createDependency('pour', 'strip', { lagDays: 3 }), createDependency('strip', 'walls')],
+  );
+  expect(getClosedRows(data)).toMatchObject({
+    strip: { start: FRIDAY },
+    walls: { start: NEXT_MONDAY },
+  });
+});
+
+test('in any project, no finished task that has another day ends later', () => {
+  const property = fc.property(
+    progressDataArbitrary,
+    dateArbitrary,
+    fc.boolean(),
+    (data, date, shiftsLaterWork) => {
+      const nextRows = getClosedRows(data, { date, shiftsLaterWork });
+      for (const { taskId, start, end, progress, isSummary } of getSchedule(data).rows) {
+        if (isSummary || progress < 100 || (start === date && end === date)) continue;
+        expect(nextRows[taskId].end <= end).toBe(true);
+      }
+    },
+  );
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
 test('a one-day indoor task moves instead of becoming a milestone', () => {
   const data = createData([createTask('a', { start: WEDNESDAY })]);
   expect(getClosedRows(data, { indoorTaskIds: ['a'] }).a).toMatchObject({
@@ -75,10 +112,7 @@ test('closing a day off changes nothing', () => {
 
 test('shifting later work keeps the working-day position of every unstarted task', () => {
   const property = fc.property(dataArbitrary, dateArbitrary, (generatedData, date) => {
-    const data = {
-      ...generatedData,
-      tasks: generatedData.tasks.map((task) => ({ ...task, progress: 0 })),
-    };
+    const data = mapProgress(generatedData, () => 0);
     const nextRows = getClosedRows(data, { date, shiftsLaterWork: true });
     for (const { taskId, startIndex, endIndex } of getSchedule(data).rows) {
       expect(nextRows[taskId]).toMatchObject({ startIndex, endIndex });

@@ -8,6 +8,7 @@ import {
   createTask,
   FRIDAY,
   getRows,
+  mapProgress,
   MONDAY,
   NEXT_MONDAY,
   NEXT_WEDNESDAY,
@@ -55,12 +56,19 @@ test('no successor moves before today once the project has progress', () => {
   expect(listStarts(createGaps({ a: { progress: 100 } }), 'a', WEDNESDAY)[1]).toBe(WEDNESDAY);
 });
 
+test('a finished milestone counts as progress of the project', () => {
+  const data = createGaps({ a: { durationDays: 0, progress: 100 } });
+  expect(listStarts(data, 'a', WEDNESDAY)[1]).toBe(WEDNESDAY);
+});
+
+test('an end-of-day milestone does not move to the day before today', () => {
+  const data = createGaps({ a: { progress: 100 }, b: { durationDays: 0, isEndOfDay: true } });
+  expect(listStarts(data, 'a', WEDNESDAY)[1]).toBe(WEDNESDAY);
+});
+
 test('no gap is left to close in any project', () => {
   const property = fc.property(dataArbitrary, dateArbitrary, (generatedData, today) => {
-    const data = {
-      ...generatedData,
-      tasks: generatedData.tasks.map((task) => ({ ...task, progress: 0 })),
-    };
+    const data = mapProgress(generatedData, () => 0);
     const nextData = applyChangesToData(data, closeGaps(data, 'task0', today).changes);
     expect(closeGaps(nextData, 'task0', today)).toEqual({ changes: [], movedTaskCount: 0 });
   });

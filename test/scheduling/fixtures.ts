@@ -85,6 +85,10 @@ export function createChain() {
   );
 }
 
+export function mapProgress(data, getProgress) {
+  return { ...data, tasks: data.tasks.map((task) => ({ ...task, progress: getProgress(task) })) };
+}
+
 /** Returns the schedule rows of `data` after `changes`, keyed by task id. */
 export function getRows(data, changes = []) {
   const { rows } = getSchedule(applyChangesToData(data, changes));

@@ -14,7 +14,7 @@ import {
 import { addDays } from '@Utils/dates';
 import fc from 'fast-check';
 
-import { dataArbitrary, PROPERTY_OPTIONS } from './arbitraries';
+import { progressDataArbitrary, PROPERTY_OPTIONS } from './arbitraries';
 import {
   createChain,
   createData,
@@ -22,6 +22,7 @@ import {
   createTask,
   FRIDAY,
   getRows,
+  mapProgress,
   MONDAY,
   NEXT_MONDAY,
   NEXT_TUESDAY,
@@ -29,20 +30,12 @@ import {
   WEDNESDAY,
 } from './fixtures';
 import { createLongChain } from './largeProjects';
+import { computeReferenceForecast } from './reference';
 
 /** Ten working days after MONDAY. */
 const TODAY = '2027-03-15';
 
 const todayArbitrary = fc.integer({ min: -3, max: 45 }).map((offset) => addDays(MONDAY, offset));
-
-/** About half of the tasks have not started, and a fifth have finished. */
-const progressDataArbitrary = dataArbitrary.map((data) =>
-  mapProgress(data, ({ progress }) => Math.min(Math.max(progress * 3 - 140, 0), 100)),
-);
-
-function mapProgress(data, getProgress) {
-  return { ...data, tasks: data.tasks.map((task) => ({ ...task, progress: getProgress(task) })) };
-}
 
 function assertProperty(predicate) {
   fc.assert(fc.property(progressDataArbitrary, todayArbitrary, predicate), PROPERTY_OPTIONS);
@@ -116,12 +109,25 @@ describe('computeForecast', () => {
     expect(computeForecast(createData(tasks), TODAY).finish).toBeNull();
   });
 
+  it('forecasts an overdue end-of-day milestone for today', () => {
+    const data = createData([createTask('handover', { durationDays: 0, isEndOfDay: true })]);
+    expect(computeForecast(data, THURSDAY).finish).toBe(THURSDAY);
+  });
+
+  it('equals the reference for any project on any day', () => {
+    assertProperty((data, today) => {
+      const leaves = computeForecast(data, today).rows.filter((row) => !row.isSummary);
+      expect(leaves).toMatchObject(computeReferenceForecast(data, today));
+    });
+  });
+
   it('moves no task of any project whose sliders are at their planned steps', () => {
     assertProperty((generatedData, today) => {
       const { rows, rowsByTaskId, workingCalendar } = getSchedule(generatedData);
       const data = mapProgress(generatedData, ({ id }) => {
-        const { startIndex, durationDays } = rowsByTaskId.get(id);
-        const share = (workingCalendar.getIndex(today) - startIndex) / (durationDays || 1);
+        const { start, durationDays } = rowsByTaskId.get(id);
+        const elapsedDays = workingCalendar.getIndex(today) - workingCalendar.getIndex(start);
+        const share = elapsedDays / (durationDays || 1);
         return Math.round(Math.min(Math.max(share, 0), 1) * 20) * 5;
       });
       expect(computeForecast(data, today).rows.map(({ end }) => end)).toEqual(

@@ -118,6 +118,10 @@ function setEarlyBoundaries(calendar, leaves, constraints) {
     const from = calendar.addWorkingDays(start, isEndOfDayMilestone(task) ? 1 : 0);
     leaf.early = getBoundaries(calendar, leaf, 'from', from);
   }
+  applyConstraints(calendar, constraints);
+}
+
+function applyConstraints(calendar, constraints) {
   for (let hasChanged = true; hasChanged;) {
     hasChanged = false;
     for (const { predecessor, predecessorSide, successor, successorSide, lagDays } of constraints) {
@@ -181,4 +185,37 @@ export function computeReferenceSchedule(input) {
   setEarlyBoundaries(calendar, leaves, constraints);
   setLateBoundaries(calendar, leaves, constraints);
   return { rows: nodes.map((node) => buildRow(calendar, node)), ignoredDependencyIds };
+}
+
+/** Returns the boundaries of `leaf` from its own progress, before any dependency moves it. */
+function getForecastBoundaries(calendar, leaf, today) {
+  const { task, early } = leaf;
+  const { durationDays, progress } = task;
+  if (progress === 100) return early;
+  if (durationDays === 0) {
+    const boundary = calendar.addWorkingDays(today, isEndOfDayMilestone(task) ? 1 : 0);
+    return getBoundaries(calendar, leaf, 'from', getMax([early.from, boundary]));
+  }
+  const [morning, evening] = [0, 1].map((offset) => calendar.addWorkingDays(today, offset));
+  const getPlanned = (date) => (calendar.countWorkingDays(early.from, date) * 100) / durationDays;
+  if (progress >= getPlanned(morning) - 5 && progress <= getPlanned(evening) + 5) return early;
+
+  const remainingDays = Math.ceil((durationDays * (100 - progress)) / 100);
+  const to = calendar.addWorkingDays(getMax([early.from, morning]), remainingDays);
+  return getBoundaries(calendar, leaf, 'to', to);
+}
+
+/** Returns `{ taskId, end }` for each leaf, in outline order. */
+export function computeReferenceForecast(input, today) {
+  const calendar = createReferenceCalendar(input.calendar);
+  const nodes = buildNodes(input.tasks);
+  const leaves = nodes.filter((node) => !node.isSummary);
+  const { constraints } = expandDependencies(nodes, input.dependencies);
+  setEarlyBoundaries(calendar, leaves, constraints);
+  for (const leaf of leaves) leaf.early = getForecastBoundaries(calendar, leaf, today);
+  applyConstraints(
+    calendar,
+    constraints.filter(({ successor }) => successor.task.progress === 0),
+  );
+  return leaves.map((leaf) => ({ taskId: leaf.task.id, end: getLeafDates(calendar, leaf).end }));
 }

@@ -9,6 +9,7 @@ import { useTaskLabel } from '@Hooks/useTaskLabel';
 import { FlashList } from '@shopify/flash-list';
 import type { SchedulePreview, TaskMove } from '@Stores/schedulePreview';
 import type { ProjectData } from '@Types/projectData';
+import Link from 'lucide-react-native/icons/link';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +35,8 @@ export function PreviewList({
   header,
   optionRows = [],
 }: PreviewListProps): ReactElement {
-  const { moves, errorCode } = preview;
+  const { changes, moves, errorCode } = preview;
+  const overlapCount = changes.filter(({ type }) => type === 'dependency').length;
   const { t } = useTranslation();
   const { formatRange } = useDateFormatter();
   const { bottom } = useSafeAreaInsets();
@@ -42,6 +44,13 @@ export function PreviewList({
 
   const heading = (
     <View key="moves" style={styles.heading}>
+      {overlapCount > 0 && (
+        <Banner
+          icon={Link}
+          tone="warning"
+          message={t('status.preview.overlaps', { count: overlapCount })}
+        />
+      )}
       {errorCode ? (
         <Banner icon={TriangleAlert} tone="danger" message={t(`common.editErrors.${errorCode}`)} />
       ) : (
@@ -84,4 +93,4 @@ export function PreviewList({
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingTop: SPACING.gap } });
+const styles = StyleSheet.create({ heading: { gap: SPACING.gap, paddingTop: SPACING.gap } });

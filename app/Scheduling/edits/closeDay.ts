@@ -3,10 +3,13 @@ import type { IsoDate } from '@Types/dates';
 import type { ProjectData } from '@Types/projectData';
 
 import { applyChangesToData } from '../applyChangesToData';
+import { getNetwork } from '../memoization';
+import { computePositions, getStoredStartIndexes, toStartIndex } from '../positions';
 import { getSchedule } from '../schedule';
 import { isActiveOn, isUnfinishedLeaf } from '../status';
 import type { ScheduleRow } from '../types';
 import { listCalendarChanges } from './changeCalendar';
+import { fitLags } from './fitLags';
 import { withPropagation } from './withPropagation';
 
 export interface DayClosure {
@@ -23,7 +26,25 @@ export function canKeepEnd(row: ScheduleRow, date: IsoDate): boolean {
   return isActiveOn(row, date) && row.durationDays > 1;
 }
 
-/** Makes a working day a day off. Indoor and finished tasks on it end no later than before. */
+/** Returns the lag changes without which `directChanges` would propagate into a finished task. */
+function keepFinishedStarts(data: ProjectData, directChanges: readonly Change[]): Change[] {
+  const { rows } = getSchedule(data);
+  const network = getNetwork(applyChangesToData(data, directChanges));
+  const minStartIndexes = getStoredStartIndexes(network);
+  const finishedRows = new Uint8Array(rows.length);
+  for (const { rowIndex, start, progress, isSummary } of rows) {
+    if (isSummary) continue;
+    const previousStartIndex = toStartIndex(network, rowIndex, start);
+    minStartIndexes[rowIndex] = Math.max(minStartIndexes[rowIndex], previousStartIndex);
+    if (progress === 100) finishedRows[rowIndex] = 1;
+  }
+  return fitLags(data, computePositions(network, minStartIndexes, finishedRows));
+}
+
+/**
+ * Makes a working day a day off. Indoor tasks on it end no later than before, and so does every
+ * finished task that has another day.
+ */
 export function closeDay(data: ProjectData, closure: DayClosure): Change[] {
   const { date, reason, shiftsLaterWork } = closure;
   const { rows, workingCalendar } = getSchedule(data);
@@ -43,7 +64,8 @@ export function closeDay(data: ProjectData, closure: DayClosure): Change[] {
       id: taskId,
       fields: { durationDays: durationDays - 1 },
     }));
-    return withPropagation(data, [...exception, ...shifts, ...resizes]);
+    const directChanges = [...exception, ...shifts, ...resizes];
+    return withPropagation(data, [...directChanges, ...keepFinishedStarts(data, directChanges)]);
   }
 
   const indoorTaskIds = new Set(closure.indoorTaskIds);

@@ -4,7 +4,7 @@ import type { ProjectData } from '@Types/projectData';
 
 import { UNBOUNDED } from '../graph';
 import { getPositions } from '../memoization';
-import { toStartDate } from '../positions';
+import { getIndexOffset, toStartDate } from '../positions';
 import { getSchedule, repositionLeaves } from '../schedule';
 import { computeDragBounds } from './dragPreview';
 import { getSubtreeRows } from './records';
@@ -19,13 +19,15 @@ export function closeGaps(
   taskId: string,
   today: IsoDate,
 ): { changes: Change[]; movedTaskCount: number } {
-  const { rows, span, progress, workingCalendar } = getSchedule(data);
+  const { rows, span, workingCalendar } = getSchedule(data);
   const leaves = getSubtreeRows(data, taskId).filter((row) => !row.isSummary);
   const bounds = computeDragBounds(getPositions(data), leaves, 'move');
-  const minIndex = span && progress === 0 ? span.startIndex : workingCalendar.getIndex(today);
+  const hasProgress = rows.some((row) => row.progress > 0);
+  const minIndex = workingCalendar.getIndex(span && !hasProgress ? span.start : today);
   const { network, startIndexes } = repositionLeaves(data, (leaf) => {
     const isMovable = bounds[leaf.rowIndex] !== -UNBOUNDED && leaf.progress === 0;
-    return isMovable ? Math.min(leaf.startIndex, minIndex) : leaf.startIndex;
+    if (!isMovable) return leaf.startIndex;
+    return Math.min(leaf.startIndex, minIndex + getIndexOffset(leaf));
   });
 
   const moves = rows

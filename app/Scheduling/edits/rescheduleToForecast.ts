@@ -3,22 +3,10 @@ import type { IsoDate } from '@Types/dates';
 import type { ProjectData } from '@Types/projectData';
 
 import { computeForecastPositions, markStartedLeaves } from '../forecast';
-import { getEdgeBound, type Positions, toStartDate } from '../positions';
+import { toStartDate } from '../positions';
 import { getSchedule, repositionLeaves } from '../schedule';
-import { requireRecord } from './records';
+import { fitLags } from './fitLags';
 import { withPropagation } from './withPropagation';
-
-/** Shortens the lag of each dependency that would otherwise move a task from its `positions`. */
-function fitLags(data: ProjectData, positions: Positions): Change[] {
-  const changes: Change[] = [];
-  for (const edge of positions.network.dependencyEdges) {
-    const overlapDays = getEdgeBound(positions, edge) - positions.startIndexes[edge.toRow];
-    if (overlapDays <= 0) continue;
-    const lagDays = requireRecord(data.dependencies, edge.id).lagDays - overlapDays;
-    changes.push({ type: 'dependency', id: edge.id, fields: { lagDays } });
-  }
-  return changes;
-}
 
 /**
  * Moves each leaf whose forecast is later than its schedule. Durations stay: a longer one would

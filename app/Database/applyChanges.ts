@@ -1,6 +1,6 @@
 import type { Change } from '@Types/changes';
 import { EditError } from '@Types/EditError';
-import type { RecordMap, RecordType } from '@Types/records';
+import type { Project, RecordMap, RecordType } from '@Types/records';
 import { getFieldValue, getProjectId } from '@Utils/records';
 import { EMPTY_TIMESTAMP, type Timestamp } from '@Utils/timestamps';
 
@@ -10,6 +10,7 @@ import { type FieldValues, normalizeChanges } from './normalizeChanges';
 import { enqueueEntries, type QueueEntry } from './pendingQueue';
 import { selectStoredRecords, type StoredRecord, writeStoredRecords } from './records';
 import { getFieldDefinitions } from './recordTables';
+import { listChangedSwitchKeys } from './switches';
 
 /** What an edit did to one record. A creation is described as a change of `deleted`. */
 export interface AppliedChange {
@@ -17,6 +18,7 @@ export interface AppliedChange {
   id: string;
   before: FieldValues;
   after: FieldValues;
+  timestamp: Timestamp;
 }
 
 interface RecordEdit {
@@ -57,7 +59,7 @@ export async function applyChanges(
     await writeStoredRecords(transaction, type, storedRecords);
   }
   await enqueueEntries(transaction, queueEntries);
-  return allEdits.map(describeEdit);
+  return allEdits.map((edit) => describeEdit(edit, timestamp));
 }
 
 function findLatestTimestamp(edits: readonly RecordEdit[]): Timestamp {
@@ -70,11 +72,20 @@ function findLatestTimestamp(edits: readonly RecordEdit[]): Timestamp {
   return latest;
 }
 
-/** A task's `progress` and `progressDate` merge as one value, so an edit of either stamps both. */
-function listStampedFields({ type, values }: RecordEdit): Iterable<string> {
-  const fields = Object.keys(values);
-  const isProgressEdit = type === 'task' && ('progress' in values || 'progressDate' in values);
-  return isProgressEdit ? new Set([...fields, 'progress', 'progressDate']) : fields;
+/** Returns the fields and switches to which `edit` gives a new timestamp. */
+function listStampedKeys({ type, values, existing }: RecordEdit, record: object): string[] {
+  const definitions = getFieldDefinitions(type);
+  const fields = Object.keys(values).filter((field) => {
+    if (!definitions[field]) throw new Error(`Record type ${type} has no field ${field}.`);
+    return !definitions[field].isServerOwned;
+  });
+  if (type === 'project') {
+    const previous = existing?.record as Project | undefined;
+    return [...fields, ...listChangedSwitchKeys(previous, record as Project)];
+  }
+  // A task's `progress` and `progressDate` merge as one value, so an edit of either stamps both.
+  const isPartialProgress = type === 'task' && 'progress' in values !== 'progressDate' in values;
+  return isPartialProgress ? [...new Set([...fields, 'progress', 'progressDate'])] : fields;
 }
 
 function stampEdit(
@@ -82,15 +93,12 @@ function stampEdit(
   timestamp: Timestamp,
 ): { storedRecord: StoredRecord; queueEntry: QueueEntry } {
   const { type, id, values, existing } = edit;
-  const definitions = getFieldDefinitions(type);
   const record = existing ? { ...existing.record, ...values } : createRecord(edit);
   const timestamps = { ...existing?.timestamps };
   const baseTimestamps: Record<string, Timestamp> = {};
-  for (const field of listStampedFields(edit)) {
-    if (!definitions[field]) throw new Error(`Record type ${type} has no field ${field}.`);
-    if (definitions[field].isServerOwned) continue;
-    baseTimestamps[field] = timestamps[field] ?? EMPTY_TIMESTAMP;
-    timestamps[field] = timestamp;
+  for (const key of listStampedKeys(edit, record)) {
+    baseTimestamps[key] = timestamps[key] ?? EMPTY_TIMESTAMP;
+    timestamps[key] = timestamp;
   }
   return {
     storedRecord: { record, timestamps },
@@ -112,10 +120,13 @@ function createRecord({ type, id, values }: RecordEdit): RecordMap[RecordType] {
   return record as unknown as RecordMap[RecordType];
 }
 
-function describeEdit({ type, id, values, existing }: RecordEdit): AppliedChange {
-  if (!existing) return { type, id, before: { deleted: true }, after: { deleted: false } };
-  const before = Object.fromEntries(
-    Object.keys(values).map((field) => [field, getFieldValue(existing.record, field)]),
-  );
-  return { type, id, before, after: values };
+function describeEdit(
+  { type, id, values, existing }: RecordEdit,
+  timestamp: Timestamp,
+): AppliedChange {
+  if (!existing)
+    return { type, id, before: { deleted: true }, after: { deleted: false }, timestamp };
+  const before: FieldValues = {};
+  for (const field in values) before[field] = getFieldValue(existing.record, field);
+  return { type, id, before, after: values, timestamp };
 }

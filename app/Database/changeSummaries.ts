@@ -32,7 +32,9 @@ export async function summarizeChanges(
       title: getTitle(record, tasks),
       action: getAction(pending),
       fields: Object.fromEntries(
-        Object.keys(baseTimestamps).map((field) => [field, getFieldValue(record, field)]),
+        Object.keys(baseTimestamps)
+          .filter((key) => key in record)
+          .map((field) => [field, getFieldValue(record, field)]),
       ),
     };
   });

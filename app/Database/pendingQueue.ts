@@ -14,7 +14,7 @@ export interface RecordKey {
 
 export interface QueueEntry extends RecordKey {
   projectId: string | null;
-  /** For each pending field, the timestamp of the value that its first unsent edit replaced. */
+  /** For each pending field or switch, the timestamp that its first unsent edit replaced. */
   baseTimestamps: Record<string, Timestamp>;
 }
 

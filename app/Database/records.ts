@@ -1,11 +1,9 @@
 // Records cross into SQLite as one JSON text per statement: one native call for any row count.
 import type { TypedRecord } from '@Types/changes';
 import type { RecordMap, RecordType } from '@Types/records';
-import { indexById } from '@Utils/collections';
 import { getFieldValue, getProjectId } from '@Utils/records';
 
 import type { Transaction } from './Database';
-import type { FieldValues } from './normalizeChanges';
 import {
   type FieldTimestamps,
   type PackedTimestamps,
@@ -16,6 +14,7 @@ import { buildRecordExpression, toColumnName } from './recordSql';
 import { getFieldDefinitions, RECORD_TABLES } from './recordTables';
 import { invalidateScheduleCache } from './scheduleCache';
 import type { SqlConnection, SqlValue } from './SqlConnection';
+import { listSwitchKeys } from './switches';
 
 export interface StoredRecord<Type extends RecordType = RecordType> {
   record: RecordMap[Type];
@@ -26,6 +25,10 @@ const ID_LIST_CONDITION = 'id IN (SELECT value FROM json_each(?))';
 
 function listFieldsWithoutId(type: RecordType): string[] {
   return Object.keys(getFieldDefinitions(type)).filter((field) => field !== 'id');
+}
+
+function listTimestampKeys(type: RecordType): string[] {
+  return [...listFieldsWithoutId(type), ...listSwitchKeys(type)];
 }
 
 /** Returns the JSON `expression` of each row of `source`, which is the SQL after FROM. */
@@ -71,18 +74,6 @@ export function selectProjectRecords<Type extends Exclude<RecordType, 'project'>
   return selectRecords(sql, type, 'project_id = ?', [projectId]);
 }
 
-/** Returns only `fields` of the records with `ids`, deleted ones included, by id. */
-export async function selectFieldValues(
-  sql: SqlConnection,
-  type: RecordType,
-  ids: readonly string[],
-  fields: readonly string[],
-): Promise<Map<string, FieldValues>> {
-  const expression = buildRecordExpression(type, ['id', ...fields]);
-  const source = `${RECORD_TABLES[type].name} WHERE ${ID_LIST_CONDITION}`;
-  return indexById(await selectJsonRows(sql, expression, source, [JSON.stringify(ids)]));
-}
-
 /** Returns the records that match the SQL `condition`, deleted ones included. */
 export async function selectStoredRows<Type extends RecordType>(
   sql: SqlConnection,
@@ -96,8 +87,8 @@ export async function selectStoredRows<Type extends RecordType>(
     `${RECORD_TABLES[type].name} WHERE ${condition}`,
     params,
   );
-  const fields = listFieldsWithoutId(type);
-  return rows.map(([record, packed]) => ({ record, timestamps: unpackTimestamps(packed, fields) }));
+  const keys = listTimestampKeys(type);
+  return rows.map(([record, packed]) => ({ record, timestamps: unpackTimestamps(packed, keys) }));
 }
 
 /** Returns the records with `ids`, deleted ones included, by id. */
@@ -129,9 +120,10 @@ export async function writeStoredRecords<Type extends RecordType>(
 ): Promise<void> {
   if (storedRecords.length === 0) return;
   const fields = listFieldsWithoutId(type);
+  const timestampKeys = listTimestampKeys(type);
   const columns = ['id', 'field_timestamps', ...fields.map(toColumnName)];
   const rows = storedRecords.map(({ record, timestamps }) => {
-    const row: unknown[] = [record.id, packTimestamps(timestamps, fields)];
+    const row: unknown[] = [record.id, packTimestamps(timestamps, timestampKeys)];
     for (const field of fields) row.push(getFieldValue(record, field));
     return row;
   });

@@ -127,7 +127,10 @@ export function createSession(services: SessionServices, getTime?: () => number)
     },
     signOut: () => runSerially(() => switchToGuest(signOutAccount)),
     deleteAccount: async () => {
-      await requireAccount().api.deleteAccount();
+      const { api, sync } = requireAccount();
+      // Edits of other people's projects outlive the account, so they are sent first.
+      await sync.syncNow();
+      await api.deleteAccount();
       await runSerially(() => switchToGuest(eraseAccount));
     },
     updateProfile: async (profile) => {

@@ -101,8 +101,10 @@ function toPushRecord(pending: PendingRecord): PushRecord {
   const timestamp = timestamps[fields[0]] ?? Object.values(timestamps)[0] ?? EMPTY_TIMESTAMP;
   const pushRecord: PushRecord = { type, id, projectId, fields: {}, timestamp };
   for (const field of fields) {
-    pushRecord.fields[field] = getFieldValue(record, field);
-    if (timestamps[field] !== timestamp) {
+    // The server learns which switches have changed from their keys in `timestamps`.
+    const isSwitch = !(field in record);
+    if (!isSwitch) pushRecord.fields[field] = getFieldValue(record, field);
+    if (isSwitch || timestamps[field] !== timestamp) {
       pushRecord.timestamps = { ...pushRecord.timestamps, [field]: timestamps[field] ?? timestamp };
     }
     if (baseTimestamps[field] !== EMPTY_TIMESTAMP) {

@@ -4,6 +4,7 @@ import type { FieldTimestamps } from '@Database/packedTimestamps';
 import { selectQueueEntries } from '@Database/pendingQueue';
 import { selectStoredRecords, type StoredRecord, writeStoredRecords } from '@Database/records';
 import { listSyncedFields, RECORD_TYPES } from '@Database/recordTables';
+import { listSwitchKeys } from '@Database/switches';
 import { groupBy, indexById } from '@Utils/collections';
 import { getFieldValue } from '@Utils/records';
 import { EMPTY_TIMESTAMP } from '@Utils/timestamps';
@@ -25,6 +26,7 @@ export async function storeServerRecords(
     const typeRecords = recordsByType.get(type);
     if (!typeRecords) continue;
     const fields = listSyncedFields(type);
+    const timestampKeys = [...fields, ...listSwitchKeys(type)];
     const localRecords = await selectStoredRecords(
       sql,
       type,
@@ -37,7 +39,7 @@ export async function storeServerRecords(
     for (const syncRecord of typeRecords) {
       const local = localRecords.get(syncRecord.record.id);
       const entry = queueEntries.get(syncRecord.record.id);
-      const server = unpackRecord(syncRecord, fields);
+      const server = unpackRecord(syncRecord, timestampKeys);
       const next =
         local && entry ? copyFields(local, server, Object.keys(entry.baseTimestamps)) : server;
       if (isEqual(next, local)) continue;
@@ -49,7 +51,7 @@ export async function storeServerRecords(
   return hasRemoteEdits;
 }
 
-/** Returns `target` with the values and timestamps that `fields` have in `source`. */
+/** Returns `target` with the values and timestamps that `fields` (or switches) have in `source`. */
 export function copyFields(
   source: StoredRecord,
   target: StoredRecord,
@@ -58,7 +60,7 @@ export function copyFields(
   const values: Record<string, unknown> = {};
   const timestamps = { ...target.timestamps };
   for (const field of fields) {
-    values[field] = getFieldValue(source.record, field);
+    if (field in source.record) values[field] = getFieldValue(source.record, field);
     timestamps[field] = source.timestamps[field];
   }
   return { record: { ...target.record, ...values }, timestamps };

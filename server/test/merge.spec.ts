@@ -179,3 +179,20 @@ describe('text conflicts', () => {
     expect(await owner.pullRecords('textConflict')).toMatchObject([{ deleted: true }]);
   });
 });
+
+describe('switches', () => {
+  const ALL_ON = { dailyReports: true, instructions: true, workload: true, todos: true };
+  const ALL_OFF = { dailyReports: false, instructions: false, workload: false, todos: false };
+
+  it('changes only the switches that a push lists', async () => {
+    await owner.pushEdit(project, { featureToggles: ALL_ON });
+    const edit = editor.createEdit(project, { featureToggles: ALL_OFF });
+    await editor.pushChange({ ...edit, timestamps: { 'featureToggles.todos': edit.timestamp } });
+    expect((await viewer.pullRecord(project)).featureToggles).toEqual({ ...ALL_ON, todos: false });
+  });
+
+  it('changes all switches of a field when a push lists none', async () => {
+    await editor.pushEdit(project, { featureToggles: ALL_OFF });
+    expect((await viewer.pullRecord(project)).featureToggles).toEqual(ALL_OFF);
+  });
+});

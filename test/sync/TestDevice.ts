@@ -2,7 +2,9 @@ import type { HttpClient } from '@Api/httpClient';
 import { applyChanges } from '@Database/applyChanges';
 import { selectStoredRecords } from '@Database/records';
 import { selectRejectedChanges } from '@Database/rejectedChanges';
+import { dragTask } from '@Scheduling/index';
 import type { SessionServices } from '@Stores/account';
+import { editSchedule } from '@Stores/edits';
 import { loadProjectData } from '@Stores/projectData';
 import { createSession, type Session } from '@Stores/session';
 import { selectStoredStatus, sumChangeCounts } from '@Sync/syncStatus';
@@ -74,6 +76,11 @@ export class TestDevice {
   commitChanges(...changes: Change[]) {
     return this.workspace.database.write((transaction) => applyChanges(transaction, changes));
   }
+
+  moveTask = (task, dayCount) =>
+    editSchedule(this.workspace, task.fields.projectId, (data) =>
+      dragTask(data, task.id, 'move', dayCount),
+    );
 
   editRecord<Type extends RecordType>(
     { type, id }: { type: Type; id: string },

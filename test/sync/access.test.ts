@@ -7,7 +7,13 @@ import { createId, deriveCalendarExceptionId } from '@Utils/ids';
 import { buildDemoSites } from '../../dev/demoSites';
 import { startTestServer } from '../../dev/serverProcess';
 import { buildProject, buildTask, TODAY } from '../records';
-import { dropResponse, launchSignedInDevice, NetworkDevice, syncDevices } from './NetworkDevice';
+import {
+  dropResponse,
+  launchSignedInDevice,
+  NetworkDevice,
+  passRequest,
+  syncDevices,
+} from './NetworkDevice';
 import { launchTeam, server } from './realServerSetUp';
 
 function buildMemo(projectId, text) {
@@ -223,4 +229,17 @@ test('an edit wakes the long poll of a device on another server instance', async
   } finally {
     await secondServer.stop();
   }
+});
+
+test("deleting an account first sends its pending edits of other people's projects", async () => {
+  const { owner, member, formwork } = await launchTeam();
+  await member.goOffline();
+  await member.editRecord(formwork, { memo: 'Crane at 8' });
+  await member.syncNow();
+  member.interceptor = passRequest;
+
+  await member.session.deleteAccount();
+  await syncDevices(owner);
+
+  expect(await owner.readRecord(formwork)).toMatchObject({ memo: 'Crane at 8' });
 });

@@ -1,29 +1,16 @@
 import { applyChanges } from '@Database/applyChanges';
 import { preserveUnseenText } from '@Database/textConflicts';
-import { addDependency, computeSchedule, dragTask } from '@Scheduling/index';
-import { editSchedule, revertLastStep } from '@Stores/edits';
+import { addDependency, computeSchedule } from '@Scheduling/index';
+import { editSchedule } from '@Stores/edits';
 import { issueInstruction } from '@Stores/instructions';
 import { dismissTextConflict } from '@Stores/syncActions';
 import { createId, deriveDailyReportId } from '@Utils/ids';
 
 import { buildDependency } from '../records';
 import { dropResponse, syncDevices } from './NetworkDevice';
-import { launchTeam } from './realServerSetUp';
+import { launchOfflineTeam, launchTeam } from './realServerSetUp';
 
 const DAY_MILLIS = 86_400_000;
-
-async function launchOfflineTeam() {
-  const team = await launchTeam();
-  await team.owner.goOffline();
-  await team.member.goOffline();
-  return team;
-}
-
-function moveTask(device, task, dayCount) {
-  return editSchedule(device.workspace, task.fields.projectId, (data) =>
-    dragTask(data, task.id, 'move', dayCount),
-  );
-}
 
 async function createDependency(device, from, to) {
   const dependency = { id: createId(), fromTaskId: from.id, toTaskId: to.id };
@@ -65,26 +52,13 @@ test('a deliberate move survives a later propagated one', async () => {
   await owner.commitChanges(buildDependency(formwork, rebar));
   await owner.goOffline();
   await member.goOffline();
-  await moveTask(member, rebar, 10);
-  await moveTask(owner, formwork, 2);
+  await member.moveTask(rebar, 10);
+  await owner.moveTask(formwork, 2);
 
   await syncDevices(member, owner);
 
   const { rows } = computeSchedule(await owner.readProjectData(project.id));
   expect(rows.map(({ start }) => start)).toEqual(['2027-01-20', '2027-02-08']);
-});
-
-test('undone progress reaches the other device', async () => {
-  const { owner, member, project, formwork } = await launchTeam();
-  const change = { ...formwork, fields: { progress: 60, progressDate: '2027-01-20' } };
-  await editSchedule(owner.workspace, project.id, () => [change]);
-  await syncDevices(owner, member);
-  expect(await member.readRecord(formwork)).toMatchObject({ progress: 60 });
-
-  await revertLastStep(owner.workspace, project.id, 'undo');
-  await syncDevices(owner, member);
-
-  expect(await member.readRecord(formwork)).toMatchObject({ progress: 0 });
 });
 
 test("an older report's progress that syncs last does not win", async () => {

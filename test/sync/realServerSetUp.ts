@@ -22,3 +22,10 @@ export async function launchTeam(role: 'editor' | 'viewer' = 'editor') {
   await owner.syncNow();
   return { owner, project, formwork, rebar, ...(await addMember(server, owner, project.id, role)) };
 }
+
+export async function launchOfflineTeam() {
+  const team = await launchTeam();
+  await team.owner.goOffline();
+  await team.member.goOffline();
+  return team;
+}

@@ -1,6 +1,7 @@
 import { v5 as uuidV5 } from 'uuid';
 
 import { RECORD_SCHEMAS, RECORD_TYPES, type RecordMap, type RecordType } from './record.schemas.js';
+import { PROJECT_SWITCHES, type Switch } from './switches.js';
 
 /** The values of a record of any type. */
 export interface RecordValues {
@@ -24,6 +25,8 @@ interface RecordOptions<Values> {
   parentField?: keyof Values & string;
   /** The text field whose concurrently overwritten value is kept as a `textConflict`. */
   conflictField?: keyof Values & string;
+  /** The parts of fields that merge one by one. */
+  switches?: readonly Switch[];
   /** The limit of undeleted records in a project. */
   maxCount?: number;
   isHiddenFromViewers?: boolean;
@@ -36,6 +39,7 @@ const RECORD_OPTIONS: { [Type in RecordType]: RecordOptions<RecordMap[Type]> } =
     scopeColumn: 'id',
     defaults: { location: null, requiredReportFields: [], isBeyondFreeLimit: false },
     serverFields: ['ownerId', 'ownerPlan', 'ownerPlanExpiresAt', 'isBeyondFreeLimit'],
+    switches: PROJECT_SWITCHES,
   },
   membership: {
     table: 'memberships',
@@ -134,6 +138,9 @@ interface RecordDefinition extends RecordOptions<RecordValues> {
   fields: string[];
   /** The fields that a device writes, each with its own timestamp. */
   deviceFields: string[];
+  switches: readonly Switch[];
+  /** `deviceFields` and the keys of `switches`. */
+  timestampKeys: string[];
 }
 
 export function mapRecordTypes<Value>(
@@ -148,5 +155,15 @@ export const RECORD_DEFINITIONS = mapRecordTypes((type): RecordDefinition => {
   const fields = Object.keys(RECORD_SCHEMAS[type].shape);
   const excludedFields = ['id', 'projectId', ...(options.serverFields ?? [])];
   const deviceFields = fields.filter((field) => !excludedFields.includes(field));
-  return { scopeColumn: 'project_id', references: {}, ...options, fields, deviceFields };
+  const { switches = [] } = options;
+  const timestampKeys = [...deviceFields, ...switches.map(({ key }) => key)];
+  return {
+    scopeColumn: 'project_id',
+    references: {},
+    ...options,
+    fields,
+    deviceFields,
+    switches,
+    timestampKeys,
+  };
 });

@@ -53,6 +53,21 @@ function createValidationRejection({ issues: [issue] }: z.ZodError): Rejection {
   return new Rejection('invalid_record', path.join('.').replace(/^fields\./, '') || 'record');
 }
 
+/** A push sets the switches that it lists, or all those of a field of which it lists none. */
+function addSwitchTimestamps(
+  type: RecordType,
+  timestamps: FieldTimestamps,
+  listedTimestamps: FieldTimestamps = {},
+): void {
+  const switches = RECORD_DEFINITIONS[type].switches.filter(({ field }) => field in timestamps);
+  const listedSwitches = switches.filter(({ key }) => key in listedTimestamps);
+  for (const { field, key } of switches) {
+    const isWholeField = !listedSwitches.some((listed) => listed.field === field);
+    if (isWholeField) timestamps[key] = timestamps[field];
+    else if (key in listedTimestamps) timestamps[key] = listedTimestamps[key];
+  }
+}
+
 /** Returns a `Rejection` when `input` identifies no record. */
 export function parseChange(input: unknown, userId: string): Change | Rejection {
   const identity = identitySchema.safeParse(input);
@@ -67,5 +82,6 @@ export function parseChange(input: unknown, userId: string): Change | Rejection 
   }
   const { fields, baseTimestamps } = content.data;
   const timestamps = unpackTimestamps(Object.keys(fields), content.data);
+  addSwitchTimestamps(type, timestamps, content.data.timestamps);
   return { type, id, projectId, scopeId, fields, timestamps, baseTimestamps };
 }

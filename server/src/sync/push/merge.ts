@@ -1,5 +1,6 @@
 import { RECORD_DEFINITIONS, type RecordValues } from '../../records/record.registry.js';
 import type { StoredRecord } from '../../records/stored-record.js';
+import { copySwitch } from '../../records/switches.js';
 import {
   EMPTY_TIMESTAMP,
   type FieldTimestamps,
@@ -23,23 +24,24 @@ function getProgressSortKey(
 /** Builds the record that `change` creates. Omitted fields take their default and no timestamp. */
 export function createRecord(change: Change): StoredRecord {
   const { type, id, projectId, scopeId, fields } = change;
-  const { defaults, deviceFields } = RECORD_DEFINITIONS[type];
+  const { defaults, deviceFields, timestampKeys } = RECORD_DEFINITIONS[type];
   const values: RecordValues = Object.assign({ id, deleted: false }, defaults, fields);
   if (type !== 'project') values.projectId = projectId;
 
   const missingField = deviceFields.find((field) => values[field] === undefined);
   if (missingField) throw new Rejection('record_incomplete', missingField);
 
-  const timestamps = unpackTimestamps(deviceFields, {
+  const timestamps = unpackTimestamps(timestampKeys, {
     timestamp: EMPTY_TIMESTAMP,
     timestamps: change.timestamps,
   });
   return { type, scopeId, values, ...packTimestamps(timestamps) };
 }
 
-/** Merges field by field: the later timestamp wins. */
+/** Merges field by field and switch by switch: the later timestamp wins. */
 export function mergeChange(stored: StoredRecord, change: Change): StoredRecord {
-  const timestamps = unpackTimestamps(RECORD_DEFINITIONS[change.type].deviceFields, stored);
+  const { switches, timestampKeys } = RECORD_DEFINITIONS[change.type];
+  const timestamps = unpackTimestamps(timestampKeys, stored);
   const fields = Object.keys(change.fields);
   const winningFields = new Set(
     fields.filter((field) => change.timestamps[field] > timestamps[field]),
@@ -57,8 +59,12 @@ export function mergeChange(stored: StoredRecord, change: Change): StoredRecord 
 
   const values = { ...stored.values };
   for (const field of winningFields) {
-    values[field] = change.fields[field];
+    if (!switches.some((entry) => entry.field === field)) values[field] = change.fields[field];
     timestamps[field] = change.timestamps[field];
+  }
+  for (const entry of switches.filter(({ key }) => change.timestamps[key] > timestamps[key])) {
+    values[entry.field] = copySwitch(entry, change.fields, values);
+    timestamps[entry.key] = change.timestamps[entry.key];
   }
   return { ...stored, values, ...packTimestamps(timestamps) };
 }
@@ -72,7 +78,7 @@ export function revertFields<Values extends RecordValues>(
   const values = { ...merged.values };
   for (const field of fields) values[field] = stored.values[field];
   const timestamps = {
-    ...unpackTimestamps(RECORD_DEFINITIONS[merged.type].deviceFields, merged),
+    ...unpackTimestamps(RECORD_DEFINITIONS[merged.type].timestampKeys, merged),
     ...unpackTimestamps(fields, stored),
   };
   return { ...merged, values, ...packTimestamps(timestamps) };

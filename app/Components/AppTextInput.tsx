@@ -12,6 +12,7 @@ import {
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALE } from './AppText';
+import { IsInDialogContext } from './IsInDialogContext';
 
 export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -19,8 +20,6 @@ export interface AppTextInputProps extends TextInputProps {
 
 /** The enclosing form's action for Enter in a single-line input without `onSubmitEditing`. */
 export const SubmitContext = createContext<(() => void) | undefined>(undefined);
-
-export const IsInDialogContext = createContext(false);
 
 /**
  * Android opens the keyboard only for a window that has the focus. A modal's window gets it after

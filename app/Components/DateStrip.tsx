@@ -5,6 +5,7 @@ import { createStyles, useTheme } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
 import type { IsoDate } from '@Types/dates';
 import { addDays, getWeekday, listDates } from '@Utils/dates';
+import { getWeekStart } from '@Utils/getWeekStart';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -34,7 +35,7 @@ export function DateStrip(props: DateStripProps): ReactElement {
   const today = useToday();
   const offset = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const start = addDays(value, -weekdays.indexOf(getWeekday(value)));
+  const start = getWeekStart(value, weekdays);
 
   function shiftWeek(direction: number): void {
     const date = addDays(value, direction * 7);

@@ -7,9 +7,10 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
-import { IsInDialogContext, SubmitContext } from './AppTextInput';
+import { SubmitContext } from './AppTextInput';
 import { Button } from './Button';
 import { useDialogFrameStyles } from './dialogFrameStyles';
+import { IsInDialogContext } from './IsInDialogContext';
 
 interface DialogProps extends PropsWithChildren {
   title: string;

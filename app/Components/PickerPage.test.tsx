@@ -1,3 +1,4 @@
+import { RuntimeContext } from '@Contexts/RuntimeContext';
 import { createI18n } from '@Locales/i18n';
 import { enterText } from '@test/phone/actions';
 import { flushUpdates } from '@test/phone/renderApp';
@@ -11,9 +12,11 @@ const OPTIONS = ['Rebar', 'Rebar crew', 'Steel crew'].map((label) => ({ value: l
 async function renderPicker(props = {}) {
   const handlers = { onSelect: jest.fn(), onCreate: jest.fn(), onClose: jest.fn() };
   render(
-    <I18nextProvider i18n={createI18n('en')}>
-      <PickerPage searchLabel="Search" options={OPTIONS} {...handlers} {...props} />
-    </I18nextProvider>,
+    <RuntimeContext value={{ services: {} }}>
+      <I18nextProvider i18n={createI18n('en')}>
+        <PickerPage searchLabel="Search" options={OPTIONS} {...handlers} {...props} />
+      </I18nextProvider>
+    </RuntimeContext>,
   );
   await flushUpdates();
   return handlers;

@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH } from '@Constants/fields';
 import { SPACING } from '@Constants/theme';
 import { useHardwareBack } from '@Hooks/useHardwareBack';
+import { useHasFinePointer } from '@Hooks/useHasFinePointer';
 import { createStyles } from '@Hooks/useTheme';
 import { useValidators } from '@Hooks/useValidators';
 import { FlashList } from '@shopify/flash-list';
@@ -54,6 +55,7 @@ export function PickerPage<Value>(props: PickerPageProps<Value>): ReactElement {
   } = props;
   const { t } = useTranslation();
   const { validateText } = useValidators();
+  const hasFinePointer = useHasFinePointer();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const [searchText, setSearchText] = useState('');
@@ -87,7 +89,8 @@ export function PickerPage<Value>(props: PickerPageProps<Value>): ReactElement {
           <SearchField
             label={searchLabel}
             value={searchText}
-            autoFocus={options.length === 0 && onCreate !== undefined}
+            // On a phone the keyboard would cover the options.
+            autoFocus={hasFinePointer || (options.length === 0 && onCreate !== undefined)}
             onChange={setSearchText}
             onSubmit={submitSearch}
           />

@@ -1,5 +1,5 @@
 import { SPACING } from '@Constants/theme';
-import { useServices } from '@Contexts/RuntimeContext';
+import { useHasFinePointer } from '@Hooks/useHasFinePointer';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -18,7 +18,7 @@ import { SheetDialog, type SheetProps } from './SheetDialog';
  */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const { deskInput } = useServices();
+  const hasFinePointer = useHasFinePointer();
   const { isWide } = useWindowLayout();
   const content = (
     <View style={styles.content}>
@@ -32,7 +32,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     </View>
   );
   const frameProps = { title, onClose, children: content };
-  if (isWide || deskInput?.hasFinePointer()) return <SheetDialog {...frameProps} />;
+  if (isWide || hasFinePointer) return <SheetDialog {...frameProps} />;
   return (
     <Overlay>
       <BottomSheetFrame {...frameProps} />

@@ -62,7 +62,8 @@ export function SidePanel({ label, onRequestClose, children }: SidePanelProps): 
       // `View` does not pass `aria-modal` on to iOS.
       accessibilityViewIsModal
       aria-label={label}
-      entering={FADE_IN}
+      // In a browser an entering view is hidden at first, and so cannot take the focus.
+      entering={deskInput ? undefined : FADE_IN}
       onAccessibilityEscape={onRequestClose}
       style={styles.overlay}
     >

@@ -33,13 +33,14 @@ export function SettingsScreen(): ReactElement {
     <TabScreen title={t('navigation.tabs.Settings')} caption={t('settings.about.appName')}>
       <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
         <Columns gap={SPACING.gap}>
-          <>
+          <Section title={t('settings.account')}>
+            {' '}
             <AccountCard />
             <RowGroup>
               {user ? <SyncRow /> : <GuestNameRow />}
               <PlanRow />
             </RowGroup>
-          </>
+          </Section>
           <>
             <Section title={t('settings.app')}>
               <RowGroup>

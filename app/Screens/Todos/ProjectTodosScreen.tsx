@@ -3,6 +3,7 @@ import { QueryView } from '@Components/QueryView';
 import { ReadOnlyBanner } from '@Components/ReadOnlyBanner';
 import { Screen } from '@Components/Screen';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { useNavigation } from '@react-navigation/native';
 import { useTodoItems } from '@Stores/hooks/useTodoItems';
 import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
@@ -19,22 +20,28 @@ export function ProjectTodosScreen(): ReactElement {
   const project = useRouteProject();
   const access = useProjectAccess(project);
   const query = useTodoItems();
+  const { isWide } = useWindowLayout();
+  const newTodoButton = (
+    <Button
+      isCompact={isWide}
+      label={t('todos.todo.new')}
+      onPress={() => navigation.navigate('TodoEditor', { projectId: project.id })}
+    />
+  );
   return (
     <Screen
       isFullWidth
       title={t('common.features.todos')}
       subtitle={project.name}
-      actions={access.canEdit && <NewMemoButton projectId={project.id} />}
-      footer={
-        access.canEdit ? (
-          <Button
-            label={t('todos.todo.new')}
-            onPress={() => navigation.navigate('TodoEditor', { projectId: project.id })}
-          />
-        ) : (
-          <ReadOnlyBanner access={access} />
+      actions={
+        access.canEdit && (
+          <>
+            <NewMemoButton projectId={project.id} />
+            {isWide && newTodoButton}
+          </>
         )
       }
+      footer={access.canEdit ? !isWide && newTodoButton : <ReadOnlyBanner access={access} />}
     >
       <QueryView query={query}>
         {(items) => <TodoList items={filterTodoItems(items, [project.id])} />}

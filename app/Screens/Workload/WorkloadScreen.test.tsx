@@ -3,6 +3,7 @@ import { pressControl } from '@test/phone/actions';
 import { openScreen, renderApp } from '@test/phone/renderApp';
 import { buildAssignment, buildProject, buildTask, TODAY } from '@test/records';
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -23,6 +24,15 @@ test('a site without assignments says what to do', async () => {
   await openWorkload([]);
 
   expect(screen.getByRole('button', { name: 'Open the schedule' })).toBeOnTheScreen();
+});
+
+test('a wide window names the month where a new one starts', async () => {
+  const size = { width: 1440, height: 900, scale: 1, fontScale: 1 };
+  Dimensions.set({ window: size, screen: size });
+
+  await openWorkload(buildBooking(project));
+
+  expect(screen.getByText('Feb')).toBeOnTheScreen();
 });
 
 test('summing all sites shows a crew that is booked twice', async () => {

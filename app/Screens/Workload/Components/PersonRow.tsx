@@ -3,37 +3,38 @@ import { Touchable } from '@Components/Touchable';
 import { SIZE } from '@Constants/theme';
 import { createStyles, useTheme } from '@Hooks/useTheme';
 import { isOverload, type WorkloadRow } from '@Scheduling/workload';
+import type { IsoDate } from '@Types/dates';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { DayColumn } from '../hooks/useDayColumns';
 import { useHoursFormatter } from '../hooks/useHoursFormatter';
+
+export const CELL_MARGIN = 2;
 
 interface PersonRowProps {
   row: WorkloadRow;
   /** One for each entry of `row.hours`. */
-  dateLabels: readonly string[];
+  columns: readonly DayColumn[];
   /** Null puts the name above the cells. */
   nameWidth: number | null;
-  onCellPress: (columnIndex: number) => void;
+  onCellPress: (date: IsoDate) => void;
 }
 
-export function PersonRow({
-  row,
-  dateLabels,
-  nameWidth,
-  onCellPress,
-}: PersonRowProps): ReactElement {
+export function PersonRow({ row, columns, nameWidth, onCellPress }: PersonRowProps): ReactElement {
   const { t } = useTranslation();
   const formatHours = useHoursFormatter();
   const { colors } = useTheme();
   const styles = useStyles();
 
   function renderCell(hours: number, index: number): ReactElement {
+    const { date, label: dateLabel, marginLeft } = columns[index];
+    const columnStyle = [styles.column, { marginLeft }];
     if (hours === 0) {
       return (
-        <View key={index} style={styles.column}>
+        <View key={index} style={columnStyle}>
           <View style={styles.cell} />
         </View>
       );
@@ -41,13 +42,13 @@ export function PersonRow({
     const isOverloaded = isOverload(hours);
     const color = isOverloaded ? colors.background : colors.text;
     const hoursLabel = t('workload.hours', { hours: formatHours(hours) });
-    const label = `${row.person.name}, ${dateLabels[index]}, ${hoursLabel}`;
+    const label = `${row.person.name}, ${dateLabel}, ${hoursLabel}`;
     return (
       <Touchable
         key={index}
         aria-label={isOverloaded ? `${label}, ${t('workload.overloaded')}` : label}
-        onPress={() => onCellPress(index)}
-        style={styles.column}
+        onPress={() => onCellPress(date)}
+        style={columnStyle}
       >
         <View style={[styles.cell, isOverloaded ? styles.overloadedCell : styles.bookedCell]}>
           <AppText
@@ -96,7 +97,7 @@ const useStyles = createStyles(({ colors, getTint }) => ({
   },
   name: { flexShrink: 1 },
   cells: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
-  column: { flex: 1, paddingHorizontal: 2 },
+  column: { flex: 1, paddingHorizontal: CELL_MARGIN },
   cell: {
     minHeight: SIZE.touchTarget,
     alignItems: 'center',

@@ -130,5 +130,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.page,
     paddingVertical: 4,
   },
-  footer: { gap: 8, paddingHorizontal: SPACING.page, paddingVertical: 8 },
+  footer: { maxWidth: 480, gap: 8, paddingHorizontal: SPACING.page, paddingVertical: 8 },
 });

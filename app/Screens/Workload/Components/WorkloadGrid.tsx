@@ -1,18 +1,17 @@
 import { AppText } from '@Components/AppText';
 import { SPACING } from '@Constants/theme';
-import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { createStyles, useTheme } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
 import type { WorkloadRow } from '@Scheduling/workload';
 import { FlashList } from '@shopify/flash-list';
 import type { IsoDate } from '@Types/dates';
-import { getWeekday } from '@Utils/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { PersonRow } from './PersonRow';
+import { useDayColumns } from '../hooks/useDayColumns';
+import { CELL_MARGIN, PersonRow } from './PersonRow';
 
 const SWIPE_DISTANCE = 30;
 const SCROLL_DISTANCE = 12;
@@ -30,11 +29,10 @@ interface WorkloadGridProps {
 export function WorkloadGrid(props: WorkloadGridProps): ReactElement {
   const { dates, rows, nameWidth, onSwipe, onCellPress } = props;
   const { t } = useTranslation();
-  const { formatDate, formatWeekday } = useDateFormatter();
   const today = useToday();
   const { colors } = useTheme();
   const styles = useStyles();
-  const dateLabels = dates.map((date) => formatDate(date, 'weekdayDayMonth'));
+  const columns = useDayColumns(dates);
   const swipe = Gesture.Pan()
     .withTestId('workload-swipe')
     .runOnJS(true)
@@ -47,17 +45,24 @@ export function WorkloadGrid(props: WorkloadGridProps): ReactElement {
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View collapsable={false} style={styles.grid}>
         <View style={[styles.header, { paddingLeft: nameWidth ?? 0 }]}>
-          {dates.map((date) => {
+          {columns.map(({ date, caption, marginLeft }) => {
             const color = date === today ? colors.onPrimary : undefined;
             return (
-              <View key={date} style={[styles.day, date === today && styles.today]}>
+              <View
+                key={date}
+                style={[
+                  styles.day,
+                  { marginLeft: marginLeft + CELL_MARGIN },
+                  date === today && styles.today,
+                ]}
+              >
                 <AppText
                   variant="small"
                   tone="secondaryText"
                   color={color}
                   maxFontSizeMultiplier={1.3}
                 >
-                  {formatWeekday(getWeekday(date))}
+                  {caption}
                 </AppText>
                 <AppText variant="heading" color={color} maxFontSizeMultiplier={1.3}>
                   {Number(date.slice(8))}
@@ -80,9 +85,9 @@ export function WorkloadGrid(props: WorkloadGridProps): ReactElement {
           renderItem={({ item: row }) => (
             <PersonRow
               row={row}
-              dateLabels={dateLabels}
+              columns={columns}
               nameWidth={nameWidth}
-              onCellPress={(index) => onCellPress(row.person.key, dates[index])}
+              onCellPress={(date) => onCellPress(row.person.key, date)}
             />
           )}
         />
@@ -100,7 +105,13 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
   },
-  day: { flex: 1, alignItems: 'center', marginHorizontal: 2, paddingVertical: 4, borderRadius: 12 },
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    marginRight: CELL_MARGIN,
+    paddingVertical: 4,
+    borderRadius: 12,
+  },
   today: { backgroundColor: colors.primary },
   list: { paddingHorizontal: SPACING.page },
   empty: { padding: 32, textAlign: 'center' },

@@ -11,9 +11,12 @@ import {
 } from '@Scheduling/workload';
 import type { DateRange, IsoDate } from '@Types/dates';
 import type { ProjectData } from '@Types/projectData';
-import { addDays, getWeekday } from '@Utils/dates';
+import { addDays } from '@Utils/dates';
+import { getWeekStart } from '@Utils/getWeekStart';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
+
+import { WEEK_GAP } from './useDayColumns';
 
 const MIN_NAME_WIDTH = 90;
 const MAX_NAME_WIDTH = 200;
@@ -39,9 +42,9 @@ export function useWorkload(dataList: readonly ProjectData[], date: IsoDate): Wo
 
   const gridWidth = contentWidth - 2 * SPACING.page;
   const daysPerWeek = new Set(dataList.flatMap((data) => data.calendar.workWeek)).size;
-  const weekWidth = daysPerWeek * SIZE.touchTarget;
+  const weekWidth = daysPerWeek * SIZE.touchTarget + WEEK_GAP;
   const weekCount = Math.max(1, Math.floor((gridWidth - MAX_NAME_WIDTH) / weekWidth));
-  const start = addDays(date, -weekdays.indexOf(getWeekday(date)));
+  const start = getWeekStart(date, weekdays);
 
   const workload = useMemo(() => {
     const period = { start, end: addDays(start, weekCount * 7 - 1) };

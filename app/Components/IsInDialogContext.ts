@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** True for the fields of a `Dialog`. */
+export const IsInDialogContext = createContext(false);

@@ -2,6 +2,7 @@ import { buildLateSite, TODAY } from '@test/records';
 
 import { expect, launchApp, rotatePhone, test } from './support/fixtures';
 import { expectBarDates, launchGantt } from './support/gantt';
+import { getCenter } from './support/touch';
 
 const { project, records } = buildLateSite();
 
@@ -26,7 +27,10 @@ test('a rain day takes three touches from the daily report @forecast', async ({ 
 test('a rain day from the Gantt header is undone in one step @forecast', async ({ page }) => {
   await launchGantt(page, records);
 
-  await page.getByRole('button', { name: 'Rain day: 21 Jan' }).tap();
+  const { x, y } = await getCenter(
+    page.getByTestId('gantt-chart').getByText('21', { exact: true }).first(),
+  );
+  await page.touchscreen.tap(x, y);
   await page.getByRole('button', { name: 'Close this day' }).tap();
   await expectBarDates(page, 'Slab', '4 – 10 Feb');
   await page.getByText('Undo', { exact: true }).tap();

@@ -44,6 +44,15 @@ test(
   },
 );
 
+test('a selected bar is dragged @gantt', async ({ page }) => {
+  await launchGantt(page, records);
+  await page.getByRole('button', { name: '1 Formwork' }).tap();
+
+  await dragBar(page, 'Formwork', 2);
+
+  await expectBarDates(page, 'Formwork', '20 – 22 Jan');
+});
+
 test('a cyclic dependency is refused', { tag: '@acceptance-3' }, async ({ page }) => {
   await launchGantt(page, records);
 

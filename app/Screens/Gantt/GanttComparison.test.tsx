@@ -9,7 +9,7 @@ import {
   buildUser,
   buildViewerAccess,
 } from '@test/records';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const HIDDEN = { includeHiddenElements: true };
 
@@ -57,13 +57,24 @@ test('the progress line bends back to the start of a task that has not begun', a
 test('a date in the header is closed without leaving the Gantt', async () => {
   await renderGantt(records);
 
-  await pressControl('Rain day: 20 Jan');
+  const wednesdayX = measureInChart(getBar('Formwork')).x + 2.5 * DAY_WIDTH;
+  fireEvent.press(screen.getByTestId('gantt-header'), { nativeEvent: { pageX: wednesdayX } });
   await pressControl('Next working day');
   await pressControl(/Shift all later work/, 'switch');
   await pressControl('Close this day');
 
   expect(screen.getByText('Thu 21 Jan closed')).toBeOnTheScreen();
   expect(getBarDates('Rebar')).toBe('28 Jan – 3 Feb');
+});
+
+test('the menu opens the rain day on today', async () => {
+  await renderGantt(records);
+
+  await pressControl('More');
+  await pressControl('Rain day');
+  await pressControl('Close this day');
+
+  expect(screen.getByText('Wed 20 Jan closed')).toBeOnTheScreen();
 });
 
 test("Close gaps pulls the selected task's successor back", async () => {
@@ -88,5 +99,7 @@ test('a viewer sees the baseline and cannot close a day', async () => {
   await renderGantt([...records, ...buildViewerAccess(project, viewer)], { user: viewer });
 
   expect(screen.getByTestId('gantt-baseline-bar')).toBeOnTheScreen();
+  expect(screen.queryByTestId('gantt-header')).toBeNull();
+  await pressControl('More');
   expect(screen.queryAllByRole('button', { name: /Rain day/ })).toEqual([]);
 });

@@ -72,6 +72,21 @@ describe('the view', () => {
     expect(within(getBar('Formwork')).getByText('60%')).toBeOnTheScreen();
   });
 
+  test('a percentage stays in view when the start of its bar scrolls away', async () => {
+    await renderGantt(records);
+
+    await firePan({ x: 700, y: 300 }, { x: 700 - 4 * DAY_WIDTH, y: 300 });
+
+    expect(getBarPoint('Formwork', 0).x).toBeLessThan(WIDE_PANE_WIDTH);
+    expect(measureInChart(within(getBar('Formwork')).getByText('60%')).x).toBe(WIDE_PANE_WIDTH);
+  });
+
+  test('a schedule of tasks that last for months opens at month zoom', async () => {
+    await renderGantt([project, buildTask(project, { durationDays: 200 })]);
+
+    expect(screen.getByRole('radio', { name: 'Month' })).toBeChecked();
+  });
+
   test('an edge chip scrolls to its bar, and Today scrolls back', async () => {
     await renderGantt(records);
 

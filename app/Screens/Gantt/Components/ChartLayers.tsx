@@ -16,7 +16,6 @@ import { RowLayer, TimeLayer } from './ScrollLayer';
 import { TableMarks } from './Table/TableMarks';
 import { GridColumn, TodayLine } from './Timeline/GridColumn';
 import { HeaderColumn, TodayPill } from './Timeline/HeaderColumn';
-import { HeaderLayer } from './Timeline/HeaderLayer';
 import { TileColumns } from './Timeline/TileColumns';
 
 /**
@@ -57,10 +56,12 @@ export const ChartLayers = memo(function ChartLayers(): ReactElement {
         </RowLayer>
       </View>
 
-      <HeaderLayer aria-hidden>
-        <TileColumns component={HeaderColumn} />
-        <TodayPill />
-      </HeaderLayer>
+      <View aria-hidden style={[timelineStyle, styles.header]}>
+        <TimeLayer>
+          <TileColumns component={HeaderColumn} />
+          <TodayPill />
+        </TimeLayer>
+      </View>
       <View style={styles.headerBorder} />
     </>
   );
@@ -76,6 +77,7 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
+  header: { top: 0, height: HEADER_HEIGHT },
   headerBorder: {
     position: 'absolute',
     top: HEADER_HEIGHT - 1,

@@ -16,8 +16,8 @@ import { ScrollIndicator } from './ScrollIndicator';
 import { CellEditor } from './Table/CellEditor';
 import { TableHeader } from './Table/TableHeader';
 import { TableResizer } from './Table/TableResizer';
-import { DateTargetLayer } from './Timeline/DateTargetLayer';
 import { HeaderCorner } from './Timeline/HeaderCorner';
+import { HeaderTarget } from './Timeline/HeaderTarget';
 
 interface GanttChartProps {
   gantt: Gantt;
@@ -31,7 +31,7 @@ export function GanttChart({ gantt, updateView }: GanttChartProps): ReactElement
   const { deskInput } = useServices();
   const chartRef = useRef<View>(null);
   const hasTable = columns.length > 0;
-  // The first render has only what is in view. The overscan and the unseen controls follow.
+  // The controls below render in the background, after the chart itself.
   const isComplete = useDeferredValue(true, false);
   const handlers = useDragHandlers(model, commands, dragStore, touch.dayOffsetLimits);
   const context = useMemo(
@@ -51,7 +51,7 @@ export function GanttChart({ gantt, updateView }: GanttChartProps): ReactElement
             <HeaderCorner onTogglePane={() => updateView({ isPaneNarrow: !isPaneNarrow })} />
           )}
           <ChartLayers />
-          {isComplete && model.access.canEdit && <DateTargetLayer />}
+          {model.access.canEdit && <HeaderTarget />}
           <DragOverlay context={context} />
         </View>
       </GestureDetector>

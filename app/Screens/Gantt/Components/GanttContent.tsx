@@ -1,3 +1,5 @@
+import { CoverableView } from '@Components/CoverableView';
+import { useIsTaskEditorDocked } from '@Components/TaskEditor/hooks/useIsTaskEditorDocked';
 import { TaskEditorPanel } from '@Components/TaskEditor/TaskEditorPanel';
 import { createStyles } from '@Hooks/useTheme';
 import type { StackParamList } from '@Routes/types';
@@ -32,6 +34,7 @@ export function GanttContent({ data, storedView, params }: GanttContentProps): R
   const [view, updateView] = useGanttView(data.project.id, storedView);
   const [isShortcutListOpen, setIsShortcutListOpen] = useState(false);
   const { editedTaskId, editorRef, requestTask, closeEditor } = useTaskEditor();
+  const isTaskEditorDocked = useIsTaskEditorDocked();
   const gantt = useGantt({ data, view, updateView, onOpenTask: requestTask });
   const { chart, keyboardHeight, selectTask } = gantt;
   const showShortcuts = (): void => setIsShortcutListOpen(true);
@@ -52,7 +55,10 @@ export function GanttContent({ data, storedView, params }: GanttContentProps): R
   return (
     <View style={[styles.screen, styles.row]}>
       <ChartContext value={chart}>
-        <View style={[styles.screen, { paddingTop: insets.top }]}>
+        <CoverableView
+          isCovered={editedTaskId !== null && !isTaskEditorDocked}
+          style={{ paddingTop: insets.top }}
+        >
           {hasToolbar && (
             <GanttToolbar
               gantt={gantt}
@@ -72,7 +78,7 @@ export function GanttContent({ data, storedView, params }: GanttContentProps): R
               />
             )}
           </View>
-        </View>
+        </CoverableView>
       </ChartContext>
       {editedTaskId && (
         <TaskEditorPanel

@@ -18,7 +18,7 @@ import { isPressSuppressed, useTouchState } from '../gestures/touchState';
 import type { DragState } from '../model/dragState';
 import { MOUSE_ROW_HEIGHT, TOUCH_ROW_HEIGHT } from '../model/metrics';
 import { buildRowSelection, createSelectionStore } from '../model/selection';
-import { ZOOM_DAY_WIDTHS } from '../model/timeScale';
+import { chooseDayWidth } from '../model/timeScale';
 import { layOutColumns } from '../table/columns';
 import { useChartBounds } from './useChartBounds';
 import { useChartModel } from './useChartModel';
@@ -40,6 +40,8 @@ export interface Gantt {
   chart: Chart;
   naming: RowNaming;
   viewportCommands: ViewportCommands;
+  /** The zoom, as of the end of the last pinch. */
+  dayWidth: number;
   /** The height of the keyboard while a name or a cell is being typed; otherwise 0. */
   keyboardHeight: number;
   selectedRow: ScheduleRow | null;
@@ -83,7 +85,9 @@ export function useGantt({ data, view, updateView, onOpenTask }: GanttOptions): 
     keyboardHeight: namingTarget || isTableFocused ? keyboardHeight : 0,
   };
   const [bounds, handleChartLayout] = useChartBounds(model, boundsOptions);
-  const { viewport, rangeStore } = useViewport(model, bounds, view.dayWidth ?? ZOOM_DAY_WIDTHS.day);
+  const [defaultDayWidth] = useState(() => chooseDayWidth(model.schedule));
+  const dayWidth = view.dayWidth ?? defaultDayWidth;
+  const { viewport, rangeStore } = useViewport(model, bounds, dayWidth);
   const viewportCommands = useViewportCommands(viewport, bounds, model, updateView);
   const selectedRow = useSelectedRow(selection, model, viewportCommands, updateView);
   const naming = useRowNaming(namingStore, model, selectTask);
@@ -174,6 +178,7 @@ export function useGantt({ data, view, updateView, onOpenTask }: GanttOptions): 
     chart,
     naming,
     viewportCommands,
+    dayWidth,
     keyboardHeight: boundsOptions.keyboardHeight,
     selectedRow,
     selectTask,

@@ -1,4 +1,9 @@
-import { type DayExtent, fromDayNumber, type WorkingCalendar } from '@Scheduling/index';
+import {
+  type DayExtent,
+  fromDayNumber,
+  type Schedule,
+  type WorkingCalendar,
+} from '@Scheduling/index';
 import type { IsoWeekday } from '@Types/dates';
 
 import { TILE_WIDTH } from './metrics';
@@ -15,6 +20,20 @@ export type TimeUnit = ZoomLevel | 'year';
 
 export const MIN_DAY_WIDTH = 0.1;
 export const MAX_DAY_WIDTH = 64;
+
+/** In working days: about half a year. */
+const LONG_PROJECT_DAY_COUNT = 130;
+/** The working days of a bar that fills a phone's timeline. */
+const SCREEN_DAY_COUNTS = { day: 15, week: 45 };
+
+/** Returns the zoom for a user who has chosen none: the closest at which a mean bar fits. */
+export function chooseDayWidth({ rows, span }: Schedule): number {
+  if (!span || span.endIndex - span.startIndex < LONG_PROJECT_DAY_COUNT) return ZOOM_DAY_WIDTHS.day;
+  const bars = rows.filter((row) => !row.isSummary && !row.isMilestone);
+  const meanDays = bars.reduce((sum, row) => sum + row.durationDays, 0) / Math.max(bars.length, 1);
+  if (meanDays <= SCREEN_DAY_COUNTS.day) return ZOOM_DAY_WIDTHS.day;
+  return meanDays <= SCREEN_DAY_COUNTS.week ? ZOOM_DAY_WIDTHS.week : ZOOM_DAY_WIDTHS.month;
+}
 
 /** Returns the smallest unit whose header label fits at `dayWidth`. */
 export function getTimeUnit(dayWidth: number): TimeUnit {

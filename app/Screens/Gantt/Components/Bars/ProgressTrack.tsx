@@ -32,7 +32,7 @@ export function ProgressTrack({
   const doneWidth = (width * progress) / 100;
   const maxX = width - PROGRESS_LABEL_WIDTH;
   const minX = doneWidth >= PROGRESS_LABEL_WIDTH ? 0 : Math.min(doneWidth, maxX);
-  const labelRight = isAtLeftEdge ? width : minX + PROGRESS_LABEL_WIDTH;
+  const reachesTint = (isAtLeftEdge ? width : minX + PROGRESS_LABEL_WIDTH) > doneWidth;
 
   function renderLabel(textColor: string): ReactElement | null {
     if (maxX < 0) return null;
@@ -57,8 +57,11 @@ export function ProgressTrack({
   // The solid part covers the first label and clips the second, so each part shows a legible one.
   return (
     <>
-      {labelRight > doneWidth && renderLabel(colors.text)}
-      <View style={[{ width: `${progress}%`, backgroundColor: color }, styles.done]}>
+      {reachesTint && renderLabel(colors.text)}
+      <View
+        aria-hidden={reachesTint}
+        style={[{ width: `${progress}%`, backgroundColor: color }, styles.done]}
+      >
         {minX < doneWidth && renderLabel(colors.background)}
       </View>
     </>

@@ -79,7 +79,8 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps): ReactElement 
 });
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { position: 'absolute', justifyContent: 'center' },
+  // A drag replaces the views inside, so none of them may be the target of its touch.
+  target: { position: 'absolute', justifyContent: 'center', pointerEvents: 'box-only' },
   dropTarget: { opacity: 0.35 },
   ring: {
     position: 'absolute',

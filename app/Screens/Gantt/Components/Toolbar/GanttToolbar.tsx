@@ -1,5 +1,4 @@
 import { IconButton } from '@Components/IconButton';
-import { ProjectMenu } from '@Components/ProjectMenu/ProjectMenu';
 import { createStyles, useTheme } from '@Hooks/useTheme';
 import { useNavigation } from '@react-navigation/native';
 import type { GanttView } from '@Stores/ganttView';
@@ -15,10 +14,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Gantt } from '../../hooks/useGantt';
 import { TOOLBAR_HEIGHT } from '../../model/metrics';
+import { GanttMenu } from './GanttMenu';
 import { HistoryButtons } from './HistoryButtons';
 import { ProjectTitle } from './ProjectTitle';
 import { RowTools } from './RowTools';
-import { ViewOptions } from './ViewOptions';
 import { ViewTools } from './ViewTools';
 
 interface GanttToolbarProps {
@@ -30,8 +29,8 @@ interface GanttToolbarProps {
 
 /** Below this width the tools take a second line. */
 const ONE_LINE_MIN_WIDTH = 560;
-/** Below this width the zoom options fold into one button. */
-const FULL_ZOOM_MIN_WIDTH = 720;
+/** Below this width the zoom options fold into one button, and row tools replace the title. */
+const COMPACT_MAX_WIDTH = 720;
 /** From this width the view's tools stay beside those of a selected row. */
 const ALL_TOOLS_MIN_WIDTH = 1240;
 
@@ -51,6 +50,8 @@ export function GanttToolbar(props: GanttToolbarProps): ReactElement {
   const hasRowTools = selectedRow !== null && !isViewer;
   const hasAllTools = width >= ALL_TOOLS_MIN_WIDTH;
   const isOneLine = width >= ONE_LINE_MIN_WIDTH;
+  const isCompact = width < COMPACT_MAX_WIDTH;
+  const hasTitle = !(hasRowTools && isOneLine && isCompact);
 
   const tools = (
     <ScrollView
@@ -67,7 +68,8 @@ export function GanttToolbar(props: GanttToolbarProps): ReactElement {
           view={view}
           updateView={updateView}
           viewportCommands={viewportCommands}
-          isCompact={width < FULL_ZOOM_MIN_WIDTH}
+          dayWidth={gantt.dayWidth}
+          isCompact={isCompact}
         />
       )}
     </ScrollView>
@@ -90,7 +92,7 @@ export function GanttToolbar(props: GanttToolbarProps): ReactElement {
           label={t('common.back')}
           onPress={() => navigation.goBack()}
         />
-        <ProjectTitle isNarrow={hasRowTools} />
+        {hasTitle ? <ProjectTitle /> : <View style={styles.spacer} />}
         {isOneLine && tools}
         {!isViewer && <HistoryButtons />}
         {hasMouse && columns.length > 0 && (
@@ -113,9 +115,7 @@ export function GanttToolbar(props: GanttToolbarProps): ReactElement {
       </View>
       {!isOneLine && tools}
       {isMenuOpen && (
-        <ProjectMenu project={model.data.project} onClose={() => setIsMenuOpen(false)}>
-          <ViewOptions model={model} view={view} updateView={updateView} />
-        </ProjectMenu>
+        <GanttMenu view={view} updateView={updateView} onClose={() => setIsMenuOpen(false)} />
       )}
     </View>
   );
@@ -130,6 +130,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingRight: 6,
   },
   inlineTools: { flexGrow: 0 },
+  spacer: { flex: 1 },
   toolGap: { width: 12 },
   secondLine: { flexGrow: 0, marginHorizontal: 10, marginBottom: 6 },
   add: { backgroundColor: colors.primary },

@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useChart } from '../../ChartContext';
 
-export function ProjectTitle({ isNarrow }: { isNarrow: boolean }): ReactElement {
+export function ProjectTitle(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data, schedule, today } = useChart().model;
@@ -22,7 +22,7 @@ export function ProjectTitle({ isNarrow }: { isNarrow: boolean }): ReactElement 
       onPress={() =>
         navigation.navigate('ProjectStatus', { projectId: data.project.id }, { pop: true })
       }
-      style={[styles.title, isNarrow && styles.narrowTitle]}
+      style={styles.title}
     >
       <ChartText role="heading" weight="semibold">
         {data.project.name}
@@ -50,8 +50,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginRight: 4,
   },
-  // Leaves room for every row tool on a small phone.
-  narrowTitle: { flexBasis: 54, minWidth: 54 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   delay: { flexShrink: 1, textDecorationLine: 'underline' },
 });

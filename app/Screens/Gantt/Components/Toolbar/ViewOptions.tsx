@@ -1,16 +1,18 @@
 import { AppText } from '@Components/AppText';
+import { Chip } from '@Components/Chip';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import { SPACING } from '@Constants/theme';
 import { createStyles } from '@Hooks/useTheme';
 import type { GanttView } from '@Stores/ganttView';
 import type { UpdateGanttView } from '@Stores/hooks/useGanttView';
+import Flag from 'lucide-react-native/icons/flag';
+import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ChartModel } from '../../hooks/useChartModel';
 import { Legend } from '../Legend';
-import { ComparisonToggles } from './ComparisonToggles';
 
 interface ViewOptionsProps {
   /** A prop, since a sheet renders outside `ChartContext`. */
@@ -37,11 +39,22 @@ export function ViewOptions({ model, view, updateView }: ViewOptionsProps): Reac
           style={styles.control}
         />
       </View>
-      <ComparisonToggles
-        hasBaseline={model.data.baselineTasks.length > 0}
-        view={view}
-        updateView={updateView}
-      />
+      <View style={styles.chips}>
+        <Chip
+          icon={Zap}
+          label={t('status.progressLine')}
+          isSelected={view.showsProgressLine}
+          onPress={() => updateView({ showsProgressLine: !view.showsProgressLine })}
+        />
+        {model.data.baselineTasks.length > 0 && (
+          <Chip
+            icon={Flag}
+            label={t('status.baseline.title')}
+            isSelected={view.showsBaseline}
+            onPress={() => updateView({ showsBaseline: !view.showsBaseline })}
+          />
+        )}
+      </View>
       <Legend model={model} />
     </View>
   );
@@ -55,6 +68,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.line,
   },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginVertical: -4 },
   option: { flexDirection: 'row', alignItems: 'center', gap: SPACING.page },
   control: { flex: 1 },
 }));

@@ -15,7 +15,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useChart } from '../../ChartContext';
 import type { ViewportCommands } from '../../hooks/useViewportCommands';
-import { ZOOM_DAY_WIDTHS } from '../../model/timeScale';
 import { GroupFilterSheet } from './GroupFilterSheet';
 import { ZoomControl } from './ZoomControl';
 
@@ -23,11 +22,12 @@ interface ViewToolsProps {
   view: GanttView;
   updateView: UpdateGanttView;
   viewportCommands: ViewportCommands;
+  dayWidth: number;
   isCompact: boolean;
 }
 
 export function ViewTools(props: ViewToolsProps): ReactElement {
-  const { view, updateView, viewportCommands, isCompact } = props;
+  const { view, updateView, viewportCommands, dayWidth, isCompact } = props;
   const { t } = useTranslation();
   const { requireFeature } = usePlanGate();
   const { access, filterGroup, showsCriticalPath } = useChart().model;
@@ -39,11 +39,7 @@ export function ViewTools(props: ViewToolsProps): ReactElement {
 
   return (
     <>
-      <ZoomControl
-        dayWidth={view.dayWidth ?? ZOOM_DAY_WIDTHS.day}
-        viewportCommands={viewportCommands}
-        isCompact={isCompact}
-      />
+      <ZoomControl dayWidth={dayWidth} viewportCommands={viewportCommands} isCompact={isCompact} />
       <IconButton
         icon={CalendarCheck}
         label={t('gantt.toolbar.today')}

@@ -40,7 +40,7 @@ test.describe('import', { tag: '@import' }, () => {
     const sheets = { North: [['Task'], ['Piling']], South: [['Task'], ['Paving'], ['Kerbs']] };
     await chooseFile(page, 'plan.xlsx', buildWorkbook(sheets));
     await page.getByRole('radio', { name: 'Columns' }).tap();
-    await page.getByRole('button', { name: 'Sheet: North' }).tap();
+    await page.getByRole('button', { name: 'Sheet North' }).tap();
     await page.getByRole('radio', { name: 'South' }).tap();
 
     await expect(page.getByRole('button', { name: 'Import 2 tasks' })).toBeEnabled();

@@ -1,6 +1,6 @@
 import type { IsoDate } from '@Types/dates';
 
-import type { DateOrder } from './types';
+import type { DateOrder, YearRule } from './types';
 
 export type ImportErrorCode =
   | 'readFailed'
@@ -23,17 +23,14 @@ export type ImportErrorCode =
   | 'noTasks'
   | 'nameColumnMissing'
   | 'ambiguousDateOrder'
+  | 'ambiguousYear'
   | 'invalidDate'
-  | 'dateWithoutYear'
   | 'dateOutOfRange'
   | 'endBeforeStart'
   | 'invalidDuration'
   | 'invalidProgress';
 
-export interface DateReading {
-  order: DateOrder;
-  date: IsoDate;
-}
+export type DateReading = { date: IsoDate } & ({ order: DateOrder } | { yearRule: YearRule });
 
 export interface ImportErrorDetails {
   /** A spreadsheet's row, or an MS Project task's ID. */
@@ -43,7 +40,7 @@ export interface ImportErrorDetails {
   value?: string;
   /** The line of a damaged XML file. */
   lineNumber?: number;
-  /** For `ambiguousDateOrder`: the dates that `value` can mean. */
+  /** For `ambiguousDateOrder` and `ambiguousYear`: the dates that `value` can mean. */
   readings?: DateReading[];
 }
 

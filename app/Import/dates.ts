@@ -13,6 +13,15 @@ export function buildIsoDate(year: number, month: number, day: number): IsoDate 
   return `${padNumber(year, 4)}-${padNumber(month, 2)}-${padNumber(day, 2)}`;
 }
 
+export function getYear(date: IsoDate): number {
+  return Number(date.slice(0, 4));
+}
+
+/** Returns null for 29 February in a `year` that lacks it. */
+export function replaceYear(date: IsoDate, year: number): IsoDate | null {
+  return buildIsoDate(year, Number(date.slice(5, 7)), Number(date.slice(8)));
+}
+
 function padNumber(value: number, length: number): string {
   return String(value).padStart(length, '0');
 }

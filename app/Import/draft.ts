@@ -32,6 +32,7 @@ export interface DraftDependency {
 export interface Draft {
   title?: string;
   startDate?: IsoDate;
+  assumedYear?: number;
   workWeek?: IsoWeekday[];
   exceptions?: ImportedException[];
   tasks: DraftTask[];

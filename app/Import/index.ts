@@ -16,7 +16,7 @@ import type { ImportedSchedule, ImportOptions, ScheduleFile, TableLayout } from 
 type FileContent = { format: 'msProject'; draft: Draft } | { format: 'table'; sheets: Sheet[] };
 
 /** The part of an import that no option affects, so the preview reads a file only once. */
-export type OpenedFile = FileContent & { fileName: string };
+type OpenedFile = FileContent & { fileName: string };
 
 const BINARY_START = /^%PDF|\0[^]*\0[^]*\0/;
 const BINARY_START_LENGTH = 32;
@@ -50,7 +50,7 @@ export function* buildImportedSchedule(
   const draft =
     file.format === 'msProject'
       ? file.draft
-      : yield* scaleSteps(readTable(findTable(file.sheets, options), options.dateOrder), 0, 0.6);
+      : yield* scaleSteps(readTable(findTable(file.sheets, options), options), 0, 0.6);
   const schedule = yield* scaleSteps(fitSchedule(draft, options), 0.6, 1);
   return { name: draft.title || file.fileName.replace(/\.\w+$/, ''), ...schedule };
 }

@@ -25,6 +25,10 @@ export type ColumnMapping = Partial<Record<ColumnField, number | null>>;
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
+/** Where a date without a year goes when it fits both among the rows above and after them. */
+export const YEAR_RULES = ['withinSchedule', 'afterPreviousRow'] as const;
+export type YearRule = (typeof YEAR_RULES)[number];
+
 export interface ScheduleFile {
   fileName: string;
   bytes: Uint8Array;
@@ -36,11 +40,14 @@ export interface ImportOptions {
   /** Replaces the file's calendar and `workWeek`. */
   calendar?: Calendar;
   dateOrder?: DateOrder;
+  /** Replaces `ImportedSchedule.assumedYear`. */
+  year?: number;
+  yearRule?: YearRule;
   /** Overrides the recognised columns, field by field. */
   columns?: ColumnMapping;
   /** Defaults to the sheet with the most recognised headers. */
   sheetName?: string;
-  /** The start of a file without any date. Defaults to today. */
+  /** The start of a file without dates; one without years starts near it. Defaults to today. */
   startDate?: IsoDate;
 }
 
@@ -93,6 +100,8 @@ export interface ImportedSchedule {
   groups: ImportedCategory[];
   /** False when the schedule starts at `ImportOptions.startDate`. */
   hasFileDates: boolean;
+  /** The year of the first date, when the file leaves it out. */
+  assumedYear?: number;
   warnings: ImportWarning[];
 }
 

@@ -93,6 +93,8 @@ describe('rows', () => {
   test.each([
     ['WBS numbers', ['WBS,name', '1,A', '1.1,B', '1.1.1,C', '2,D']],
     ['numbers that end in .0', ['No.,name', '1.0,A', '1.1,B', '1.1.1,C', '2.0,D']],
+    ['Chinese section numbers', ['序号,任务', '一,A', '（一）,B', '1,C', '二,D']],
+    ['letters and numbers', ['Ref,name', 'A,A', 'A1,B', 'A1.1,C', 'B,D']],
     ['levels', ['Level,name', '0,A', '1,B', '2,C', '0,D']],
     ['spaces', ['name', 'A', '  B', '    C', 'D']],
     ['full-width spaces', ['作業名', 'A', '\u3000B', '\u3000\u3000C', 'D']],
@@ -102,6 +104,18 @@ describe('rows', () => {
 
   test('find a parent that is listed below them', () => {
     expect(getWbsNumbers(['WBS,name', '1.1,B', '1,A'])).toEqual(['1 A', '1.1 B']);
+  });
+
+  test('are not nested by one id in another style', () => {
+    expect(getWbsNumbers(['id,name', '1,A', '2,B', 'M1,C'])).toEqual(['1 A', '2 B', '3 C']);
+  });
+
+  test('are not nested under a single undated task', () => {
+    expect(getWbsNumbers(['name,start', 'A,', 'B,2027-03-01'])).toEqual(['1 A', '2 B']);
+  });
+
+  test.each(['Total station survey,2027-03-01', '設計,'])('keep the task %s', (line) => {
+    expect(parseLines(['name,start', line]).tasks).toHaveLength(1);
   });
 
   test('are not nested by one stray space', () => {
@@ -163,4 +177,31 @@ test('a "Level" column of storeys nests no row', () => {
       'Slab,2,2027-03-08,2027-03-12',
     ]),
   ).toEqual(['1 Slab', '2 Slab']);
+});
+
+describe('a work type', () => {
+  function getWorkTypeNames(lines) {
+    const { tasks, workTypes } = parseLines(lines);
+    return tasks.map(({ workTypeId }) => workTypes.find(({ id }) => id === workTypeId)?.name);
+  }
+
+  test('that is written once before its block applies to the whole block', () => {
+    const lines = ['工種,作業,日数', '土工,A,1', ',B,1', '鉄筋,C,1'];
+    expect(getWorkTypeNames(lines)).toEqual(['土工', '土工', '鉄筋']);
+  });
+
+  test('is repeated by a ditto mark', () => {
+    const lines = ['作業,工種', 'A,土工', 'B,〃', 'C,'];
+    expect(getWorkTypeNames(lines)).toEqual(['土工', '土工', undefined]);
+  });
+
+  test('names a row that has no other name', () => {
+    const lines = ['工種,作業,日数', '仮設,,2', '土工,A,1'];
+    expect(getWbsNumbers(lines)).toEqual(['1 仮設', '2 A']);
+  });
+});
+
+test('the time axis of a drawn chart is not a task', () => {
+  const { tasks } = parseLines(['作業,3/1,3/2,3/3,3/4,3/5', '配筋,■,■']);
+  expect(tasks).toMatchObject([{ name: '配筋' }]);
 });

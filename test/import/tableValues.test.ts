@@ -78,7 +78,7 @@ describe('dates', () => {
 test.each([
   ['start', '2027-02-30', 'invalidDate'],
   ['start', 'next week', 'invalidDate'],
-  ['start', '3月1日', 'dateWithoutYear'],
+  ['start', 'Mar-27', 'invalidDate'],
   ['start', '1989-12-31', 'dateOutOfRange'],
   ['duration', 'long', 'invalidDuration'],
   ['duration', '-2', 'invalidDuration'],

@@ -90,6 +90,16 @@ test("a formula's stored result is read", () => {
   expect(parseBytes(bytes).tasks).toMatchObject([{ start: '2027-03-01' }]);
 });
 
+test('a date typed as the number 3.10 is not read as 3.1', () => {
+  const bytes = buildWorkbook({
+    Plan: [
+      ['任务', '开始'],
+      ['A', { t: 'n', v: 3.1, z: '0.00' }],
+    ],
+  });
+  expect(parseBytes(bytes, { year: 2027 }).tasks).toMatchObject([{ start: '2027-03-10' }]);
+});
+
 test('an error value in a date column names its cell', () => {
   const bytes = buildWorkbook({
     Plan: [

@@ -165,6 +165,7 @@ export function* fitSchedule(
     workTypes,
     groups,
     hasFileDates: fileStart !== undefined,
+    assumedYear: draft.assumedYear,
     warnings,
   };
 }

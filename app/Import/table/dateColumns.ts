@@ -1,95 +1,122 @@
-import type { IsoDate } from '@Types/dates';
-import { getWeekday } from '@Utils/dates';
+import type { DateRange, IsoDate } from '@Types/dates';
+import { addDays, getToday, getWeekday } from '@Utils/dates';
 
-import { assertDateInRange } from '../dates';
+import { assertDateInRange, getYear, replaceYear } from '../dates';
 import { ImportError } from '../ImportError';
-import { iterateInSteps, type Steps } from '../steps';
-import type { DateOrder } from '../types';
-import { type DateText, isDateWithoutYear, parseDateText, splitDateRange } from './dateText';
+import { iterateInSteps, scaleSteps, type Steps } from '../steps';
+import type { DateOrder, ImportOptions } from '../types';
+import { type DateCell, detectDateOrder } from './dateOrder';
+import { splitDateRange } from './dateRange';
+import { parseDateText } from './dateText';
 import { getValueCell, hasColumn, locateCell, type SheetRow, type Table } from './sheet';
+import { findTitleYearStart } from './titleYear';
+import { type CellDate, createYearResolver } from './years';
+
+type DateField = DateCell['field'];
+type RowCells = Partial<Record<DateField, DateCell>>;
+
+export interface DateColumns {
+  /** One for each row. */
+  ranges: Partial<DateRange>[];
+  /** The year of the first date, when its row states none. */
+  assumedYear?: number;
+}
 
 const DATE_FIELDS = ['start', 'end'] as const;
-const CJK_CHARACTER = /[\u3040-\u9FFF\uAC00-\uD7AF]/;
-
-/** A distinct date text, and the first cell that has it. */
-interface DateCell extends DateText {
-  text: string;
-  row: SheetRow;
-  field: (typeof DATE_FIELDS)[number];
-}
+const HALF_YEAR_DAYS = 182;
+const ELEVEN_MONTHS_DAYS = 334;
 
 /** Without an end column, the start column may hold both dates as a range. */
-export function getDateCell(table: Table, row: SheetRow, field: DateCell['field']): string {
-  if (hasColumn(table, 'end')) return getValueCell(table, row, field);
-  return splitDateRange(getValueCell(table, row, 'start'))[field];
+function getDateTexts(table: Table, row: SheetRow): Record<DateField, string> {
+  const start = getValueCell(table, row, 'start');
+  return hasColumn(table, 'end')
+    ? { start, end: getValueCell(table, row, 'end') }
+    : splitDateRange(start);
 }
 
-/** Returns the orders with the highest count of `cells` that pass `isMatch`. */
-function keepBestOrders(
-  orders: readonly DateOrder[],
-  cells: readonly DateCell[],
-  isMatch: (cell: DateCell, date: IsoDate) => boolean,
-): DateOrder[] {
-  const counts = orders.map(
-    (order) => cells.filter((cell) => cell.dates[order] && isMatch(cell, cell.dates[order])).length,
-  );
-  return orders.filter((_, index) => counts[index] === Math.max(...counts));
+function getColumnField(table: Table, field: DateField): DateField {
+  return hasColumn(table, field) ? field : 'start';
 }
 
-/** Decides the order once for the whole table, by its valid dates and then by their weekdays. */
-function detectDateOrder(table: Table, cells: readonly DateCell[]): DateOrder {
-  // "27/3/15" starts with the year only in Japanese, Chinese and Korean.
-  const isCjk = CJK_CHARACTER.test([...table.headers, ...(cells.at(0)?.row.cells ?? [])].join(''));
-  let orders: DateOrder[] = ['dayFirst', 'monthFirst'];
-  if (isCjk) orders.unshift('yearFirst');
-  orders = keepBestOrders(orders, cells, () => true);
-  if (orders.length === 1) return orders[0];
-  const cellsWithWeekday = cells.filter(({ weekday }) => weekday !== undefined);
-  orders = keepBestOrders(
-    orders,
-    cellsWithWeekday,
-    (cell, date) => cell.weekday === getWeekday(date),
-  );
-
-  for (const { dates, row, field } of cells) {
-    const readings = orders.flatMap((order) => (dates[order] ? { order, date: dates[order] } : []));
-    if (readings.some(({ date }) => date !== readings[0].date)) {
-      throw new ImportError('ambiguousDateOrder', { ...locateCell(table, row, field), readings });
+/** Parses each distinct text once. */
+function* parseDateCells(
+  table: Table,
+  rows: readonly SheetRow[],
+  minDate: IsoDate,
+): Steps<{ rowCells: RowCells[]; distinctCells: DateCell[] }> {
+  const cellsByText = new Map<string, DateCell>();
+  const rowCells: RowCells[] = [];
+  yield* iterateInSteps(rows, (row) => {
+    const texts = getDateTexts(table, row);
+    for (const dateField of DATE_FIELDS) {
+      const text = texts[dateField];
+      if (text === '' || cellsByText.has(text)) continue;
+      const field = getColumnField(table, dateField);
+      const dateText = parseDateText(text, minDate);
+      if (!dateText) throw new ImportError('invalidDate', locateCell(table, row, field));
+      cellsByText.set(text, { ...dateText, row, field });
     }
-  }
-  return orders[0];
+    rowCells.push({ start: cellsByText.get(texts.start), end: cellsByText.get(texts.end) });
+  });
+  return { rowCells, distinctCells: [...cellsByText.values()] };
 }
 
-/** Returns the date that each distinct text in the start and end columns of `rows` stands for. */
+function getCellDate(table: Table, cell: DateCell, order: DateOrder): CellDate {
+  const date = cell.dates[order];
+  const details = locateCell(table, cell.row, cell.field);
+  if (!date) throw new ImportError('invalidDate', details);
+  assertDateInRange(date, details);
+  return { date, hasYear: cell.hasYear };
+}
+
+/** Infers the first date's year from a later date that has one, or else from its weekday. */
+function inferFirstYear(datesByCell: ReadonlyMap<DateCell, CellDate>): number {
+  const [[{ weekday }, { date }]] = datesByCell;
+  const statedDate = [...datesByCell.values()].find(({ hasYear }) => hasYear)?.date;
+  if (statedDate) {
+    const minDate = addDays(statedDate, -ELEVEN_MONTHS_DAYS);
+    return getYear(minDate) + (date.slice(5) < minDate.slice(5) ? 1 : 0);
+  }
+  const dates = [0, 1, -1].flatMap((offset) => replaceYear(date, getYear(date) + offset) ?? []);
+  return getYear(dates.find((other) => getWeekday(other) === weekday) ?? date);
+}
+
 export function* readDateColumns(
   table: Table,
   rows: readonly SheetRow[],
-  dateOrder: DateOrder | undefined,
-): Steps<Map<string, IsoDate>> {
-  const cellsByText = new Map<string, DateCell>();
-  yield* iterateInSteps(rows, (row) => {
-    for (const dateField of DATE_FIELDS) {
-      const text = getDateCell(table, row, dateField);
-      if (text === '' || cellsByText.has(text)) continue;
-      const field = hasColumn(table, dateField) ? dateField : 'start';
-      const dateText = parseDateText(text);
-      if (!dateText) {
-        const code = isDateWithoutYear(text) ? 'dateWithoutYear' : 'invalidDate';
-        throw new ImportError(code, locateCell(table, row, field));
-      }
-      cellsByText.set(text, { ...dateText, text, row, field });
-    }
-  });
-
-  const cells = [...cellsByText.values()];
-  const order = dateOrder ?? detectDateOrder(table, cells);
-  return new Map(
-    cells.map(({ text, dates, row, field }) => {
-      const date = dates[order];
-      const details = locateCell(table, row, field);
-      if (!date) throw new ImportError('invalidDate', details);
-      assertDateInRange(date, details);
-      return [text, date];
-    }),
+  { dateOrder, year, yearRule, startDate = getToday() }: ImportOptions,
+): Steps<DateColumns> {
+  const titleYearStart = findTitleYearStart(table, startDate);
+  const minDate = titleYearStart ?? addDays(startDate, -HALF_YEAR_DAYS);
+  const { rowCells, distinctCells } = yield* scaleSteps(
+    parseDateCells(table, rows, minDate),
+    0,
+    0.7,
   );
+  const order = dateOrder ?? detectDateOrder(table, distinctCells);
+  const datesByCell = new Map(distinctCells.map((cell) => [cell, getCellDate(table, cell, order)]));
+  const rowDates = rowCells.map(({ start, end }) => ({
+    start: start && datesByCell.get(start),
+    end: end && datesByCell.get(end),
+  }));
+
+  const columns: DateColumns = { ranges: [] };
+  const firstRow = rowDates.find(({ start, end }) => start ?? end);
+  const first = firstRow?.start ?? firstRow?.end;
+  if (first && !first.hasYear && !firstRow?.end?.hasYear) {
+    const firstYear = year ?? (titleYearStart ? getYear(first.date) : inferFirstYear(datesByCell));
+    first.date = replaceYear(first.date, firstYear) ?? first.date;
+    columns.assumedYear = getYear(first.date);
+  }
+
+  const resolveYears = createYearResolver(yearRule);
+  const rowSteps = iterateInSteps(rows, (row, index) => {
+    columns.ranges.push(
+      resolveYears(rowDates[index], (field) =>
+        locateCell(table, row, getColumnField(table, field)),
+      ),
+    );
+  });
+  yield* scaleSteps(rowSteps, 0.7, 1);
+  return columns;
 }

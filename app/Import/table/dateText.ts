@@ -1,13 +1,15 @@
+import { MIN_DATE } from '@Constants/limits';
 import { fromDayNumber } from '@Scheduling/index';
 import type { IsoDate, IsoWeekday } from '@Types/dates';
 import { normalizeText } from '@Utils/text';
 
-import { buildIsoDate } from '../dates';
+import { buildIsoDate, getYear } from '../dates';
 import type { DateOrder } from '../types';
 
 export interface DateText {
   /** What the text means in each order; null where it is no date. */
   dates: Record<DateOrder, IsoDate | null>;
+  hasYear: boolean;
   /** The weekday written beside the date, which can settle the order. */
   weekday?: IsoWeekday;
 }
@@ -45,10 +47,9 @@ const MAX_DATE_TEXT_LENGTH = 60;
 const TIME_OF_DAY = /(?:t| (?:오[전후] |[上下]午 ?)?)\d{1,2}:\d\d.*$/;
 /** Primavera P6 marks an actual date with "A" and a constrained one with "*". */
 const DATE_MARKER = / a$| ?\*$/;
-const DATE_RANGE = /^(.+?)(?:[~～〜至]|\s[-–]\s)(.+)$/s;
 const LEADING_WORD = /^([a-zéá]+)\.?,? (.+)$/;
 const TRAILING_WORD = /^(.+?) ?(?:\((\D+)\)|((?:周|星期).|.曜日?|.요일))$/;
-const ERA_YEAR = /^(令和|平成|r|h) ?(\d{1,2}|元)/;
+const ERA_YEAR = /(令和|平成|\b[rh]) ?(\d{1,2}|元)(?= ?[-/.年])/;
 const YEAR_FIRST = /^(\d{4}|\d\d(?= ?[年년])) ?[-/.年년] ?(\d\d?) ?[-/.月월] ?(\d\d?) ?[.日号일]?$/;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)$/;
 const SERIAL = /^\d{5}([.,]\d+)?$/;
@@ -56,7 +57,12 @@ const DAY_MONTH_NAME =
   /^(\d\d?)(?:st|nd|rd|th)?[-/. ]*(?:de )?([a-z]{3})[a-z]*[-/., ]*(?:del? )?'?(\d{4}|\d\d)$/;
 const MONTH_NAME_DAY = /^([a-z]{3})[a-z]*[-/. ]+(\d\d?)(?:st|nd|rd|th)?[-/, ]+'?(\d{4}|\d\d)$/;
 const NUMERIC = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d?)\.?$/;
-const WITHOUT_YEAR = /^(\d\d? ?[-/.月월] ?\d\d? ?[.日일]?|\d\d?[- ][a-z]+|[a-z]+[- ]\d\d?)$/;
+const MONTH_DAY = /^(\d\d?) ?[月월] ?(\d\d?) ?[日号일]?$/;
+const NUMERIC_WITHOUT_YEAR = /^(\d\d?) ?[-/.] ?(\d\d?)\.?$/;
+/** Not "Mar-27", which is how a spreadsheet shows March 2027. */
+const MONTH_NAME_WITHOUT_YEAR = /^\d.*[a-z]\.?$|^[a-z]+\.? \d\d?(?:st|nd|rd|th)?$/;
+/** Also a WBS number, or a count. */
+const NUMBER_OR_CODE = /^\d+(?:[-.,]\d+)?\.?$/;
 
 /** A two-digit year is in 1990 to 2089. */
 function buildDate(year: string, month: string | number, day: string): IsoDate | null {
@@ -70,12 +76,16 @@ function findMonth(abbreviation: string): number {
   return MONTHS.findIndex((names) => names.includes(abbreviation)) + 1;
 }
 
-function parseUnambiguousDate(text: string): IsoDate | null {
-  if (SERIAL.test(text)) return fromDayNumber(parseInt(text, 10) - SERIAL_OFFSET);
-  const westernText = text.replace(ERA_YEAR, (_, era: string, year: string) =>
+/** Turns "令和9年" into "2027年". `text` must be normalized. */
+export function convertEraYear(text: string): string {
+  return text.replace(ERA_YEAR, (_, era: string, year: string) =>
     String(ERA_OFFSETS[era] + (year === '元' ? 1 : Number(year))),
   );
-  let match = YEAR_FIRST.exec(westernText) ?? COMPACT.exec(text);
+}
+
+function parseUnambiguousDate(text: string): IsoDate | null {
+  if (SERIAL.test(text)) return fromDayNumber(parseInt(text, 10) - SERIAL_OFFSET);
+  let match = YEAR_FIRST.exec(convertEraYear(text)) ?? COMPACT.exec(text);
   if (match) return buildDate(match[1], match[2], match[3]);
   match = DAY_MONTH_NAME.exec(text);
   if (match) return buildDate(match[3], findMonth(match[2]), match[1]);
@@ -96,6 +106,22 @@ function parseDates(text: string): DateText['dates'] | null {
   };
 }
 
+function parseDatesWithoutYear(text: string, minDate: IsoDate): DateText['dates'] | null {
+  const years = [0, 1].map((offset) => String(getYear(minDate) + offset));
+  const findDate = (buildInYear: (year: string) => IsoDate | null): IsoDate | null =>
+    years.map(buildInYear).find((date) => date && date >= minDate) ?? null;
+
+  const [, first, second] = MONTH_DAY.exec(text) ?? NUMERIC_WITHOUT_YEAR.exec(text) ?? [];
+  if (!first && !MONTH_NAME_WITHOUT_YEAR.test(text)) return null;
+  const date = findDate((year) =>
+    first ? buildDate(year, first, second) : parseUnambiguousDate(`${text} ${year}`),
+  );
+  const dayFirst = NUMERIC_WITHOUT_YEAR.test(text)
+    ? findDate((year) => buildDate(year, second, first))
+    : date;
+  return (date ?? dayFirst) ? { dayFirst, monthFirst: date, yearFirst: date } : null;
+}
+
 function removeSuffixes(cell: string): string {
   return normalizeText(cell.slice(0, MAX_DATE_TEXT_LENGTH))
     .replace(DATE_MARKER, '')
@@ -112,35 +138,24 @@ function splitWeekday(text: string): { dateText: string; weekday?: IsoWeekday } 
   return { dateText: leading?.[2] ?? trailing?.[1] ?? text, weekday };
 }
 
-/** Parses a date as it is typed in any supported language. Returns null when `cell` is no date. */
-export function parseDateText(cell: string): DateText | null {
+/**
+ * Parses a date as it is typed in any supported language. Returns null when `cell` is no date. A
+ * date without a year is its first occurrence from `minDate`.
+ */
+export function parseDateText(cell: string, minDate: IsoDate = MIN_DATE): DateText | null {
   const text = removeSuffixes(cell);
-  const { dateText, weekday } = splitWeekday(text);
   // The whole text comes first, because "mar" is both a month and a Spanish weekday.
-  const wholeDates = parseDates(text);
-  const dates = wholeDates ?? parseDates(dateText);
-  if (!dates || Object.values(dates).every((date) => date === null)) return null;
-  return { dates, weekday: wholeDates ? undefined : weekday };
+  for (const { dateText, weekday } of [{ dateText: text }, splitWeekday(text)]) {
+    const fullDates = parseDates(dateText);
+    const dates = fullDates ?? parseDatesWithoutYear(dateText, minDate);
+    if (dates && Object.values(dates).some(Boolean)) {
+      return { dates, hasYear: fullDates !== null, weekday };
+    }
+  }
+  return null;
 }
 
-export function isDateWithoutYear(cell: string): boolean {
-  const text = removeSuffixes(cell);
-  return WITHOUT_YEAR.test(text) || WITHOUT_YEAR.test(splitWeekday(text).dateText);
-}
-
-/** True for a cell that is evidently a date, which a bare serial number is not. */
+/** True for a cell that is evidently a date, which a serial number or "1.2" is not. */
 export function isDateCell(cell = ''): boolean {
-  return /\D/.test(cell.trim()) && parseDateText(cell) !== null;
-}
-
-/** Splits "2027/3/1～2027/3/5". Any other text is a `start` with an empty `end`. */
-export function splitDateRange(cell: string): { start: string; end: string } {
-  const [, start = cell, end = ''] = DATE_RANGE.exec(cell) ?? [];
-  return { start: start.trim(), end: end.trim() };
-}
-
-/** Also true when the end has no year, so that the import names that as the cause. */
-export function isDateRangeCell(cell = ''): boolean {
-  const { start, end } = splitDateRange(cell);
-  return isDateCell(start) && (isDateCell(end) || isDateWithoutYear(end));
+  return !NUMBER_OR_CODE.test(normalizeText(cell)) && parseDateText(cell) !== null;
 }

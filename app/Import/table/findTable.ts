@@ -1,11 +1,14 @@
 import { toSingleLine } from '../text';
 import type { ColumnMapping, ImportOptions, TableLayout } from '../types';
-import { isDateCell, isDateRangeCell } from './dateText';
+import { isDateRangeCell } from './dateRange';
+import { isDateCell } from './dateText';
 import { getHeaderField, isOtherDatesHeading, recognizeColumns } from './headers';
 import { hasContent, type Sheet, type SheetRow, type Table } from './sheet';
 
 /** How far down a sheet the header, and each column's example, is searched. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
+/** A planned and an actual start and end. */
+const MAX_TASK_DATE_COUNT = 4;
 
 interface Header {
   /** The index in `Sheet.rows`; -1 for a table without a header. */
@@ -46,6 +49,12 @@ function isTitleBlock({ headers }: Header): boolean {
   );
 }
 
+/** A row with more dates than a task has is the time axis of a chart. */
+function hasTaskDates({ cells }: SheetRow): boolean {
+  const dateCount = cells.filter(isDateCell).length;
+  return dateCount > 0 && dateCount <= MAX_TASK_DATE_COUNT;
+}
+
 /** Returns the first of the top rows with the most recognised headers; a title block comes last. */
 export function findHeader(rows: readonly SheetRow[]): Header {
   const candidates: Header[] = [];
@@ -54,8 +63,7 @@ export function findHeader(rows: readonly SheetRow[]): Header {
     const mapping = recognizeColumns(headers);
     const score = Object.keys(mapping).length;
     // One match alone may be a task that is called "Start" or "Work".
-    const isHeader =
-      score > 1 || (mapping.name !== undefined && !rows[rowIndex].cells.some(isDateCell));
+    const isHeader = score > 1 || (mapping.name !== undefined && !hasTaskDates(rows[rowIndex]));
     if (isHeader) candidates.push({ rowIndex, headers, mapping, score });
   }
   candidates.sort((left, right) => right.score - left.score || left.rowIndex - right.rowIndex);

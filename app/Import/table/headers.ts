@@ -7,7 +7,7 @@ const HEADERS: Record<ColumnField, readonly string[]> = {
   name: [
     'task name, activity name, name, task, tasks, activity, activities, task title, work item',
     '作業名, タスク名, 工程名, 作業名称, 作業項目, 名称, 名前, 項目名, 作業, タスク, 作業内容',
-    '工事内容, 工事項目',
+    '工事内容, 工事項目, 小項目, 細目, 細別',
     '任务名称, 工作名称, 作业名称, 工序名称, 任务名, 任务, 工序, 工作内容, 施工内容',
     '施工项目, 分部分项工程, 分部分项工程名称, 分项工程, 分项工程名称',
     '작업명, 작업 이름, 공정명, 작업, 이름, 명칭, 작업 내용, 세부 공종, 세부 공정',
@@ -30,8 +30,8 @@ const HEADERS: Record<ColumnField, readonly string[]> = {
   duration: [
     'duration, duration days, original duration, working days, work days, days, dur',
     '日数, 期間, 所要日数, 稼働日数, 作業日数, 実働日数',
-    '工期, 天数, 持续时间, 工作日',
-    '기간, 일수, 작업일수, 소요일, 소요일수, 공기',
+    '工期, 天数, 持续天数, 施工天数, 持续时间, 工作日',
+    '기간, 일수, 작업일수, 소요일, 소요일수, 소요기간, 작업기간, 공사기간, 공기',
     'duración, días, días laborables, plazo',
   ],
   progress: [
@@ -52,7 +52,7 @@ const HEADERS: Record<ColumnField, readonly string[]> = {
     'id, task id, activity id, no, #, task no, item no, number, ref, line, row',
     '番号, 項番, 作業番号',
     '序号, 编号, 标识号',
-    '번호, 순번',
+    '번호, 순번, 연번',
     'n°, número, código',
   ],
   wbs: [
@@ -80,17 +80,17 @@ const HEADERS: Record<ColumnField, readonly string[]> = {
   ],
   workType: [
     'work type, type of work, trade, discipline, task type, category, type',
-    '工種, 工事種別, 種別',
+    '工種, 工事種別, 種別, 中項目',
     '工种, 专业',
-    '공종',
+    '공종, 공종명, 중분류',
     'tipo de trabajo, oficio, especialidad, tipo',
   ],
   group: [
     'group, zone, area, phase, location',
-    'グループ, 工区',
-    '分组, 组, 区域, 施工段',
-    '그룹, 공구, 구역',
-    'grupo, zona, fase',
+    'グループ, 工区, 大項目, 工事区分',
+    '分组, 组, 区域, 施工段, 施工部位, 部位, 分部工程',
+    '그룹, 공구, 구역, 대분류',
+    'grupo, zona, fase, capítulo',
   ],
   memo: [
     'memo, notes, note, comments, comment, remarks',
@@ -169,7 +169,8 @@ export function recognizeColumns(headers: readonly string[]): ColumnMapping {
   // A Japanese or Korean schedule often lists its rows under "work type" alone.
   const { workType, ...otherColumns } = mapping;
   const isListedByWorkType = mapping.name === undefined && workType !== undefined;
-  return isListedByWorkType && /工[種种]|공종/.test(headers[workType ?? 0])
+  return isListedByWorkType &&
+    /工[種种]|中項目|공종|중분류/.test(toHeaderKey(headers[workType ?? 0]))
     ? { ...otherColumns, name: workType }
     : mapping;
 }

@@ -3,9 +3,19 @@ import { MAX_OUTLINE_DEPTH } from '@Constants/limits';
 import { createWarning, type DraftTask, findParentsByLevel } from '../draft';
 import type { ImportWarning, RowReference } from '../types';
 import { parseCellNumber } from './numberColumns';
-import { getRawCell, getValueCell, hasColumn, type SheetRow, type Table } from './sheet';
+import { getNamePrefix, readSectionLevels } from './sectionNumbers';
+import { getCell, getRawCell, getValueCell, hasColumn, type SheetRow, type Table } from './sheet';
 
 type ParentIndexes = (number | null)[];
+
+/** Each list has one item for each task. */
+interface OutlineRows {
+  rows: readonly SheetRow[];
+  tasks: readonly DraftTask[];
+  numbers: readonly string[];
+  /** `numbers`, normalized. */
+  wbsCodes: readonly string[];
+}
 
 const STOREY_HEADER = /^(level|nivel)$/i;
 
@@ -96,14 +106,52 @@ function isStoreyColumn(
   });
 }
 
-/** Takes the outline from the first of WBS numbers, levels and indentation that has one. */
-export function readOutline(
+/** False when a first child starts after its parent's end, which makes that parent a task. */
+function startsWithinParents(tasks: readonly DraftTask[], parentIndexes: ParentIndexes): boolean {
+  return parentIndexes.every((parentIndex, index) => {
+    if (parentIndex !== index - 1) return true;
+    const { start } = tasks[index];
+    const { end: parentEnd } = tasks[parentIndex];
+    return !start || !parentEnd || start <= parentEnd;
+  });
+}
+
+/** Puts the top-level rows under the heading above them. Of adjacent headings, the first is outermost. */
+function nestUnderHeadings(rows: readonly SheetRow[], parentIndexes: ParentIndexes): ParentIndexes {
+  const isHeading = (index: number | null): boolean => rows[index ?? -1]?.role === 'heading';
+  if (parentIndexes.some(isHeading)) return parentIndexes;
+  const levels = rows.map(() => 0);
+  for (let index = rows.length - 2; index >= 0; index--) {
+    if (isHeading(index)) levels[index] = levels[index + 1] - 1;
+  }
+  const headingIndexes = findParentsByLevel(
+    levels.map((level, index) => (rows[index].role === 'category' ? -1 : level)),
+  );
+  return parentIndexes.map((parentIndex, index) => {
+    const headingIndex = headingIndexes[index];
+    if (parentIndex !== null && !isHeading(index)) return parentIndex;
+    return isHeading(headingIndex) ? headingIndex : null;
+  });
+}
+
+/** Returns each row's WBS number or id. Without either column, all names may start with one. */
+export function readTaskNumbers(table: Table, rows: readonly SheetRow[]): string[] {
+  const field = hasColumn(table, 'wbs') ? 'wbs' : 'id';
+  if (hasColumn(table, field)) return rows.map((row) => getValueCell(table, row, field));
+  const prefixes = rows.map((row) => getNamePrefix(getCell(table, row, 'name')));
+  return prefixes.includes('') ? prefixes.fill('') : prefixes;
+}
+
+/** Uses the first of section numbers, WBS numbers, levels and indentation that nests a row. */
+function findParents(
   table: Table,
-  rows: readonly SheetRow[],
-  wbsCodes: readonly string[],
-  tasks: readonly DraftTask[],
+  { rows, tasks, numbers, wbsCodes }: OutlineRows,
   warnings: ImportWarning[],
 ): ParentIndexes {
+  const parentsBySection = findParentsByLevel(readSectionLevels(numbers));
+  if (hasHierarchy(parentsBySection) && startsWithinParents(tasks, parentsBySection)) {
+    return parentsBySection;
+  }
   if (hasColumn(table, 'wbs')) reportMissingParents(wbsCodes, tasks, warnings);
   const parentsByWbs = findParentsByWbs(wbsCodes);
   if (hasHierarchy(parentsByWbs)) return parentsByWbs;
@@ -112,4 +160,12 @@ export function readOutline(
     return parentsByLevel;
   }
   return findParentsByLevel(readIndentationLevels(table, rows));
+}
+
+export function readOutline(
+  table: Table,
+  outlineRows: OutlineRows,
+  warnings: ImportWarning[],
+): ParentIndexes {
+  return nestUnderHeadings(outlineRows.rows, findParents(table, outlineRows, warnings));
 }

@@ -14,6 +14,7 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** The container of Excel 97–2003 workbooks, and of every encrypted workbook. */
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 const ERROR_CELL_TEXT = '#ERROR';
+const TWO_DECIMALS_FORMAT = /^0\.00(?![0%E])/;
 
 function hasSignature(bytes: Uint8Array, signature: readonly number[]): boolean {
   return signature.every((byte, index) => bytes[index] === byte);
@@ -57,6 +58,8 @@ function formatCell(cell: CellObject | undefined, date1904: boolean): string {
     const parts = SSF.parse_date_code(cell.v, { date1904 });
     return (parts && buildIsoDate(parts.y, parts.m, parts.d)) ?? String(cell.v);
   }
+  // The last zero of 3.10 tells a date or a WBS number from 3.1.
+  if (TWO_DECIMALS_FORMAT.test(numberFormat)) return cell.v.toFixed(2);
   const isPercent = numberFormat.replace(/"[^"]*"|\\./g, '').includes('%');
   // Twelve digits drop the noise of binary fractions: 0.6 * 100 is not exactly 60.
   const value = Number((isPercent ? cell.v * 100 : cell.v).toPrecision(12));

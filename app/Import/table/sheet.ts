@@ -11,6 +11,11 @@ export interface SheetRow {
   mergedCells?: (string | undefined)[];
   /** By column: the indent that is part of a cell's format. */
   indents?: (number | undefined)[];
+  /**
+   * A `heading` is the summary of the rows below it. A `label` is a lone text outside the name
+   * column. A `category` is a task that has only a work type or group for its name.
+   */
+  role?: 'heading' | 'label' | 'category';
 }
 
 export interface Sheet {

@@ -53,6 +53,36 @@ describe('a new site', () => {
     expect(await app.readRecords('project')).toEqual([]);
   });
 
+  test('the site gets the chosen industry', async () => {
+    const app = await pasteCells(WEEK_CSV);
+    await pressControl(/^Industry/);
+    await pressControl(/^Civil/, 'radio');
+    await pressControl('Import 1 task');
+
+    expect(await app.readRecords('project')).toMatchObject([{ industryPreset: 'civil' }]);
+  });
+
+  test('dates without a year import in the chosen one', async () => {
+    const app = await pasteCells('作業名\t開始日\n基礎配筋\t3月1日');
+    await pressControl('Year of the first date');
+    await pressControl('2028', 'radio');
+    await pressControl('Import 1 task');
+
+    expect(await app.readRecords('task')).toMatchObject([{ start: '2028-03-01' }]);
+  });
+
+  test('a date that fits two years is asked about', async () => {
+    const app = await pasteCells(
+      'name,start,end\nFrame,4/1,10/29\nFit-out,11/1,3/31\nFence,4/17,4/21',
+    );
+    await pressControl(/17 Apr 2028/);
+    await pressControl('Import 3 tasks');
+
+    expect(await app.readRecords('task')).toContainEqual(
+      expect.objectContaining({ name: 'Fence', start: '2028-04-17' }),
+    );
+  });
+
   test('pasted cells import under the typed name', async () => {
     const app = await pasteCells('作業名\t開始日\n基礎配筋\t2027/3/1');
     await enterText('Site name', 'Oak Street');
@@ -107,7 +137,7 @@ describe('corrections', () => {
   test('an unrecognised name column can be chosen', async () => {
     const app = await chooseFile(buildFile('Vorgang,start,end\nRebar,2027-03-01,2027-03-02'));
     await pressControl('Check the columns');
-    await pressControl('Task name: Not imported');
+    await pressControl('Task name');
     await pressControl(/A · Vorgang/, 'radio');
     await pressControl('Import 1 task');
 

@@ -1,9 +1,8 @@
 import { AppText } from '@Components/AppText';
-import { Field } from '@Components/Field';
 import { FormScrollView } from '@Components/FormScrollView';
+import { OptionRow } from '@Components/OptionRow';
 import type { Option } from '@Components/OptionSheet';
 import { RowGroup } from '@Components/RowGroup';
-import { SegmentedControl } from '@Components/SegmentedControl';
 import { formatColumnLetter } from '@Import/table/sheet';
 import {
   COLUMN_FIELDS,
@@ -11,11 +10,15 @@ import {
   DATE_ORDERS,
   type ImportOptions,
   type TableLayout,
+  YEAR_RULES,
 } from '@Import/types';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import Sheet from 'lucide-react-native/icons/sheet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceRow } from './ChoiceRow';
+import { COLUMN_ICONS } from '../columnIcons';
 
 interface ColumnSettingsProps {
   layout: TableLayout;
@@ -23,14 +26,24 @@ interface ColumnSettingsProps {
   onChange: (options: ImportOptions) => void;
 }
 
-/** Corrects which sheet is read, which column holds each field, and the order of day and month. */
+/** The choices that apply to one sheet only. */
+const NO_SHEET_OPTIONS: ImportOptions = {
+  columns: undefined,
+  dateOrder: undefined,
+  year: undefined,
+  yearRule: undefined,
+};
+
+/** Corrects which sheet is read, which column holds each field, and the answers about dates. */
 export function ColumnSettings({ layout, options, onChange }: ColumnSettingsProps): ReactElement {
   const { t } = useTranslation();
   const { sheetNames, sheetName, columns, mapping } = layout;
-  const columnOptions: Option<number | null>[] = [
+  const { dateOrder, yearRule } = options;
+  const hasSeveralSheets = sheetNames.length > 1;
+  const columnOptions: Option<string | null>[] = [
     { value: null, label: t('fileImport.columns.none') },
     ...columns.map(({ index, header, example }) => ({
-      value: index,
+      value: String(index),
       label: `${formatColumnLetter(index)} · ${header || example}`,
       description: header && example,
     })),
@@ -46,42 +59,55 @@ export function ColumnSettings({ layout, options, onChange }: ColumnSettingsProp
 
   return (
     <FormScrollView>
-      {sheetNames.length > 1 && (
+      {(hasSeveralSheets || dateOrder || yearRule) && (
         <RowGroup>
-          <ChoiceRow
-            title={t('fileImport.columns.sheet')}
-            options={sheetNames.map((name) => ({ value: name, label: name }))}
-            value={sheetName}
-            onChange={(name) =>
-              onChange({ sheetName: name, columns: undefined, dateOrder: undefined })
-            }
-          />
+          {hasSeveralSheets && (
+            <OptionRow
+              icon={Sheet}
+              title={t('fileImport.columns.sheet')}
+              options={sheetNames.map((name) => ({ value: name, label: name }))}
+              value={sheetName}
+              onChange={(name) => onChange({ ...NO_SHEET_OPTIONS, sheetName: name })}
+            />
+          )}
+          {dateOrder && (
+            <OptionRow
+              icon={CalendarSearch}
+              title={t('fileImport.dateOrder.label')}
+              options={DATE_ORDERS.map((value) => ({
+                value,
+                label: t(`fileImport.dateOrder.${value}`),
+              }))}
+              value={dateOrder}
+              onChange={(value) => onChange({ dateOrder: value })}
+            />
+          )}
+          {yearRule && (
+            <OptionRow
+              icon={CalendarRange}
+              title={t('fileImport.yearRule.label')}
+              options={YEAR_RULES.map((value) => ({
+                value,
+                label: t(`fileImport.yearRule.${value}`),
+              }))}
+              value={yearRule}
+              onChange={(value) => onChange({ yearRule: value })}
+            />
+          )}
         </RowGroup>
-      )}
-      {options.dateOrder && (
-        <Field label={t('fileImport.dateOrder.label')}>
-          <SegmentedControl
-            label={t('fileImport.dateOrder.label')}
-            options={DATE_ORDERS.map((value) => ({
-              value,
-              label: t(`fileImport.dateOrder.${value}`),
-            }))}
-            value={options.dateOrder}
-            onChange={(dateOrder) => onChange({ dateOrder })}
-          />
-        </Field>
       )}
       <AppText variant="caption" tone="secondaryText">
         {t('fileImport.columns.hint')}
       </AppText>
       <RowGroup>
         {COLUMN_FIELDS.map((field) => (
-          <ChoiceRow
+          <OptionRow
             key={field}
+            icon={COLUMN_ICONS[field]}
             title={t(`fileImport.fields.${field}`)}
             options={columnOptions}
-            value={mapping[field] ?? null}
-            onChange={(columnIndex) => assignColumn(field, columnIndex)}
+            value={mapping[field]?.toString() ?? null}
+            onChange={(value) => assignColumn(field, value === null ? null : Number(value))}
           />
         ))}
       </RowGroup>

@@ -16,7 +16,7 @@ import { useImportResult } from '../hooks/useImportResult';
 import type { ImportSource, SourceActions } from '../hooks/useImportSource';
 import { useImportSubmit } from '../hooks/useImportSubmit';
 import { ColumnSettings } from './ColumnSettings';
-import { DateOrderQuestion } from './DateOrderQuestion';
+import { DateQuestion } from './DateQuestion';
 import { DestinationFields } from './DestinationFields';
 import { ImportFailure } from './ImportFailure';
 import { Overview } from './Overview';
@@ -24,6 +24,7 @@ import { ReadingProgress } from './ReadingProgress';
 import { SourceButtons } from './SourceButtons';
 import { TaskList } from './TaskList';
 import { WarningList } from './WarningList';
+import { YearRow } from './YearRow';
 
 interface ImportPreviewProps {
   source: ImportSource;
@@ -75,7 +76,7 @@ export function ImportPreview({ source, target, actions }: ImportPreviewProps): 
   const tabs = listTabs(schedule, layout);
   const tab = tabs.includes(selectedTab) ? selectedTab : 'overview';
   const color = getAccent(project?.color ?? chosenColor);
-  const isQuestion = error?.code === 'ambiguousDateOrder';
+  const isQuestion = error?.details.readings !== undefined;
   const hasSeveralSheets = layout && layout.sheetNames.length > 1;
   const submitButton = schedule && (
     <Button
@@ -111,12 +112,7 @@ export function ImportPreview({ source, target, actions }: ImportPreviewProps): 
           style={styles.tabs}
         />
       )}
-      {tab === 'overview' && isQuestion && (
-        <DateOrderQuestion
-          details={error.details}
-          onAnswer={(dateOrder) => changeOptions({ dateOrder })}
-        />
-      )}
+      {tab === 'overview' && isQuestion && <DateQuestion error={error} onAnswer={changeOptions} />}
       {tab === 'overview' && error && !isQuestion && (
         <ImportFailure error={error}>
           {layout && (
@@ -136,6 +132,9 @@ export function ImportPreview({ source, target, actions }: ImportPreviewProps): 
           role={destination.role}
           onShowWarnings={() => setSelectedTab('warnings')}
         >
+          {schedule.assumedYear !== undefined && (
+            <YearRow year={schedule.assumedYear} onChange={(year) => changeOptions({ year })} />
+          )}
           <DestinationFields
             destination={destination}
             control={control}

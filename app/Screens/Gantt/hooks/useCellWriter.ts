@@ -2,6 +2,7 @@ import { showToast } from '@Components/Toast';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useLanguage } from '@Hooks/useLanguage';
 import { type RunEdit, useRunEdit } from '@Hooks/useRunEdit';
+import { DATE_ORDERS_BY_LANGUAGE } from '@Import/parseTypedDate';
 import { getLaterStartCause } from '@Scheduling/index';
 import { addRow, editRow } from '@Stores/ganttEdits';
 import { EditError } from '@Types/EditError';
@@ -23,18 +24,10 @@ export interface CellWriter {
   ) => Promise<string | null>;
 }
 
-const DATE_ORDERS = {
-  en: 'dayFirst',
-  es: 'dayFirst',
-  ja: 'yearFirst',
-  ko: 'yearFirst',
-  zh: 'yearFirst',
-} as const;
-
 export function useCellWriter({ data, schedule, filterGroup }: ChartModel): CellWriter {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
-  const dateOrder = DATE_ORDERS[useLanguage()];
+  const dateOrder = DATE_ORDERS_BY_LANGUAGE[useLanguage()];
   const runEdit = useRunEdit();
   const projectId = data.project.id;
 

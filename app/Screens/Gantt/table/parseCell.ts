@@ -1,13 +1,12 @@
 import { MAX_TYPED_DAY_COUNT } from '@Constants/limits';
 import { parsePredecessors } from '@Import/cellNotation';
+import { parseTypedDate } from '@Import/parseTypedDate';
 import { normalizeCode } from '@Import/table/codes';
-import { isDateWithoutYear, parseDateText } from '@Import/table/dateText';
 import { parseTimeSpan, type TimeSpan } from '@Import/timeSpan';
 import type { DateOrder } from '@Import/types';
 import { getSchedule, type ScheduleRow, type TaskEdit } from '@Scheduling/index';
 import type { IsoDate } from '@Types/dates';
 import type { ProjectData } from '@Types/projectData';
-import { addDays, isSupportedDate } from '@Utils/dates';
 import { createId } from '@Utils/ids';
 import { parseNumber } from '@Utils/parseNumber';
 import { normalizeText } from '@Utils/text';
@@ -44,9 +43,6 @@ interface CellContext {
   dateOrder: DateOrder;
 }
 
-/** A date without a year is the first match from this many days before the row's start. */
-const LOOKBACK_DAY_COUNT = 120;
-
 /** A summary's dates and progress come from the rows below it. */
 export function isCalculatedCell(row: ScheduleRow, field: ValueField): boolean {
   return row.isSummary && field !== 'name' && field !== 'predecessors';
@@ -57,28 +53,9 @@ export function isClearableField(field: ValueField): boolean {
   return field === 'progress' || field === 'predecessors';
 }
 
-function readFullDate(text: string, dateOrder: DateOrder): IsoDate | null {
-  const dates = parseDateText(text)?.dates;
-  return dates ? (dates[dateOrder] ?? dates.monthFirst ?? dates.dayFirst) : null;
-}
-
-function readDateWithoutYear(text: string, { row, dateOrder }: CellContext): IsoDate | undefined {
-  const minDate = addDays(row.start, -LOOKBACK_DAY_COUNT);
-  const minYear = Number(minDate.slice(0, 4));
-  return [minYear, minYear + 1]
-    .flatMap((year) => {
-      const yearFirst = readFullDate(`${year}/${text}`, dateOrder);
-      const yearLast = readFullDate(`${text}/${year}`, dateOrder);
-      return (dateOrder === 'yearFirst' ? (yearFirst ?? yearLast) : (yearLast ?? yearFirst)) ?? [];
-    })
-    .find((date) => date >= minDate);
-}
-
-function parseDate(text: string, context: CellContext): IsoDate {
-  const date = isDateWithoutYear(text)
-    ? readDateWithoutYear(text, context)
-    : readFullDate(text, context.dateOrder);
-  if (!date || !isSupportedDate(date)) throw new CellError('invalidDate', text);
+function parseDate(text: string, { row, dateOrder }: CellContext): IsoDate {
+  const date = parseTypedDate(text, dateOrder, row.start);
+  if (!date) throw new CellError('invalidDate', text);
   return date;
 }
 

@@ -1,0 +1,20 @@
+import { parseDateText } from './dateText';
+
+const RANGE = /^(?:del |from )?(.+?)(?:[~～〜至到→]|から|\s(?:[-–—]|to|al)\s)(.+?)(?:まで)?$/is;
+/** An unspaced dash separates two dates only when they are written without dashes. */
+const DASH_RANGE = /^([^-–—－]*[/.月월][^-–—－]*)[-–—－]{1,2}([^-–—－]+)$/;
+const DAY = /^\d\d? ?[日号일]?(?: ?\(.+\))?$/;
+/** The part of "3月1日" or "2027/3/1" before the day. */
+const DAY_PREFIX = /^.+[月월](?= ?\d)|^\d{4}[-/.] ?\d\d?[-/.]/;
+
+/** Splits "2027/3/1～2027/3/5" or "3月1日～5日". Any other text is a `start` with an empty `end`. */
+export function splitDateRange(cell: string): { start: string; end: string } {
+  const match = RANGE.exec(cell) ?? DASH_RANGE.exec(cell);
+  if (!match || !parseDateText(match[1])) return { start: cell, end: '' };
+  const [start, end] = match.slice(1).map((text) => text.normalize('NFKC').trim());
+  return { start, end: DAY.test(end) ? (DAY_PREFIX.exec(start)?.[0] ?? '') + end : end };
+}
+
+export function isDateRangeCell(cell = ''): boolean {
+  return parseDateText(splitDateRange(cell).end) !== null;
+}

@@ -26,7 +26,7 @@ function readBarX(html, height) {
 
 test('the slip of each task and of the project is printed', () => {
   expect(printPageTexts({ data })[0]).toEqual(
-    expect.arrayContaining(['Slip', '+1', '5 Mar 2027 (slip +1 d)']),
+    expect.arrayContaining(['Slip', '+1', '8 Mar 2027 (baseline 5 Mar, +1 d)']),
   );
 });
 

@@ -3,6 +3,7 @@ import {
   createChain,
   createData,
   createTask,
+  MONDAY,
   TUESDAY,
 } from '../scheduling/fixtures';
 import {
@@ -33,6 +34,28 @@ describe('daily reports', () => {
         '40% → 60%',
         'Ito',
       ]),
+    ]);
+  });
+
+  it('prints a closed day with its reason, also without a report of its own', () => {
+    const data = createData();
+    const calendarExceptions = [{ date: TUESDAY, isWorking: false, reason: 'Rain' }];
+    const project = { ...data.project, startDate: MONDAY };
+    expect(
+      printPageTexts({
+        data: { ...data, project, calendarExceptions },
+        dailyReports: [createDailyReport()],
+      }),
+    ).toEqual([expect.arrayContaining(['Tue 2 Mar 2027', 'Site closed: Rain'])]);
+  });
+
+  it('ends with the total of the headcounts', () => {
+    const dailyReports = [
+      createDailyReport({ headcount: 14 }),
+      createDailyReport({ date: TUESDAY, headcount: 9 }),
+    ];
+    expect(printPageTexts({ dailyReports })).toEqual([
+      expect.arrayContaining(['Total person-days', '23']),
     ]);
   });
 

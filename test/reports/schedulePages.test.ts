@@ -189,3 +189,29 @@ describe('options', () => {
     expect(printPageTexts({ data }, { hasSealBoxes })[0].includes('Approved')).toBe(hasSealBoxes);
   });
 });
+
+it.each([
+  [50, true],
+  [100, false],
+  [0, false],
+])('lists a task of the week before at %i per cent: %s', (progress, isListed) => {
+  const data = createData([createTask('Late', { start: '2027-02-22', progress }), createTask('A')]);
+  expect(printPageTexts({ data })[0].includes('Late')).toBe(isListed);
+});
+
+it("writes the reason in a closed day's column", () => {
+  const calendarExceptions = [{ date: FRIDAY, isWorking: false, reason: 'Rain' }];
+  const data = createData([createTask('A')], [], { calendarExceptions });
+  expect(printPageTexts({ data })[0]).toContain('Rain');
+});
+
+it.each([
+  ['ja', ['承認', '確認', '作成']],
+  ['zh', ['编制', '审核', '批准']],
+])('orders the approval boxes as forms in %s do', (language, labels) => {
+  const [texts] = printPageTexts(
+    { data: createData([createTask('A')]), language },
+    { hasSealBoxes: true },
+  );
+  expect(texts.filter((text) => labels.includes(text))).toEqual(labels);
+});

@@ -19,23 +19,14 @@ export type DrawPageBody = () => string;
 export function createPrintContext(input: ReportInput): PrintContext {
   const schedule = getSchedule(input.data);
   const getTaskDetail = indexTaskDetails(input.data);
-  const formatter = createDateFormatter(input.language);
-  // Thousands of rows share a few hundred dates, and formatting one costs more than its row.
-  const formattedDates = new Map<string, string>();
   return {
     ...input,
-    ...formatter,
+    ...createDateFormatter(input.language),
     schedule,
     baseline: input.options.hasBaseline ? getBaseline(input.data) : null,
     getTaskDetail,
     colorSource: (['workType', 'group'] as const).find((type) =>
       schedule.rows.some((row) => getTaskDetail(row)[type]),
     ),
-    formatDate: (date, style) => {
-      const key = `${date} ${style}`;
-      const text = formattedDates.get(key) ?? formatter.formatDate(date, style);
-      formattedDates.set(key, text);
-      return text;
-    },
   };
 }

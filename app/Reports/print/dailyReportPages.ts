@@ -1,9 +1,8 @@
-import { matchesTask } from '../filters';
 import { formatPercent } from '../formats';
-import { type EntryDetail, listEntryDetails } from '../reportEntries';
+import type { EntryDetail } from '../reportEntries';
 import { drawTaskBar } from '../schedule/symbols';
-import type { DailyReportDetail } from '../types';
 import type { DrawPageBody, PrintContext } from './context';
+import { type DailyLogRow, listDailyLogRows } from './dailyLog';
 import { layOutLogPages } from './logPages';
 import { type Box, PRINT_COLORS } from './paper';
 import { LABEL_STYLE } from './svg';
@@ -17,7 +16,7 @@ const METER_WIDTH = 70;
 const METER_HEIGHT = 10;
 
 /** A report with its tasks' names and progress on corresponding lines. */
-interface ReportItem extends DailyReportDetail {
+interface ReportItem extends DailyLogRow {
   taskLines: Line[];
   progressLines: Line[];
 }
@@ -34,25 +33,9 @@ function buildProgressLine({ previousProgress, progress }: EntryDetail, color: s
   };
 }
 
-function listVisibleEntries(context: PrintContext, report: DailyReportDetail): EntryDetail[] {
-  const {
-    schedule,
-    getTaskDetail,
-    options: { filter },
-  } = context;
-  const entries = listEntryDetails(report, schedule);
-  return filter
-    ? entries.filter(({ row }) => row && matchesTask(filter, getTaskDetail(row)))
-    : entries;
-}
-
-function buildItem(
-  context: PrintContext,
-  report: DailyReportDetail,
-  taskWidth: number,
-): ReportItem {
-  const item: ReportItem = { ...report, taskLines: [], progressLines: [] };
-  for (const entry of listVisibleEntries(context, report)) {
+function buildItem(context: PrintContext, row: DailyLogRow, taskWidth: number): ReportItem {
+  const item: ReportItem = { ...row, taskLines: [], progressLines: [] };
+  for (const entry of row.entries) {
     const name = entry.taskName || context.t('common.untitledTask');
     const nameLines = buildLines(name, getTextWidth(taskWidth));
     const emptyLines = nameLines.slice(1).map(() => ({ text: '', style: {} }));
@@ -71,8 +54,7 @@ function buildColumns(
     {
       header: t('report.columns.date'),
       width: WIDTHS.date,
-      getLines: ({ date }, width) =>
-        buildLines(formatDate(date, 'weekdayDayMonthYear'), width, { isBold: true }),
+      getLines: ({ label }, width) => buildLines(label, width, { isBold: true }),
     },
     {
       header: t('dailyReports.fields.weather'),
@@ -100,7 +82,10 @@ function buildColumns(
     {
       header: t('dailyReports.fields.notes'),
       width: notesWidth,
-      getLines: ({ notes }, width) => buildLines(notes, width),
+      getLines: ({ closure, notes }, width) => [
+        ...(closure ? buildLines(closure, width, { isBold: true }) : []),
+        ...(notes ? buildLines(notes, width) : []),
+      ],
     },
     {
       header: t('report.columns.author'),
@@ -110,15 +95,11 @@ function buildColumns(
   ];
 }
 
-/** With a filter, only the reports that list one of its tasks are printed. */
 export function layOutDailyReportPages(context: PrintContext, box: Box): DrawPageBody[] {
-  const { records, options } = context;
-  const hasAuthors = records.dailyReports.some(({ authorName }) => authorName !== '');
+  const hasAuthors = context.records.dailyReports.some(({ authorName }) => authorName !== '');
   const flexibleWidth = box.width - FIXED_WIDTH + (hasAuthors ? 0 : WIDTHS.author);
   const taskWidth = Math.round(flexibleWidth * TASK_WIDTH_SHARE);
   const columns = buildColumns(context, taskWidth, flexibleWidth - taskWidth);
-  const items = records.dailyReports
-    .map((report) => buildItem(context, report, taskWidth))
-    .filter(({ taskLines }) => !options.filter || taskLines.length > 0);
+  const items = listDailyLogRows(context).map((row) => buildItem(context, row, taskWidth));
   return layOutLogPages(hasAuthors ? columns : columns.slice(0, -1), items, box);
 }

@@ -17,7 +17,7 @@ import {
 import { sumColumnWidths } from './tableLayout';
 import { measureText, truncateText, wrapText } from './textLayout';
 
-const SEAL_ROLES = ['approved', 'checked', 'prepared'] as const;
+const SEAL_ROLES = ['prepared', 'checked', 'approved'] as const;
 /** About 17 mm, which takes a personal seal or a date stamp. */
 const SEAL_SIZE = 94;
 const CELL_LABEL_HEIGHT = 26;
@@ -36,7 +36,7 @@ interface Fact {
   value: string;
 }
 
-export interface PageFrame {
+interface PageFrame {
   bodyBox: Box;
   drawTitleBlock: (title: string) => string;
   drawFooter: (pageNumber: number, pageCount: number) => string;
@@ -45,7 +45,10 @@ export interface PageFrame {
 function listFacts({ schedule, options, today, formatDate, t }: PrintContext): Fact[] {
   const { actualPercent, plannedPercent } = computeProjectStatus(schedule, today);
   const { start, end } = options.range;
-  const period = `${formatDate(start, 'dayMonthYear')} – ${formatDate(end, 'dayMonthYear')}`;
+  const period = t('report.print.periodValue', {
+    start: formatDate(start, 'dayMonthYear'),
+    end: formatDate(end, 'dayMonthYear'),
+  });
   const progress = t('report.print.progressValue', {
     actual: formatPercent(actualPercent),
     planned: formatPercent(plannedPercent),
@@ -59,11 +62,12 @@ function listFacts({ schedule, options, today, formatDate, t }: PrintContext): F
 
 function listBaselineFacts({ baseline, schedule, formatDate, t }: PrintContext): Fact[] {
   if (!baseline || !schedule.span) return [];
-  const value = t('status.finish.baselineSlip', {
-    date: formatDate(baseline.end, 'dayMonthYear'),
+  const value = t('report.print.finishValue', {
+    date: formatDate(schedule.span.end, 'dayMonthYear'),
+    baseline: formatDate(baseline.end),
     days: formatSigned(countSlipDays(schedule.workingCalendar, baseline.end, schedule.span.end)),
   });
-  return [{ label: t('status.finish.baseline'), value }];
+  return [{ label: t('report.print.finish'), value }];
 }
 
 function measureFacts(
@@ -103,7 +107,7 @@ function drawSealBox(label: string, x: number, y: number): string {
 
 /** Lays out the facts and the seal boxes in the top right corner of `content`. */
 function layOutCorner(context: PrintContext, content: Box): { box: Box; markup: string } {
-  const { options, t } = context;
+  const { options, language, t } = context;
   const facts = [...listFacts(context), ...listBaselineFacts(context)];
   const columns = [measureFacts(facts, 'label', LABEL_STYLE), measureFacts(facts, 'value')];
   const width = sumColumnWidths(columns);
@@ -119,7 +123,9 @@ function layOutCorner(context: PrintContext, content: Box): { box: Box; markup: 
     width,
     height: CELL_LABEL_HEIGHT + SEAL_SIZE,
   };
-  const seals = SEAL_ROLES.map((role, index) =>
+  // A Japanese form has the most senior seal on the left.
+  const roles = language === 'ja' ? [...SEAL_ROLES].reverse() : SEAL_ROLES;
+  const seals = roles.map((role, index) =>
     drawSealBox(t(`report.print.seals.${role}`), sealsX + index * SEAL_SIZE, content.y),
   );
   return { box, markup: drawFacts(facts, box, columns[0].width) + seals.join('') };

@@ -1,15 +1,12 @@
-import { getRowExtent, type ScheduleRow, toDayNumber } from '@Scheduling/index';
+import { fromDayNumber, getRowExtent, type ScheduleRow, toDayNumber } from '@Scheduling/index';
 import type { Category, HexColor } from '@Types/records';
-import { type BarAnchor, getBarHeight, routeDependency } from '@Utils/dependencyPath';
+import { type BarAnchor, getBarHeight, type Point, routeDependency } from '@Utils/dependencyPath';
 
 import type { PrintContext } from '../print/context';
 import { PRINT_COLORS } from '../print/paper';
-import { clipToBox, drawText, LABEL_STYLE } from '../print/svg';
-import { measureText } from '../print/textLayout';
 import type { RowDependency } from '../taskDetails';
 import {
   drawContinuationMark,
-  drawDependencyLine,
   drawMilestone,
   drawSummary,
   drawTaskBar,
@@ -18,7 +15,6 @@ import {
 import type { Timeline } from './timeline';
 
 const MIN_BAR_WIDTH = 3;
-const LABEL_GAP = 18;
 
 /** The geometry of one page's chart, which all of its layers share. */
 export interface Chart {
@@ -59,6 +55,8 @@ function drawBar(context: PrintContext, chart: Chart, row: ScheduleRow): string 
   const left = getClippedX(startDay);
   const centerY = chart.getCenterY(row);
   const color = getBarColor(context, row);
+  // An overdue task is listed after its planned days.
+  if (row.end < fromDayNumber(visibleDays.startDay)) return drawContinuationMark(left, centerY, -1);
   if (row.isMilestone) return drawMilestone(left, centerY, color, row.progress === 100);
 
   const right = Math.max(getClippedX(endDay), left + MIN_BAR_WIDTH);
@@ -83,7 +81,10 @@ export function drawBars(context: PrintContext, chart: Chart): string {
   return chart.rows.map((row) => drawBar(context, chart, row)).join('');
 }
 
-function getBarAnchor({ timeline: { getX }, getCenterY }: Chart, row: ScheduleRow): BarAnchor {
+export function getBarAnchor(
+  { timeline: { getX }, getCenterY }: Chart,
+  row: ScheduleRow,
+): BarAnchor {
   const { startDay, endDay } = getRowExtent(row);
   const radius = row.isMilestone ? MILESTONE_RADIUS : 0;
   const left = getX(startDay) - radius;
@@ -94,25 +95,8 @@ function getBarAnchor({ timeline: { getX }, getCenterY }: Chart, row: ScheduleRo
   };
 }
 
-/** Repeats a task's name before its bar, where there is room: the name column is then far away. */
-export function drawBarLabels({ getTaskDetail }: PrintContext, chart: Chart): string {
-  const labels = chart.rows.map((row) => {
-    const { name } = getTaskDetail(row).task;
-    const { left, centerY } = getBarAnchor(chart, row);
-    const hasRoom = measureText(name, LABEL_STYLE) + LABEL_GAP * 2 < left - chart.timeline.box.x;
-    return hasRoom
-      ? drawText(name, left - LABEL_GAP, centerY, { ...LABEL_STYLE, anchor: 'end' })
-      : '';
-  });
-  return labels.join('');
-}
-
-export function drawDependencies(chart: Chart, dependencies: readonly RowDependency[]): string {
-  const { timeline, rowHeight } = chart;
-  const lines = dependencies.map(({ type, from, to }) =>
-    drawDependencyLine(
-      routeDependency(type, getBarAnchor(chart, from), getBarAnchor(chart, to), rowHeight),
-    ),
+export function routeDependencies(chart: Chart, dependencies: readonly RowDependency[]): Point[][] {
+  return dependencies.map(({ type, from, to }) =>
+    routeDependency(type, getBarAnchor(chart, from), getBarAnchor(chart, to), chart.rowHeight),
   );
-  return clipToBox(timeline.box, lines.join(''));
 }

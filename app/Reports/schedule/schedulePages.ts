@@ -5,7 +5,7 @@ import type { DrawPageBody, PrintContext } from '../print/context';
 import { drawTable } from '../print/drawTable';
 import { assertPageCount } from '../print/pageLimit';
 import { type Box, PRINT_COLORS } from '../print/paper';
-import { drawBox, drawHorizontalLine } from '../print/svg';
+import { clipToBox, drawBox, drawHorizontalLine } from '../print/svg';
 import {
   type Column,
   MIN_ROW_HEIGHT,
@@ -14,13 +14,15 @@ import {
   type Table,
   type TableRow,
 } from '../print/tableLayout';
+import { intersectRanges } from '../ranges';
 import { listRowDependencies, type RowDependency } from '../taskDetails';
 import { AXIS_HEIGHT, drawAxis, drawGrid, hasDayScale, showsDaysOff } from './axis';
-import { type Chart, drawBarLabels, drawBars, drawDependencies } from './bars';
+import { type Chart, drawBars, routeDependencies } from './bars';
 import { buildScheduleColumns } from './columns';
 import { drawBaselineBars, drawProgressLine } from './comparison';
+import { drawBarLabels, drawClosureReasons } from './labels';
 import { layOutLegend } from './legend';
-import { drawTodayLine } from './symbols';
+import { drawDependencyLine, drawTodayLine } from './symbols';
 import { createTimeline, getDayWidth, getExtentBox, type Timeline } from './timeline';
 import { listTimeWindows, type TimeWindow } from './windows';
 
@@ -138,6 +140,7 @@ function layOutWindow(
     const dependencies = [...new Set(chart.rows.flatMap(listDependencies))].filter(
       ({ from, to }) => windowRows.has(from) && windowRows.has(to),
     );
+    const routes = routeDependencies(chart, dependencies);
     return [
       drawGrid(context, timeline),
       drawRangeMask(timeline),
@@ -145,11 +148,14 @@ function layOutWindow(
       drawTable(table, pageRows, tableBox),
       drawAxis(context, timeline),
       showsToday ? drawTodayLine(todayX, chartBox.y, chartBox.y + chartBox.height) : '',
+      hasDayScale(timeline)
+        ? drawClosureReasons(context, timeline, intersectRanges(axis, options.range))
+        : '',
       drawBaselineBars(context, chart),
-      drawDependencies(chart, dependencies),
+      clipToBox(chartBox, routes.map(drawDependencyLine).join('')),
       drawBars(context, chart),
-      hasDayScale(timeline) ? '' : drawBarLabels(context, chart),
       showsProgressLine ? drawProgressLine(context, chart) : '',
+      hasDayScale(timeline) ? '' : drawBarLabels(context, chart, routes),
       legend.markup,
     ].join('');
   });

@@ -19,13 +19,22 @@ function toMonthNumber(date: IsoDate): number {
   return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
 }
 
+/** A started task that is overdue is still in progress `today`. */
+function getWorkRange({ start, end, progress }: ScheduleRow, today: IsoDate): DateRange {
+  return { start, end: progress > 0 && progress < 100 && end < today ? today : end };
+}
+
 function listVisibleLeaves({
+  today,
   schedule,
   options: { range, filter },
   getTaskDetail,
 }: PrintContext): ScheduleRow[] {
   return schedule.rows
-    .filter((row) => !row.isSummary && row.start <= range.end && row.end >= range.start)
+    .filter(
+      (row) =>
+        !row.isSummary && row.start <= range.end && getWorkRange(row, today).end >= range.start,
+    )
     .filter((row) => !filter || matchesTask(filter, getTaskDetail(row)));
 }
 
@@ -50,7 +59,7 @@ export function listTimeWindows(context: PrintContext, maxPageRowCount: number):
 
   let rowCount = 0;
   for (const leaf of listVisibleLeaves(context)) {
-    const { start, end } = intersectRanges(leaf, range);
+    const { start, end } = intersectRanges(getWorkRange(leaf, context.today), range);
     const leafWindows = windows.slice(getWindowIndex(start), getWindowIndex(end) + 1);
     for (const { rows } of leafWindows) appendRow(context, rows, leaf);
     rowCount += leafWindows.length;

@@ -70,6 +70,7 @@ export function Button(props: ButtonProps): ReactElement {
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: 112,
     minHeight: SIZE.field,
     flexDirection: 'row',
     alignItems: 'center',
@@ -79,6 +80,10 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: RADIUS.card,
   },
-  compact: { minHeight: SIZE.touchTarget, paddingHorizontal: SPACING.gap },
+  compact: {
+    minWidth: SIZE.touchTarget,
+    minHeight: SIZE.touchTarget,
+    paddingHorizontal: SPACING.gap,
+  },
   label: { flexShrink: 1, textAlign: 'center' },
 });

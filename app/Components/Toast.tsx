@@ -1,4 +1,5 @@
 import { RADIUS, SIZE, SPACING } from '@Constants/theme';
+import { useIsScreenReaderEnabled } from '@Hooks/useIsScreenReaderEnabled';
 import { createStyles, useTheme } from '@Hooks/useTheme';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -23,22 +24,25 @@ interface ToastProps {
   action?: { label: string; onPress: () => void };
 }
 
-const DURATION_MILLIS = 3000;
-const LONG_DURATION_MILLIS = 6000;
+const SHORT_DURATION_MILLIS = 3000;
+const DURATION_MILLIS = 6000;
+/** The user must first find the action on the screen. */
+const SCREEN_READER_DURATION_MILLIS = 20_000;
 
 export function showToast(toast: ToastProps): void {
   AccessibilityInfo.announceForAccessibility(toast.message);
   showMessage({
     message: toast.message,
     position: toast.isError ? 'top' : 'bottom',
-    duration: toast.isError || toast.action ? LONG_DURATION_MILLIS : DURATION_MILLIS,
+    ...(!toast.isError && !toast.action && { duration: SHORT_DURATION_MILLIS }),
     renderCustomContent: () => <Toast {...toast} />,
   });
 }
 
 export function ToastHost(): ReactElement {
+  const duration = useIsScreenReaderEnabled() ? SCREEN_READER_DURATION_MILLIS : DURATION_MILLIS;
   // The library's hide animation removes a message that is shown while it runs.
-  return <FlashMessage animated={false} MessageComponent={ToastContent} />;
+  return <FlashMessage animated={false} duration={duration} MessageComponent={ToastContent} />;
 }
 
 function ToastContent({

@@ -1,6 +1,7 @@
 import { pressControl } from '@test/phone/actions';
 import { flushUpdates, openScreen, renderApp } from '@test/phone/renderApp';
 import { buildLateSite, buildProject, buildUser, buildViewerAccess } from '@test/records';
+import { buildTodo } from '@test/todoRecords';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, TextInput } from 'react-native';
 
@@ -38,6 +39,20 @@ test('a side panel is modal for VoiceOver', async () => {
     'accessibilityViewIsModal',
     true,
   );
+});
+
+test.each([
+  ['is gone after 10 seconds', false, 0],
+  ['stays longer with a screen reader', true, 1],
+])("a toast's action %s", async (_description, isEnabled, expectedCount) => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(isEnabled);
+  await renderApp({ records: [buildTodo({ text: 'Book the pump' })] });
+  await pressControl(/^To-do/, 'tab');
+  await pressControl('Book the pump', 'checkbox');
+
+  await flushUpdates(10_000);
+
+  expect(screen.queryAllByRole('button', { name: 'Undo' })).toHaveLength(expectedCount);
 });
 
 test('a validation message is announced', async () => {

@@ -3,6 +3,7 @@ import { FormScrollView } from '@Components/FormScrollView';
 import { QueryView } from '@Components/QueryView';
 import { ReadOnlyBanner } from '@Components/ReadOnlyBanner';
 import { Screen } from '@Components/Screen';
+import { Section } from '@Components/Section';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
 import { useProjectData } from '@Stores/hooks/useProjectData';
 import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
@@ -28,7 +29,9 @@ export function ProjectSettingsScreen(): ReactElement {
             <ReadOnlyBanner access={access} />
             <Columns>
               <>
-                <ProjectLinks data={data} canEdit={canEdit} />
+                <Section title={t('projectSettings.general')}>
+                  <ProjectLinks data={data} canEdit={canEdit} />
+                </Section>
                 <FeatureSection project={project} canEdit={canEdit} />
               </>
               <>

@@ -2,6 +2,7 @@ import { Button } from '@Components/Button';
 import { QueryView } from '@Components/QueryView';
 import { ReadOnlyBanner } from '@Components/ReadOnlyBanner';
 import { Screen } from '@Components/Screen';
+import { SIZE, SPACING } from '@Constants/theme';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { useNavigation } from '@react-navigation/native';
@@ -9,6 +10,7 @@ import { useTodoItems } from '@Stores/hooks/useTodoItems';
 import { useProjectAccess } from '@Stores/hooks/useWorkspaceState';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { filterTodoItems } from './buildTodoRows';
 import { NewMemoButton } from './Components/NewMemoButton';
@@ -41,11 +43,18 @@ export function ProjectTodosScreen(): ReactElement {
           </>
         )
       }
-      footer={access.canEdit ? !isWide && newTodoButton : <ReadOnlyBanner access={access} />}
+      footer={access.canEdit && !isWide && newTodoButton}
     >
+      <View style={styles.banner}>
+        <ReadOnlyBanner access={access} />
+      </View>
       <QueryView query={query}>
         {(items) => <TodoList items={filterTodoItems(items, [project.id])} />}
       </QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { maxWidth: SIZE.contentMaxWidth, paddingHorizontal: SPACING.page },
+});

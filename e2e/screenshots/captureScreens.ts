@@ -1,128 +1,171 @@
 // `npm run screenshots`: writes screenshots/<size>/<language>-<theme>/<scenario>-<state>.png.
-import { createI18n } from '@Locales/i18n';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, test as baseTest } from '@playwright/test';
 import { buildProject, TODAY } from '@test/records';
-import type { Change } from '@Types/changes';
-import { type Language, LANGUAGES } from '@Types/language';
 
 import { buildDemoSites } from '../../dev/demoSites';
-import { launchApp } from '../support/fixtures';
+import type { TestServer } from '../../dev/serverProcess';
+import { SEED_CHANGES_KEY } from '../../dev/withSeedChanges';
+import { getButton, launchDesktop, test as desktopTest, waitForPrecache } from '../support/desktop';
+import { launchApp, test as guestTest } from '../support/fixtures';
 import { buyPlan } from '../support/plan';
 import { createEmail, signIn, test } from '../support/serverFixtures';
-import { inviteMember } from '../support/team';
+import { inviteMember, runMemberAction } from '../support/team';
+import { capturePage, captureStates } from './captureStates';
+import { buildLargeSite, buildLockedSites, buildLongNameSites } from './scenarioRecords';
 import {
-  GUEST_STATES,
+  ACCOUNT_STATES,
+  DAILY_WORK_STATES,
+  FIRST_LAUNCH_STATES,
+  LARGE_SITE_STATES,
   LIST_STATES,
+  LOCKED_SITE_STATES,
+  LONG_NAME_STATES,
   OWNER_STATES,
-  type ScreenStates,
-  SITE,
+  SCHEDULE_STATES,
+  SITE_STATES,
   VIEWER_STATES,
 } from './screenStates';
+import { fillField, pressControl, waitForText } from './steps';
 
-const SIZES = [
-  { width: 360, height: 640 },
-  { width: 390, height: 844 },
-  { width: 1440, height: 900 },
+const GUEST_SCENARIOS = [
+  { name: 'empty', records: [buildProject()], states: LIST_STATES },
+  { name: 'long-names', records: buildLongNameSites(), states: LONG_NAME_STATES },
+  { name: 'large', records: buildLargeSite(), states: LARGE_SITE_STATES },
+  { name: 'locked', records: buildLockedSites(), states: LOCKED_SITE_STATES },
 ];
-const POLL_INTERVAL_MILLIS = 300;
-const NAME_FIELDS = ['name', 'subject', 'text', 'taskName', 'personName', 'fromName', 'toName'];
-const LONG_NAME_SUFFIX = ' for the east wing and the underground car park, second phase';
 
-interface Variant {
-  width: number;
-  height: number;
-  language: Language;
-  projectId: string;
+const PAID_SCENARIOS = { site: SITE_STATES, schedule: SCHEDULE_STATES, daily: DAILY_WORK_STATES };
+
+/** Gives a new account the demo sites, and returns the id of the first. */
+async function launchOwner(page: Page, server: TestServer) {
+  const records = buildDemoSites(TODAY);
+  await launchApp(page, { records });
+  await signIn(page, server, { email: createEmail('office'), name: 'Site office' });
+  await expect(page.getByText('Synced')).toHaveCount(3);
+  return records[0].id;
 }
 
-function lengthenNames(record: Change): Change {
-  const entries = Object.entries(record.fields).map(([field, value]) => [
-    field,
-    NAME_FIELDS.includes(field) ? `${value}${LONG_NAME_SUFFIX}` : value,
-  ]);
-  return { ...record, fields: Object.fromEntries(entries) };
+/** Leaves a paid owner on Members in `page`, and a member with `role` on Sites in `secondPage`. */
+async function launchTeam({ page, secondPage, server }, role: 'Editor' | 'Viewer') {
+  const projectId = await launchOwner(page, server);
+  const email = createEmail('partner');
+  await buyPlan(page);
+  await page.goto(`/sites/${projectId}/members`);
+  await inviteMember(page, email, role);
+  await launchApp(secondPage);
+  await signIn(secondPage, server, { email, name: 'Partner company' });
+  await expect(secondPage.getByText('Synced', { exact: true })).toBeVisible();
+  return projectId;
 }
 
-/** Waits until no sheet or dialog is below the viewport or moves between two polls. */
-async function waitForDialogs(page: Page) {
-  let previousOffsets: number[] | undefined;
-  await expect(async () => {
-    const expectedOffsets = previousOffsets;
-    previousOffsets = await page
-      .getByRole('dialog')
-      .evaluateAll((dialogs) =>
-        dialogs.map((dialog) => dialog.getBoundingClientRect().top / innerHeight),
-      );
-    expect(previousOffsets).toEqual(expectedOffsets);
-    expect(Math.max(...previousOffsets)).toBeLessThan(1);
-  }).toPass({ intervals: [POLL_INTERVAL_MILLIS], timeout: 20_000 });
+async function saveMemo(page: Page, text: string) {
+  await page.getByText('No deliveries').click();
+  await page.getByRole('textbox').fill(text);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('textbox')).toBeHidden();
 }
 
-async function captureStates(page: Page, scenario: string, states: ScreenStates, variant: Variant) {
-  const { width, height, language, projectId } = variant;
-  const { t } = createI18n(language);
-  const preferences = JSON.stringify({ state: { language }, version: 0 });
-  await page.evaluate((json) => localStorage.setItem('preferences', json), preferences);
-
-  for (const [name, [path, ...steps]] of Object.entries(states)) {
-    const isRotated = path === SITE && width < height;
-    await page.setViewportSize(isRotated ? { width: height, height: width } : { width, height });
-    await page.goto(path.replace(':projectId', projectId));
-    await expect(page.getByRole('button').first()).toBeVisible();
-    await expect(page.getByLabel(t('common.loading'), { exact: true }).last()).toBeHidden();
-    for (const runStep of steps) await runStep(page, t);
-    // Moving the pointer away clears the hover state that a step's click leaves.
-    await page.mouse.move(0, 0);
-    for (const colorScheme of ['light', 'dark'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await waitForDialogs(page);
-      const directory = `screenshots/${width}x${height}/${language}-${colorScheme}`;
-      await page.screenshot({ path: `${directory}/${scenario}-${name}.png` });
-    }
-    await page.context().setOffline(false);
-  }
+for (const [name, states] of Object.entries(PAID_SCENARIOS)) {
+  test(name, async ({ page, server }) => {
+    const projectId = await launchOwner(page, server);
+    await buyPlan(page);
+    await captureStates(page, name, states, projectId);
+  });
 }
 
-const EDGE_CASE_RECORDS = {
-  'empty-site': [buildProject()],
-  'long-names': buildDemoSites(TODAY).map(lengthenNames),
-};
+test('first-launch', async ({ page, server }) => {
+  await launchApp(page);
+  await captureStates(page, 'first-launch', FIRST_LAUNCH_STATES);
 
-for (const size of SIZES) {
-  test.describe(`${size.width}x${size.height}`, () => {
-    const isPhone = size.width < size.height;
-    test.use({ viewport: size, hasTouch: isPhone, isMobile: isPhone });
+  const email = createEmail();
+  const steps = [
+    fillField('account.email', email),
+    pressControl('account.signIn.sendCode'),
+    waitForText('account.signIn.codeTitle'),
+    async (_page, t) =>
+      fillField('account.signIn.code', await server.readSignInCode(email))(page, t),
+    waitForText('account.signIn.nameTitle'),
+  ];
+  await captureStates(page, 'first-launch', { 'sign-in-name': { path: '/sign-in', steps } });
+});
 
-    for (const language of LANGUAGES) {
-      test(language, async ({ page, secondPage, server }) => {
-        const records = buildDemoSites(TODAY);
-        const variant = { ...size, language, projectId: records[0].id };
-        const viewerEmail = createEmail('partner');
+// The app reports this failure on the console, which the other fixtures do not allow.
+baseTest('database', async ({ page }) => {
+  await page.route('**/*.wasm', () => undefined);
+  await launchApp(page);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capturePage(page, 'database-loading');
 
-        await launchApp(page, { records });
-        await signIn(page, server, { email: createEmail('office'), name: 'Site office' });
-        await buyPlan(page);
-        await page.goto(`/sites/${variant.projectId}/members`);
-        await inviteMember(page, viewerEmail, 'Viewer');
-        await captureStates(page, 'owner', OWNER_STATES, variant);
+  await page.evaluate((key) => localStorage.setItem(key, 'invalid JSON'), SEED_CHANGES_KEY);
+  await captureStates(page, 'database', {
+    error: { path: '/', steps: [waitForText('common.loadFailed.title')] },
+  });
+});
 
-        await launchApp(secondPage);
-        await captureStates(secondPage, 'guest', GUEST_STATES, variant);
+desktopTest.describe(() => {
+  desktopTest.skip(({ isMobile }) => isMobile, 'Only the PC client has these states.');
 
-        await secondPage.evaluate(() => localStorage.removeItem('preferences'));
-        await signIn(secondPage, server, { email: viewerEmail, name: 'Partner company' });
-        await expect(secondPage.getByText('Riverside Clinic')).toBeVisible();
-        await captureStates(secondPage, 'viewer', VIEWER_STATES, variant);
-      });
+  desktopTest('desktop', async ({ page, context, host }) => {
+    await launchDesktop(page);
+    await waitForPrecache(page);
+    host.publishRelease();
+    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+    await expect(getButton(page, 'Restart now')).toBeVisible();
+    await capturePage(page, 'desktop-update');
 
-      for (const [scenario, records] of Object.entries(EDGE_CASE_RECORDS)) {
-        test(`${language} ${scenario}`, async ({ page }) => {
-          const variant = { ...size, language, projectId: records[0].id };
-          await launchApp(page, { records });
-          await expect(page.getByText('Riverside Clinic')).toBeVisible();
-          await captureStates(page, scenario, LIST_STATES, variant);
-        });
-      }
-    }
+    const newPage = await context.newPage();
+    await newPage.goto('/');
+    await expect(getButton(newPage, 'Use this window')).toBeVisible();
+    await capturePage(newPage, 'desktop-other-window');
+  });
+});
+
+test('account', async ({ page, server }) => {
+  await captureStates(page, 'account', ACCOUNT_STATES, await launchOwner(page, server));
+});
+
+test('owner and viewer', async ({ page, secondPage, server }) => {
+  const projectId = await launchTeam({ page, secondPage, server }, 'Viewer');
+  await inviteMember(page, createEmail('foreman'), 'Editor');
+  await page.goto(`/sites/${projectId}/new-instruction`);
+  await page.getByText('Partner company').click();
+  await page.getByLabel('Subject').fill('Keep gate B clear');
+  await page.getByRole('button', { name: 'Issue instruction' }).click();
+  await expect(secondPage.getByLabel('1 instruction is waiting for you').first()).toBeVisible();
+
+  await captureStates(page, 'owner', OWNER_STATES, projectId);
+  await captureStates(secondPage, 'viewer', VIEWER_STATES, projectId);
+});
+
+test('editor', async ({ page, secondPage, server }) => {
+  const projectId = await launchTeam({ page, secondPage, server }, 'Editor');
+  await secondPage.goto(`/sites/${projectId}/todos`);
+  await expect(secondPage.getByText('No deliveries')).toBeVisible();
+  await secondPage.context().setOffline(true);
+  await saveMemo(secondPage, 'No deliveries before 9:00.');
+  await page.goto(`/sites/${projectId}/todos`);
+  await saveMemo(page, 'No deliveries on Friday.');
+  await secondPage.context().setOffline(false);
+  await page.getByText('No deliveries').click();
+  await expect(page.getByText('Use this text')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await capturePage(page, 'editor-overwritten-text');
+
+  await secondPage.context().setOffline(true);
+  await saveMemo(secondPage, 'No deliveries before 9:00, or on Friday.');
+  await page.goto(`/sites/${projectId}/members`);
+  await runMemberAction(page, 'Partner company', 'Make viewer');
+  await expect(page.getByText('is now a viewer')).toBeVisible();
+  await secondPage.context().setOffline(false);
+  await secondPage.getByRole('button', { name: 'Review' }).click();
+  await expect(secondPage.getByText('Refused', { exact: true })).toBeVisible();
+  await capturePage(secondPage, 'editor-sync-refused');
+});
+
+for (const { name, records, states } of GUEST_SCENARIOS) {
+  guestTest(name, async ({ page }) => {
+    await launchApp(page, { records });
+    await expect(page.getByTestId('site-card').first()).toBeVisible();
+    await captureStates(page, name, states, records[0].id);
   });
 }

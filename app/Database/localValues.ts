@@ -28,10 +28,14 @@ export async function writeLocalValue(
   ]);
 }
 
-export async function selectAllLocalValues(sql: SqlConnection): Promise<Map<string, unknown>> {
+/** Returns the values whose keys start with `keyPrefix`. */
+export async function selectLocalValues<Value>(
+  sql: SqlConnection,
+  keyPrefix = '',
+): Promise<Map<string, Value>> {
   const rows = await sql.getAllAsync<{ key: string; value: string }>(
-    'SELECT key, value FROM local_values',
-    [],
+    'SELECT key, value FROM local_values WHERE key GLOB ?',
+    [`${keyPrefix}*`],
   );
   return new Map(rows.map(({ key, value }) => [key, JSON.parse(value)]));
 }

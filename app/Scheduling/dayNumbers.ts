@@ -1,6 +1,6 @@
 import type { IsoDate } from '@Types/dates';
 import { parseIsoDate } from '@Utils/dates';
-import type { Moment } from 'moment';
+import moment, { type Moment } from 'moment';
 
 /** Day number 0. It is a Monday, so a day number modulo 7 is the offset from Monday. */
 const EPOCH = parseIsoDate('1990-01-01');
@@ -24,7 +24,7 @@ function cacheMonth(date: Moment): void {
 export function toDayNumber(date: IsoDate): number {
   const cachedDayNumber = dayNumbersByDate.get(date);
   if (cachedDayNumber !== undefined) return cachedDayNumber;
-  cacheMonth(parseIsoDate(date));
+  cacheMonth(moment.utc(Date.parse(date)));
   const dayNumber = dayNumbersByDate.get(date);
   if (dayNumber === undefined) throw new RangeError(`date "${date}" is not a YYYY-MM-DD date`);
   return dayNumber;

@@ -10,6 +10,7 @@ import { adoptGuestData } from '@Sync/adoptGuestData';
 import { SyncEngine } from '@Sync/SyncEngine';
 import type { User } from '@Types/user';
 
+import { loadGanttViews } from './ganttView';
 import { getDatabaseName, readStoredSession, updateStoredSession } from './storedSession';
 import { openWorkspace, type Workspace } from './workspace';
 
@@ -47,6 +48,7 @@ export async function openAccount(
   const sync = new SyncEngine({ api, database, userId, saveUser, reportError });
   try {
     await adoptGuestData(guest.database, database);
+    await loadGanttViews(workspace);
     await sync.start();
   } catch (error) {
     await database.close();

@@ -1,7 +1,7 @@
-import { selectLocalValue, writeLocalValue } from '@Database/localValues';
-import type { SqlConnection } from '@Database/SqlConnection';
+import { selectLocalValues, writeLocalValue } from '@Database/localValues';
 
 import type { Workspace } from './workspace';
+import type { WorkspaceState } from './workspaceState';
 
 /** How this device shows one project's Gantt. It never syncs. */
 export interface GanttView {
@@ -33,18 +33,30 @@ const DEFAULT_VIEW: GanttView = {
   tableWidth: null,
 };
 
-function getViewKey(projectId: string): string {
-  return `ganttView:${projectId}`;
+/** The project id follows. */
+const KEY_PREFIX = 'ganttView:';
+
+/** Reads the views of all projects into the store, so that a Gantt opens without a query. */
+export async function loadGanttViews({ database, store }: Workspace): Promise<void> {
+  const storedViews = await database.read((sql) => selectLocalValues<GanttView>(sql, KEY_PREFIX));
+  const ganttViews = new Map<string, GanttView>();
+  for (const [key, view] of storedViews) {
+    ganttViews.set(key.slice(KEY_PREFIX.length), { ...DEFAULT_VIEW, ...view });
+  }
+  store.setState({ ganttViews });
 }
 
-export async function loadGanttView(sql: SqlConnection, projectId: string): Promise<GanttView> {
-  return { ...DEFAULT_VIEW, ...(await selectLocalValue<GanttView>(sql, getViewKey(projectId))) };
+export function getGanttView({ ganttViews }: WorkspaceState, projectId: string): GanttView {
+  return ganttViews.get(projectId) ?? DEFAULT_VIEW;
 }
 
-export function saveGanttView(
-  { database }: Workspace,
+/** Changes the store at once, and resolves when the view is saved. */
+export function updateGanttView(
+  { database, store }: Workspace,
   projectId: string,
-  view: GanttView,
+  update: Partial<GanttView>,
 ): Promise<void> {
-  return database.write(({ sql }) => writeLocalValue(sql, getViewKey(projectId), view));
+  const view = { ...getGanttView(store.getState(), projectId), ...update };
+  store.setState(({ ganttViews }) => ({ ganttViews: new Map(ganttViews).set(projectId, view) }));
+  return database.write(({ sql }) => writeLocalValue(sql, KEY_PREFIX + projectId, view));
 }

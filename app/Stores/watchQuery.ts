@@ -3,7 +3,7 @@ import type { SqlConnection } from '@Database/SqlConnection';
 import type { RecordType } from '@Types/records';
 
 export type Query<Data> = (sql: SqlConnection) => Promise<Data>;
-export type QueryTriggers = readonly RecordType[] | 'everyCommit';
+export type QueryTriggers = readonly RecordType[] | (() => readonly RecordType[]) | 'everyCommit';
 
 interface QueryObserver<Data> {
   onData: (data: Data) => void;
@@ -45,7 +45,8 @@ export function watchQuery<Data>(
 
   runQuery();
   const unsubscribe = database.subscribe((records, hasQueuedChanges) => {
-    if (triggers !== 'everyCommit' && !records.some(({ type }) => triggers.includes(type))) return;
+    const types = typeof triggers === 'function' ? triggers() : triggers;
+    if (types !== 'everyCommit' && !records.some(({ type }) => types.includes(type))) return;
     clearTimeout(timer);
     const cooldownMillis = cooldownEndTime - performance.now();
     if (hasQueuedChanges || cooldownMillis <= 0) runQuery();

@@ -5,6 +5,7 @@ import type { User } from '@Types/user';
 import { indexById } from '@Utils/collections';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { loadGanttViews } from './ganttView';
 import { applyWrittenRecords, type WorkspaceState } from './workspaceState';
 
 /** The open data of the guest or of one account: its SQLite file and the store that mirrors it. */
@@ -27,7 +28,10 @@ export async function openWorkspace(
     memberships: indexById(memberships),
     projectData: new Map(),
     histories: new Map(),
+    ganttViews: new Map(),
   }));
   database.subscribe((records) => store.setState((state) => applyWrittenRecords(state, records)));
-  return { database, store };
+  const workspace = { database, store };
+  await loadGanttViews(workspace);
+  return workspace;
 }

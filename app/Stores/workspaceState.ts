@@ -8,6 +8,8 @@ import type { User } from '@Types/user';
 import { groupBy } from '@Utils/collections';
 import { getProjectId } from '@Utils/records';
 
+import type { GanttView } from './ganttView';
+
 export type HistoryStep = readonly AppliedChange[];
 
 export interface History {
@@ -24,6 +26,8 @@ export interface WorkspaceState {
   projectData: ReadonlyMap<string, ProjectData>;
   /** By project id. */
   histories: ReadonlyMap<string, History>;
+  /** By project id. */
+  ganttViews: ReadonlyMap<string, GanttView>;
 }
 
 export function requireProject({ projects }: WorkspaceState, projectId: string): Project {

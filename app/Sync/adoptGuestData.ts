@@ -1,5 +1,5 @@
 import type { Database, Transaction } from '@Database/Database';
-import { selectAllLocalValues, writeLocalValue } from '@Database/localValues';
+import { selectLocalValues, writeLocalValue } from '@Database/localValues';
 import {
   clearQueue,
   enqueueEntries,
@@ -32,7 +32,7 @@ export function adoptGuestData(guestDatabase: Database, accountDatabase: Databas
     for (const type of await selectQueuedTypes(guest.sql)) {
       recordsByType.set(type, await selectStoredRows(guest.sql, type));
     }
-    const localValues = await selectAllLocalValues(guest.sql);
+    const localValues = await selectLocalValues(guest.sql);
     if (recordsByType.size === 0 && localValues.size === 0) return;
 
     const deletedProjects = recordsByType.get('project')?.filter(({ record }) => record.deleted);

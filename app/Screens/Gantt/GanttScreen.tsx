@@ -3,7 +3,6 @@ import { RainDayProvider } from '@Components/RainDay/RainDayProvider';
 import { Screen } from '@Components/Screen';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
 import type { ScreenProps } from '@Routes/types';
-import { useStoredGanttView } from '@Stores/hooks/useGanttView';
 import { useProjectData } from '@Stores/hooks/useProjectData';
 import type { ReactElement } from 'react';
 
@@ -12,25 +11,17 @@ import { GanttContent } from './Components/GanttContent';
 export function GanttScreen({ route }: ScreenProps<'Gantt'>): ReactElement {
   const project = useRouteProject();
   const dataQuery = useProjectData(project.id);
-  const viewQuery = useStoredGanttView(project.id);
 
-  if (dataQuery.status !== 'ready' || viewQuery.status !== 'ready') {
+  if (dataQuery.status !== 'ready') {
     return (
       <Screen title={project.name}>
-        <QueryView<unknown> query={dataQuery.status === 'ready' ? viewQuery : dataQuery}>
-          {() => null}
-        </QueryView>
+        <QueryView query={dataQuery}>{() => null}</QueryView>
       </Screen>
     );
   }
   return (
     <RainDayProvider data={dataQuery.data}>
-      <GanttContent
-        key={project.id}
-        data={dataQuery.data}
-        storedView={viewQuery.data}
-        params={route.params}
-      />
+      <GanttContent key={project.id} data={dataQuery.data} params={route.params} />
     </RainDayProvider>
   );
 }

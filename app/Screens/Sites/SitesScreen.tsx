@@ -5,7 +5,6 @@ import { TabScreen } from '@Components/TabScreen';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useTheme } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
-import { useIsFocused } from '@react-navigation/native';
 import { usePreference } from '@Stores/hooks/usePreference';
 import { useSites } from '@Stores/hooks/useSites';
 import Moon from 'lucide-react-native/icons/moon';
@@ -22,7 +21,7 @@ export function SitesScreen(): ReactElement {
   const { isDark } = useTheme();
   const [, setTheme] = usePreference('theme');
   const today = useToday();
-  const sitesQuery = useSites(today, useIsFocused());
+  const sitesQuery = useSites(today);
   const [searchText, setSearchText] = useState<string | null>(null);
   const hasSites = sitesQuery.status === 'ready' && sitesQuery.data.length > 0;
 

@@ -1,33 +1,19 @@
 import { useServices } from '@Contexts/RuntimeContext';
 import { useWorkspace } from '@Contexts/WorkspaceContext';
-import type { QueryState } from '@Types/query';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback } from 'react';
 
-import { type GanttView, loadGanttView, saveGanttView } from '../ganttView';
-import { NO_RECORD_TYPES, type Query, useLiveQuery } from './useLiveQuery';
+import { type GanttView, getGanttView, updateGanttView } from '../ganttView';
+import { useWorkspaceState } from './useWorkspaceState';
 
 export type UpdateGanttView = (update: Partial<GanttView>) => void;
 
-export function useStoredGanttView(projectId: string): QueryState<GanttView> {
-  const query = useCallback<Query<GanttView>>((sql) => loadGanttView(sql, projectId), [projectId]);
-  return useLiveQuery(NO_RECORD_TYPES, query);
-}
-
-/** Holds the view settings, starting from `storedView`, and stores each change. */
-export function useGanttView(
-  projectId: string,
-  storedView: GanttView,
-): [GanttView, UpdateGanttView] {
+export function useGanttView(projectId: string): [GanttView, UpdateGanttView] {
   const workspace = useWorkspace();
   const { reportError } = useServices();
-  const [view, setView] = useState(storedView);
-
-  useEffect(() => {
-    if (view !== storedView) saveGanttView(workspace, projectId, view).catch(reportError);
-  }, [projectId, reportError, storedView, view, workspace]);
-
-  const updateView = useCallback<UpdateGanttView>((update) => {
-    setView((current) => ({ ...current, ...update }));
-  }, []);
+  const view = useWorkspaceState((state) => getGanttView(state, projectId));
+  const updateView = useCallback<UpdateGanttView>(
+    (update) => void updateGanttView(workspace, projectId, update).catch(reportError),
+    [projectId, reportError, workspace],
+  );
   return [view, updateView];
 }

@@ -15,9 +15,14 @@ const LOADING_STATE = { status: 'loading' } as const;
 
 /**
  * Runs `query`, and again after each commit that writes one of `triggers`. Both arguments must keep
- * their identity between renders: a new `query` starts from the loading state.
+ * their identity between renders: a new `query` starts from the loading state. A new
+ * `refreshCount` runs it again.
  */
-export function useLiveQuery<Data>(triggers: QueryTriggers, query: Query<Data>): QueryState<Data> {
+export function useLiveQuery<Data>(
+  triggers: QueryTriggers,
+  query: Query<Data>,
+  refreshCount = 0,
+): QueryState<Data> {
   const { database } = useWorkspace();
   const { reportError } = useServices();
   const [result, setResult] = useState<{ query: Query<Data>; state: QueryState<Data> }>();
@@ -31,7 +36,7 @@ export function useLiveQuery<Data>(triggers: QueryTriggers, query: Query<Data>):
           setResult({ query, state: { status: 'error', retry } });
         },
       }),
-    [database, query, reportError, triggers],
+    [database, query, refreshCount, reportError, triggers],
   );
 
   return result?.query === query ? result.state : LOADING_STATE;

@@ -6,16 +6,17 @@ import type { RecordType } from '@Types/records';
 import { useCallback } from 'react';
 
 import { loadSites, type Site } from '../siteOverview';
-import { type Query, useLiveQuery } from './useLiveQuery';
+import { useFocusedQuery } from './useFocusedQuery';
+import type { Query } from './useLiveQuery';
 
 const PROJECT_TYPES: readonly RecordType[] = ['project'];
 
-/** Unless `isVisible`, schedule edits run no query; the list catches up when it is shown again. */
-export function useSites(today: IsoDate, isVisible: boolean): QueryState<Site[]> {
+/** Behind another screen, schedule edits run no query; the list catches up when it is shown. */
+export function useSites(today: IsoDate): QueryState<Site[]> {
   const workspace = useWorkspace();
   const query = useCallback<Query<Site[]>>(
     (sql) => loadSites(workspace, sql, today),
     [workspace, today],
   );
-  return useLiveQuery(isVisible ? SCHEDULE_INPUT_TYPES : PROJECT_TYPES, query);
+  return useFocusedQuery(SCHEDULE_INPUT_TYPES, query, PROJECT_TYPES);
 }

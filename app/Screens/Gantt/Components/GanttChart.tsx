@@ -7,6 +7,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { createChartGesture } from '../gestures/createChartGesture';
 import { useDragHandlers } from '../hooks/useDragHandlers';
 import type { Gantt } from '../hooks/useGantt';
+import { MountedRangeProvider } from '../MountedRangeProvider';
 import { ChartLayers } from './ChartLayers';
 import { DragOverlay } from './DragOverlay';
 import { MouseLayer } from './Mouse/MouseLayer';
@@ -50,7 +51,9 @@ export function GanttChart({ gantt, updateView }: GanttChartProps): ReactElement
           ) : (
             <HeaderCorner onTogglePane={() => updateView({ isPaneNarrow: !isPaneNarrow })} />
           )}
-          <ChartLayers />
+          <MountedRangeProvider>
+            <ChartLayers />
+          </MountedRangeProvider>
           {model.access.canEdit && <HeaderTarget />}
           <DragOverlay context={context} />
         </View>

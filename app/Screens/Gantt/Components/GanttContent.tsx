@@ -3,7 +3,6 @@ import { useIsTaskEditorDocked } from '@Components/TaskEditor/hooks/useIsTaskEdi
 import { TaskEditorPanel } from '@Components/TaskEditor/TaskEditorPanel';
 import { createStyles } from '@Hooks/useTheme';
 import type { StackParamList } from '@Routes/types';
-import type { GanttView } from '@Stores/ganttView';
 import { useGanttView } from '@Stores/hooks/useGanttView';
 import type { ProjectData } from '@Types/projectData';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -23,15 +22,14 @@ import { GanttToolbar } from './Toolbar/GanttToolbar';
 
 interface GanttContentProps {
   data: ProjectData;
-  storedView: GanttView;
   params: StackParamList['Gantt'];
 }
 
-export function GanttContent({ data, storedView, params }: GanttContentProps): ReactElement {
+export function GanttContent({ data, params }: GanttContentProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const [view, updateView] = useGanttView(data.project.id, storedView);
+  const [view, updateView] = useGanttView(data.project.id);
   const [isShortcutListOpen, setIsShortcutListOpen] = useState(false);
   const { editedTaskId, editorRef, requestTask, closeEditor } = useTaskEditor();
   const isTaskEditorDocked = useIsTaskEditorDocked();

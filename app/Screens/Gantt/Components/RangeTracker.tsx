@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useChart } from '../ChartContext';
 import { type ChartRange, getChartRange } from '../model/chartRange';
 
-/** Reports the viewport from the UI thread to `rangeStore`, when it crosses a row or a day. */
+/** Reports the viewport from the UI thread to `rangeStore`, when it crosses a band or a day. */
 export function RangeTracker(): null {
   const { viewport, bounds, rangeStore } = useChart();
   const { scrollX, scrollY, dayWidth, layoutDayWidth } = viewport;

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useChart } from '../ChartContext';
-import { useMountedColumns, useTimeScale } from '../hooks/useChartRange';
 import { TILE_WIDTH } from '../model/metrics';
 import type { TimeScale } from '../model/timeScale';
+import { useMountedColumns, useTimeScale } from '../MountedRangeProvider';
 
 // A layer draws nothing. It is as large as what it holds, since Android hides a view outside its
 // parent from screen readers.

@@ -57,7 +57,7 @@ function Meter({ label, usedCount, limit }: MeterProps): ReactElement {
 /** The rows of the largest of `projects`. */
 function RowMeter({ projects, limit }: RowMeterProps): ReactElement | null {
   const { t } = useTranslation();
-  const query = useSites(useToday(), true);
+  const query = useSites(useToday());
   if (query.status === 'error') return <LoadError onRetry={query.retry} />;
   if (query.status === 'loading') return <LoadingIndicator />;
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useChart } from '../../ChartContext';
-import type { MountedRow } from '../../hooks/useChartRange';
+import type { MountedRow } from '../../MountedRangeProvider';
 
 interface BarCaptionProps extends MountedRow {
   barRight: number;

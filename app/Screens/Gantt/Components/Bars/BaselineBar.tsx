@@ -7,7 +7,7 @@ import { View, type ViewProps } from 'react-native';
 import { useChart } from '../../ChartContext';
 import { getBarBox } from '../../model/barExtent';
 import type { TimeScale } from '../../model/timeScale';
-import type { MountedRow } from '../../hooks/useChartRange';
+import type { MountedRow } from '../../MountedRangeProvider';
 
 const THICKNESS = 4;
 const MILESTONE_WIDTH = 8;

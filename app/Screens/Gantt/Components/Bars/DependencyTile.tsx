@@ -1,6 +1,6 @@
 import type { Tone } from '@Constants/theme';
 import { useTheme } from '@Hooks/useTheme';
-import { Fragment, memo, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement, useMemo } from 'react';
 import { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -24,9 +24,10 @@ const LINE_TONES: Record<LineKind, Tone> = {
 export const DependencyTile = memo(function DependencyTile(tile: TileProps): ReactElement | null {
   const { colors } = useTheme();
   const { model, dragStore } = useChart();
+  const savedPaths = useMemo(() => buildTilePaths(model, tile, null), [model, tile]);
   const paths = useStore(
     dragStore,
-    useShallow(({ barDrag }) => buildTilePaths(model, tile, barDrag)),
+    useShallow(({ barDrag }) => (barDrag ? buildTilePaths(model, tile, barDrag) : savedPaths)),
   );
   const kinds = LINE_KINDS.filter((kind) => paths[`${kind}Lines`]);
   if (kinds.length === 0) return null;

@@ -7,11 +7,11 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useChart } from '../../ChartContext';
-import { useMountedColumns, useTimeScale } from '../../hooks/useChartRange';
 import { getBarBox } from '../../model/barExtent';
 import { type BarDrag, getPreviewExtent } from '../../model/dragState';
 import { BAR_RADIUS, TILE_WIDTH } from '../../model/metrics';
 import { clampToLimits } from '../../model/viewport';
+import { useMountedColumns, useTimeScale } from '../../MountedRangeProvider';
 import { RowFrame } from '../Rows/RowFrame';
 import { BarShape } from './BarShape';
 

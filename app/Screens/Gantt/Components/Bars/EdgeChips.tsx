@@ -14,10 +14,10 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useChart } from '../../ChartContext';
-import { type MountedRow, useMountedRows } from '../../hooks/useChartRange';
 import type { ChartRange } from '../../model/chartRange';
 import { getPreviewExtent } from '../../model/dragState';
 import { SCROLLBAR_SIZE } from '../../model/metrics';
+import { type MountedRow, useMountedRows } from '../../MountedRangeProvider';
 
 type Side = 'left' | 'right';
 

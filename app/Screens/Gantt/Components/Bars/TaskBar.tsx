@@ -8,10 +8,10 @@ import { View } from 'react-native';
 
 import { useChart } from '../../ChartContext';
 import type { GetBarAccessibilityProps } from '../../hooks/useBarAccessibility';
-import type { MountedRow } from '../../hooks/useChartRange';
 import { getBarBox } from '../../model/barExtent';
 import { BAR_RADIUS } from '../../model/metrics';
 import type { TimeScale } from '../../model/timeScale';
+import type { MountedRow } from '../../MountedRangeProvider';
 import { BarCaption } from './BarCaption';
 import { BarShape } from './BarShape';
 import { BaselineBar } from './BaselineBar';

@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 
 import { useChart } from '../../ChartContext';
 import { useBarAccessibility } from '../../hooks/useBarAccessibility';
-import { useMountedRows, useTimeScale } from '../../hooks/useChartRange';
 import { getPreviewExtent } from '../../model/dragState';
+import { useMountedRows, useTimeScale } from '../../MountedRangeProvider';
 import { TaskBar } from './TaskBar';
 
 /** The mounted bars. It alone subscribes to the stores, and passes each bar plain values. */

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { useChart } from '../../ChartContext';
-import { useMountedBands, useMountedColumns, useTimeScale } from '../../hooks/useChartRange';
 import { TILE_ROW_COUNT, TILE_WIDTH } from '../../model/metrics';
 import type { Tile } from '../../model/tilePaths';
+import { useMountedBands, useMountedColumns, useTimeScale } from '../../MountedRangeProvider';
 
 export interface TileProps extends Tile {
   originX: number;

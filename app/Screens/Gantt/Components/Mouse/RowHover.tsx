@@ -12,7 +12,7 @@ import {
   getBarEdges,
 } from '../../model/hitTest';
 import { HEADER_HEIGHT } from '../../model/metrics';
-import type { MountedRow } from '../../hooks/useChartRange';
+import type { MountedRow } from '../../MountedRangeProvider';
 
 const HANDLE_SIZE = 12;
 

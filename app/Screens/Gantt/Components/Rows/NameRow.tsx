@@ -14,8 +14,8 @@ import { useStore } from 'zustand';
 
 import { useChart } from '../../ChartContext';
 import { PANE_PADDING } from '../../model/metrics';
+import type { MountedRow } from '../../MountedRangeProvider';
 import { RowFrame } from './RowFrame';
-import type { MountedRow } from '../../hooks/useChartRange';
 
 /** Only the selected row springs to a new position, so that rows never pile up. */
 const REORDER_TRANSITION = LinearTransition.springify(200);

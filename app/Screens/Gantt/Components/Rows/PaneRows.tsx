@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useChart } from '../../ChartContext';
-import { useMountedRows } from '../../hooks/useChartRange';
+import { useMountedRows } from '../../MountedRangeProvider';
 import { TableRow } from '../Table/TableRow';
 import { NameRow } from './NameRow';
 

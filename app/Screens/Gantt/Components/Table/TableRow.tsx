@@ -13,9 +13,9 @@ import { StyleSheet, type TextStyle, View, type ViewStyle } from 'react-native';
 import { useChart } from '../../ChartContext';
 import { isPressSuppressed } from '../../gestures/touchState';
 import { MOUSE_ROW_HEIGHT, TOUCH_ROW_HEIGHT } from '../../model/metrics';
+import type { MountedRow } from '../../MountedRangeProvider';
 import { formatCell } from '../../table/cellText';
 import { CELL_PADDING, COLUMN_WIDTHS, getNameIndent } from '../../table/columns';
-import type { MountedRow } from '../../hooks/useChartRange';
 
 const TOGGLE_ICON_SIZE = 16;
 

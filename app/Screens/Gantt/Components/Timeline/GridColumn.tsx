@@ -4,7 +4,6 @@ import { toDayNumber, type WorkingCalendar } from '@Scheduling/index';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useTimeScale } from '../../hooks/useChartRange';
 import { getBarBox } from '../../model/barExtent';
 import {
   getDayX,
@@ -13,6 +12,7 @@ import {
   listColumnDays,
   listDayOffExtents,
 } from '../../model/timeScale';
+import { useTimeScale } from '../../MountedRangeProvider';
 import type { ColumnProps } from './TileColumns';
 
 /** The days off and the week, month or year lines of one tile column. */

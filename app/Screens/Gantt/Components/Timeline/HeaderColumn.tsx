@@ -7,7 +7,6 @@ import type { IsoDate } from '@Types/dates';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useTimeScale } from '../../hooks/useChartRange';
 import { getBarBox } from '../../model/barExtent';
 import { HEADER_HEIGHT } from '../../model/metrics';
 import {
@@ -18,6 +17,7 @@ import {
   listColumnDays,
   type TimeUnit,
 } from '../../model/timeScale';
+import { useTimeScale } from '../../MountedRangeProvider';
 import type { ColumnProps } from './TileColumns';
 
 const TIER_HEIGHT = HEADER_HEIGHT / 2;

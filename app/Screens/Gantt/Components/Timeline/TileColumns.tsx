@@ -2,8 +2,8 @@ import type { WorkingCalendar } from '@Scheduling/index';
 import type { ComponentType, ReactElement } from 'react';
 
 import { useChart } from '../../ChartContext';
-import { useMountedColumns, useTimeScale } from '../../hooks/useChartRange';
 import type { TimeScale } from '../../model/timeScale';
+import { useMountedColumns, useTimeScale } from '../../MountedRangeProvider';
 
 /** No edit of a task changes these, so a memoized column does not render for one. */
 export interface ColumnProps {

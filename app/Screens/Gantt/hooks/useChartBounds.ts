@@ -40,7 +40,7 @@ function getPaneWidth(chartWidth: number, options: BoundsOptions): number {
   return Math.min(WIDE_PANE_WIDTH, Math.round(chartWidth * MAX_PANE_SHARE));
 }
 
-/** Returns the chart's bounds and its `onLayout`. Until that fires, the window gives the size. */
+/** Returns the chart's bounds and its `onLayout`. The window gives the size, unless that differs. */
 export function useChartBounds(
   { layout, projectExtent, today }: ChartModel,
   options: BoundsOptions,
@@ -50,9 +50,10 @@ export function useChartBounds(
   const insets = useSafeAreaInsets();
   const [frame, setFrame] = useState<LayoutRectangle | null>(null);
 
+  const expectedHeight = windowSize.height - insets.top - TOOLBAR_HEIGHT;
   // A screen that another one covers can be measured as empty.
   const width = frame?.width || windowSize.width;
-  const height = frame?.height || windowSize.height - insets.top - TOOLBAR_HEIGHT;
+  const height = frame?.height || expectedHeight;
   const paneWidth = insets.left + getPaneWidth(width, options);
   const timelineWidth = width - paneWidth;
   const safeTimelineWidth = timelineWidth - insets.right;
@@ -83,5 +84,12 @@ export function useChartBounds(
       endDay,
     ],
   );
-  return [bounds, (event) => setFrame(event.nativeEvent.layout)];
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const { layout: nextFrame } = nativeEvent;
+    const isExpected = nextFrame.width === windowSize.width && nextFrame.height === expectedHeight;
+    setFrame(isExpected ? null : nextFrame);
+  }
+
+  return [bounds, handleLayout];
 }

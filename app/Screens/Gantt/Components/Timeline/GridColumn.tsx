@@ -1,6 +1,6 @@
 import { createStyles } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
-import { toDayNumber, type WorkingCalendar } from '@Scheduling/index';
+import { toDayNumber } from '@Scheduling/index';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 

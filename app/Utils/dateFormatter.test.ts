@@ -12,7 +12,8 @@ test.each([
 
 test.each([
   ['en', '2027-01-25', '19 – 25 Jan'],
-  ['ja', '2027-01-25', '1月19日 – 25日'],
+  ['ja', '2027-01-25', '1月19日〜25日'],
+  ['ko', '2027-01-25', '1월 19일 ~ 25일'],
   ['en', '2027-02-02', '19 Jan – 2 Feb'],
   ['en', '2028-01-25', '19 Jan 2027 – 25 Jan 2028'],
 ])('a range in %s that ends on %s is %s', (language, end, expected) => {
@@ -21,4 +22,8 @@ test.each([
 
 test('a Japanese week starts on Sunday', () => {
   expect(createDateFormatter('ja').weekdays).toEqual([7, 1, 2, 3, 4, 5, 6]);
+});
+
+test('the Spanish initial of Wednesday is X', () => {
+  expect(createDateFormatter('es').formatWeekday(3, 'narrow')).toBe('X');
 });

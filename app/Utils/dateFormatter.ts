@@ -20,6 +20,23 @@ const MOMENT_LOCALES: Record<Language, string> = {
 
 const FIRST_WEEKDAYS: Record<Language, IsoWeekday> = { ja: 7, en: 1, zh: 1, ko: 7, es: 1 };
 
+const RANGE_SEPARATORS: Record<Language, string> = {
+  ja: '〜',
+  en: ' – ',
+  zh: ' – ',
+  ko: ' ~ ',
+  es: ' – ',
+};
+
+/** From Monday. Spanish calendars write Wednesday as X, to tell it from Tuesday. */
+const WEEKDAY_INITIALS: Record<Language, string> = {
+  ja: '月火水木金土日',
+  en: 'MTWTFSS',
+  zh: '一二三四五六日',
+  ko: '월화수목금토일',
+  es: 'LMXJVSD',
+};
+
 const ENGLISH_PATTERNS = {
   day: 'D',
   month: 'MMM',
@@ -38,6 +55,9 @@ const PATTERNS: Record<Language, Record<DateStyle, string>> = {
   es: {
     ...ENGLISH_PATTERNS,
     dayMonth: 'D\u00A0MMM',
+    dayMonthYear: 'D\u00A0MMM YYYY',
+    weekdayDayMonth: 'ddd D\u00A0MMM',
+    weekdayDayMonthYear: 'ddd D\u00A0MMM YYYY',
     monthYear: 'MMMM [de] YYYY',
     long: 'dddd, D [de] MMMM',
   },
@@ -103,13 +123,13 @@ export function createDateFormatter(language: Language): DateFormatter {
   function formatRange(start: IsoDate, end: IsoDate): string {
     if (start === end) return formatDate(start);
     const [startStyle, endStyle] = getRangeStyles(start, end, patterns.dayMonth.startsWith('D'));
-    return `${formatDate(start, startStyle)} – ${formatDate(end, endStyle)}`;
+    return formatDate(start, startStyle) + RANGE_SEPARATORS[language] + formatDate(end, endStyle);
   }
 
   function formatWeekday(weekday: IsoWeekday, width = 'short'): string {
+    if (width === 'narrow') return WEEKDAY_INITIALS[language][weekday - 1];
     const names = moment.localeData(locale);
     const index = weekday % 7;
-    if (width === 'narrow') return names.weekdaysMin()[index].charAt(0).toUpperCase();
     return (width === 'long' ? names.weekdays() : names.weekdaysShort())[index];
   }
 

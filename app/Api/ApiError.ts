@@ -11,7 +11,7 @@ type ClientErrorCode =
   | 'sign_in_required'
   | 'account_limit';
 
-export type ApiErrorCode = Schemas['ErrorCode'] | ClientErrorCode;
+type ApiErrorCode = Schemas['ErrorCode'] | ClientErrorCode;
 
 type ErrorDetails = Omit<Schemas['ErrorBody'], 'code' | 'message'>;
 

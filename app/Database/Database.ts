@@ -17,10 +17,7 @@ export interface Transaction {
   commitCallbacks: (() => void)[];
 }
 
-export type CommitListener = (
-  writtenRecords: readonly TypedRecord[],
-  hasQueuedChanges: boolean,
-) => void;
+type CommitListener = (writtenRecords: readonly TypedRecord[], hasQueuedChanges: boolean) => void;
 
 /**
  * One SQLite file. Reads and writes run one at a time, so that a read never sees an open

@@ -3,7 +3,7 @@ import { EMPTY_TIMESTAMP, type Timestamp } from '@Utils/timestamps';
 
 import type { SqlConnection } from './SqlConnection';
 
-export interface SyncState {
+interface SyncState {
   /** Null until this file issues its first timestamp. */
   deviceId: string | null;
   lastTimestamp: Timestamp;

@@ -16,7 +16,7 @@ export interface CurvePoint {
 }
 
 /** Each curve ascends by `index`, and is empty when there is nothing to draw. */
-export interface ProgressCurves {
+interface ProgressCurves {
   planned: CurvePoint[];
   baseline: CurvePoint[];
   actual: CurvePoint[];

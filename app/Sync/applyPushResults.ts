@@ -18,7 +18,7 @@ import { buildResendEntry } from './resendRecords';
 import { storeServerRecords } from './storeServerRecords';
 
 /** A record as it was when it was pushed, and the server's answer to it. */
-export interface PushOutcome extends PushResult {
+interface PushOutcome extends PushResult {
   pushed: PendingRecord;
 }
 

@@ -1,4 +1,4 @@
-export type SerialQueue = <Result>(operation: () => Promise<Result>) => Promise<Result>;
+type SerialQueue = <Result>(operation: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs the operations given to it one at a time, in order. */
 export function createSerialQueue(): SerialQueue {

@@ -4,7 +4,7 @@
  */
 export type Timestamp = string;
 
-export interface TimestampParts {
+interface TimestampParts {
   millis: number;
   counter: number;
   deviceId: string;

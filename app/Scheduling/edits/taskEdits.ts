@@ -9,7 +9,7 @@ import { allocateOrder, getChildRows, ORDER_STEP } from './siblingOrder';
 import { assertSupportedDate, getDependencyKey } from './validation';
 import { withPropagation } from './withPropagation';
 
-export interface NewTask extends Partial<
+interface NewTask extends Partial<
   Pick<Task, 'name' | 'start' | 'durationDays' | 'workTypeId' | 'groupId'>
 > {
   id: string;

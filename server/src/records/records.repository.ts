@@ -17,7 +17,7 @@ import { ScopesRepository } from './scopes.repository.js';
 import type { Stored, StoredRecord } from './stored-record.js';
 
 /** The versions of a scope after `afterVersion`, up to and including `untilVersion`. */
-export interface VersionRange {
+interface VersionRange {
   scopeId: string;
   afterVersion: number;
   untilVersion: number;

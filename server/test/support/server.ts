@@ -12,7 +12,7 @@ import { Device } from './device.js';
 
 export const createAddress = () => `${randomUUID()}@example.com`;
 
-export class TestServer {
+class TestServer {
   app;
   url;
   databaseUrl;

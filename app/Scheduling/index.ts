@@ -10,12 +10,7 @@ export {
   type DragStep,
   type MovedRow,
 } from './edits/dragPreview';
-export {
-  canRunOutlineCommand,
-  type OutlineCommand,
-  relocateTask,
-  runOutlineCommand,
-} from './edits/outlineEdits';
+export { canRunOutlineCommand, type OutlineCommand, runOutlineCommand } from './edits/outlineEdits';
 export {
   type AssignmentItem,
   type ListEdit,
@@ -23,9 +18,10 @@ export {
   previewTask,
   saveTask,
   type TaskEdit,
+  type TaskOutcome,
 } from './edits/saveTask';
-export { ORDER_STEP, type OutlinePosition } from './edits/siblingOrder';
-export { addTask, deleteTask, duplicateTask, type NewTask } from './edits/taskEdits';
+export { ORDER_STEP } from './edits/siblingOrder';
+export { addTask, deleteTask, duplicateTask } from './edits/taskEdits';
 export { withPropagation } from './edits/withPropagation';
 export { computeSchedule, getSchedule } from './schedule';
 export type { Schedule, ScheduleRow, Span } from './types';
@@ -54,11 +50,6 @@ export { rescheduleToForecast } from './edits/rescheduleToForecast';
 export { computeForecast, type Forecast } from './forecast';
 export { type ForecastStep, getLateFinish, summarizeForecast } from './forecastSummary';
 export { getProgressLineDay } from './pace';
-export {
-  computeProgressCurves,
-  type CurvePoint,
-  type ProgressCurves,
-  type ReportedProgress,
-} from './progressCurves';
+export { computeProgressCurves, type CurvePoint, type ReportedProgress } from './progressCurves';
 export { findRecord } from './recordIndexes';
 export { getLaterStartCause } from './laterStartCause';

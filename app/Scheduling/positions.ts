@@ -49,6 +49,24 @@ export function getEdgeBound(
   return (source < network.rowCount ? startIndexes[fromRow] : endIndexes[fromRow]) + weight;
 }
 
+/** Returns the working days of the earliest start and the latest end; an empty range without tasks. */
+export function getDayIndexRange({ network, startIndexes, endIndexes }: Positions): {
+  firstDayIndex: number;
+  lastDayIndex: number;
+} {
+  const { tasks, descendantCounts } = network.outline;
+  let firstDayIndex = UNBOUNDED;
+  let lastDayIndex = -UNBOUNDED;
+  for (let row = 0; row < tasks.length; row++) {
+    if (descendantCounts[row] > 0) continue;
+    const startDayIndex = startIndexes[row] - getIndexOffset(tasks[row]);
+    const endDayIndex = endIndexes[row] > startIndexes[row] ? endIndexes[row] - 1 : startDayIndex;
+    if (startDayIndex < firstDayIndex) firstDayIndex = startDayIndex;
+    if (endDayIndex > lastDayIndex) lastDayIndex = endDayIndex;
+  }
+  return { firstDayIndex, lastDayIndex };
+}
+
 /**
  * Starts each leaf at its entry in `minStartIndexes`, or later where a predecessor requires it.
  * No predecessor moves a row that is 1 in `fixedRows`.

@@ -6,8 +6,8 @@ import {
   type ListEdit,
   previewTask,
   saveTask,
-  type ScheduleRow,
   type TaskEdit,
+  type TaskOutcome,
 } from '@Scheduling/index';
 import { EditError, type EditErrorCode } from '@Types/EditError';
 import type { ProjectData } from '@Types/projectData';
@@ -16,9 +16,8 @@ import { createId } from '@Utils/ids';
 import { editSchedule } from './edits';
 import type { Workspace } from './workspace';
 
-export interface TaskPreview {
-  /** Undefined when the edit would be refused. */
-  row?: ScheduleRow;
+/** A refused edit has an `errorCode`, and no `row`. */
+export interface TaskPreview extends Partial<TaskOutcome> {
   errorCode?: EditErrorCode;
   ignoredDependencyIds: readonly string[];
 }

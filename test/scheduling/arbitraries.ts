@@ -1,3 +1,4 @@
+import { relocateTask } from '@Scheduling/edits/outlineEdits';
 import {
   addDependency,
   addTask,
@@ -5,7 +6,6 @@ import {
   deleteTask,
   dragTask,
   duplicateTask,
-  relocateTask,
   runOutlineCommand,
   saveTask,
 } from '@Scheduling/index';

@@ -1,9 +1,5 @@
-import {
-  canRunOutlineCommand,
-  ORDER_STEP,
-  relocateTask,
-  runOutlineCommand,
-} from '@Scheduling/index';
+import { relocateTask } from '@Scheduling/edits/outlineEdits';
+import { canRunOutlineCommand, ORDER_STEP, runOutlineCommand } from '@Scheduling/index';
 
 import {
   createChain,

@@ -231,8 +231,9 @@ describe('any Task Editor preview', () => {
       const edit = { taskId, fields, predecessors: { initial: [], edited }, today: MONDAY };
       const expected = getOutcome(() => {
         const savedData = applyChangesToData(data, saveTask(data, edit));
-        const { rowsByTaskId, ignoredDependencyIds } = computeSchedule(savedData);
-        return { row: rowsByTaskId.get(taskId), ignoredDependencyIds };
+        const { rowsByTaskId, ignoredDependencyIds, span } = computeSchedule(savedData);
+        const laterFinish = span.end > getSchedule(data).span.end ? span.end : null;
+        return { row: rowsByTaskId.get(taskId), laterFinish, ignoredDependencyIds };
       });
       expect(getOutcome(() => previewTask(data, edit))).toEqual(expected);
     });

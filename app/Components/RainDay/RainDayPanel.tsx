@@ -5,7 +5,7 @@ import { SwitchRow } from '@Components/SwitchRow';
 import { TextField } from '@Components/TextField';
 import { MAX_TEXT_LENGTH } from '@Constants/limits';
 import { SPACING } from '@Constants/theme';
-import { useConfirm } from '@Contexts/ConfirmProvider';
+import { useDiscardGuard } from '@Hooks/useDiscardGuard';
 import { useFormatDay } from '@Hooks/useFormatDay';
 import { useTaskLabel } from '@Hooks/useTaskLabel';
 import { canKeepEnd, closeDay, getSchedule } from '@Scheduling/index';
@@ -38,7 +38,6 @@ export function RainDayPanel({
   const { t } = useTranslation();
   const formatDay = useFormatDay();
   const getTaskLabel = useTaskLabel(data);
-  const requestConfirmation = useConfirm();
   const { rowLimit } = useProjectAccess(data.project);
   const suggestedReason = t(`dailyReports.weather.${weather}`);
   const [reasonText, setReasonText] = useState<string>(suggestedReason);
@@ -46,6 +45,7 @@ export function RainDayPanel({
   const [shiftsLaterWork, setShiftsLaterWork] = useState(false);
   const [indoorTaskIds, setIndoorTaskIds] = useState<string[]>([]);
   const reason = reasonText.trim() || suggestedReason;
+  const { confirmDiscard } = useDiscardGuard(reason !== suggestedReason);
 
   // The reason moves nothing, so typing it does not compute the preview again.
   const preview = useMemo(
@@ -69,15 +69,7 @@ export function RainDayPanel({
     ));
 
   async function requestCancel(): Promise<void> {
-    const canClose =
-      reason === suggestedReason ||
-      (await requestConfirmation({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
+    if (await confirmDiscard()) onClose();
   }
 
   const header = (

@@ -1,6 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { StatusChip } from '@Components/StatusChip';
 import { SPACING } from '@Constants/theme';
+import { useAnnouncement } from '@Hooks/useAnnouncement';
 import { useFormatDay } from '@Hooks/useFormatDay';
 import { useSlipLabel } from '@Hooks/useSlipLabel';
 import { createStyles } from '@Hooks/useTheme';
@@ -14,15 +15,15 @@ export function FinishChange({ before, after, slipDays }: FinishMove): ReactElem
   const styles = useStyles();
   const formatDay = useFormatDay();
   const describeSlip = useSlipLabel();
+  const dates = before === after ? formatDay(after) : `${formatDay(before)} → ${formatDay(after)}`;
+  useAnnouncement(`${t('status.finish.scheduled')}: ${formatDay(after)}`);
   return (
-    <View accessible aria-live="polite" style={styles.finish}>
+    <View accessible role="status" style={styles.finish}>
       <View style={styles.dates}>
         <AppText variant="caption" tone="secondaryText">
           {t('status.finish.scheduled')}
         </AppText>
-        <AppText variant="heading">
-          {before === after ? formatDay(after) : `${formatDay(before)} → ${formatDay(after)}`}
-        </AppText>
+        <AppText variant="heading">{dates}</AppText>
       </View>
       <StatusChip {...describeSlip(slipDays)} />
     </View>

@@ -1,10 +1,10 @@
 // Converts between a task's records and the form, which holds numbers as they were typed.
 import type { AssignmentItem, PredecessorItem, ScheduleRow, TaskEdit } from '@Scheduling/index';
-import { getSchedule } from '@Scheduling/index';
+import { findRecord, getSchedule } from '@Scheduling/index';
 import type { IsoDate } from '@Types/dates';
 import type { ProjectData } from '@Types/projectData';
 import type { DependencyType, Task } from '@Types/records';
-import { compareText } from '@Utils/collections';
+import { compareIds } from '@Utils/collections';
 import { parseNumber } from '@Utils/parseNumber';
 import { getFieldValue } from '@Utils/records';
 
@@ -39,15 +39,11 @@ export interface TaskSnapshot {
   values: TaskFormValues;
 }
 
-function sortByCreation<Item extends { id: string }>(items: Item[]): Item[] {
-  return items.sort((left, right) => compareText(left.id, right.id));
-}
-
 /** Returns null when `data` has no task with `taskId`. */
 export function readTaskSnapshot(data: ProjectData, taskId: string): TaskSnapshot | null {
   const { rowsByTaskId } = getSchedule(data);
   const row = rowsByTaskId.get(taskId);
-  const task = data.tasks.find(({ id }) => id === taskId);
+  const task = findRecord(data.tasks, taskId);
   if (!row || !task) return null;
 
   const { name, isEndOfDay, workTypeId, groupId, progress, memo } = task;
@@ -66,18 +62,20 @@ export function readTaskSnapshot(data: ProjectData, taskId: string): TaskSnapsho
       groupId,
       progress,
       memo,
-      predecessors: sortByCreation(dependencies).map(({ id, fromTaskId, type, lagDays }) => ({
+      predecessors: dependencies.sort(compareIds).map(({ id, fromTaskId, type, lagDays }) => ({
         recordId: id,
         fromTaskId,
         type,
         lagDays: String(lagDays),
       })),
-      assignments: sortByCreation(assignments).map(({ id, personName, memberId, hoursPerDay }) => ({
-        recordId: id,
-        personName,
-        memberId,
-        hoursPerDay: String(hoursPerDay),
-      })),
+      assignments: assignments
+        .sort(compareIds)
+        .map(({ id, personName, memberId, hoursPerDay }) => ({
+          recordId: id,
+          personName,
+          memberId,
+          hoursPerDay: String(hoursPerDay),
+        })),
     },
   };
 }

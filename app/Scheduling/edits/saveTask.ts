@@ -4,8 +4,10 @@ import type { ProjectData } from '@Types/projectData';
 import type { Assignment, Dependency, Task } from '@Types/records';
 
 import { listIgnoredDependencyIds } from '../network';
+import { getDayIndexRange } from '../positions';
 import { findRecord } from '../recordIndexes';
 import { buildRow } from '../rows';
+import { getSchedule } from '../schedule';
 import type { ScheduleRow } from '../types';
 import { createDeletion, pickChangedFields, requireRecord, requireRow } from './records';
 import { assertSupportedDate } from './validation';
@@ -99,14 +101,21 @@ export function saveTask(data: ProjectData, edit: TaskEdit): Change[] {
   return withPropagation(data, listDirectChanges(data, edit));
 }
 
-/** Returns the task's row after `saveTask`, without building any other. It throws as that does. */
-export function previewTask(
-  data: ProjectData,
-  edit: TaskEdit,
-): { row: ScheduleRow; ignoredDependencyIds: readonly string[] } {
+export interface TaskOutcome {
+  row: ScheduleRow;
+  /** The project's finish, when the edit makes it later. */
+  laterFinish: IsoDate | null;
+  ignoredDependencyIds: readonly string[];
+}
+
+/** Returns the outcome of `saveTask` without building the other rows. It throws as that does. */
+export function previewTask(data: ProjectData, edit: TaskEdit): TaskOutcome {
   const { positions } = positionEdit(data, listDirectChanges(data, edit));
+  const { span, workingCalendar } = getSchedule(data);
+  const finish = workingCalendar.getDate(getDayIndexRange(positions).lastDayIndex);
   return {
     row: buildRow(positions, requireRow(data, edit.taskId).rowIndex),
+    laterFinish: span && finish > span.end ? finish : null,
     ignoredDependencyIds: listIgnoredDependencyIds(positions.network),
   };
 }

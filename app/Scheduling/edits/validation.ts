@@ -15,7 +15,7 @@ import { countDaysBetween, isSupportedDate } from '@Utils/dates';
 
 import type { Network } from '../network';
 import { findRow, NO_ROW } from '../outline';
-import { getIndexOffset, type Positions } from '../positions';
+import { getDayIndexRange, type Positions } from '../positions';
 
 // A merge can leave a project past a limit or with an invalid graph. These checks refuse only what
 // an edit makes worse, so that such a project can still be edited and repaired.
@@ -119,20 +119,13 @@ export function assertValidStructure(
 }
 
 /** Returns the working days by which the leaves extend before MIN_DATE or after MAX_DATE. */
-function countDaysOutOfRange({ network, startIndexes, endIndexes }: Positions): number {
-  const { outline, rowCount, workingCalendar } = network;
-  const minIndex = workingCalendar.getIndex(MIN_DATE);
-  const maxIndex =
-    minIndex + workingCalendar.countWorkingDays({ start: MIN_DATE, end: MAX_DATE }) - 1;
-  let lowestIndex = minIndex;
-  let highestIndex = maxIndex;
-  for (let row = 0; row < rowCount; row++) {
-    if (outline.descendantCounts[row] > 0) continue;
-    const firstDayIndex = startIndexes[row] - getIndexOffset(outline.tasks[row]);
-    lowestIndex = Math.min(lowestIndex, firstDayIndex);
-    highestIndex = Math.max(highestIndex, firstDayIndex, endIndexes[row] - 1);
-  }
-  return minIndex - lowestIndex + (highestIndex - maxIndex);
+function countDaysOutOfRange(positions: Positions): number {
+  const { workingCalendar } = positions.network;
+  const { firstDayIndex, lastDayIndex } = getDayIndexRange(positions);
+  return (
+    Math.max(workingCalendar.getIndex(MIN_DATE) - firstDayIndex, 0) +
+    Math.max(lastDayIndex + 1 - workingCalendar.getIndexAfter(MAX_DATE), 0)
+  );
 }
 
 export function assertDatesInRange(previous: Positions, next: Positions): void {

@@ -4,11 +4,11 @@ import { FieldError } from '@Components/Field';
 import { FormNumberField } from '@Components/FormNumberField';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import { MAX_TYPED_DAY_COUNT } from '@Constants/limits';
+import { useAnnouncement } from '@Hooks/useAnnouncement';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useTheme } from '@Hooks/useTheme';
 import { useValidators } from '@Hooks/useValidators';
 import { getLaterStartCause, type ScheduleRow } from '@Scheduling/index';
-import type { IsoDate } from '@Types/dates';
 import type { Calendar } from '@Types/schedule';
 import { parseNumber } from '@Utils/parseNumber';
 import Diamond from 'lucide-react-native/icons/diamond';
@@ -56,15 +56,11 @@ export function DateFields({ control, calendar, preview }: DateFieldsProps): Rea
           containerStyle={fieldStyles.column}
         />
       </View>
-      {preview.errorCode === 'dateOutOfRange' && (
+      {preview.errorCode === 'dateOutOfRange' && isDurationValid && (
         <FieldError message={t('common.editErrors.dateOutOfRange')} />
       )}
       {preview.row && isDurationValid && (
-        <ResultingDates
-          row={preview.row}
-          requestedStart={preview.requestedStart}
-          calendar={calendar}
-        />
+        <ResultingDates row={preview.row} preview={preview} calendar={calendar} />
       )}
       {parseNumber(durationText) === 0 && (
         <SegmentedControl
@@ -83,11 +79,12 @@ export function DateFields({ control, calendar, preview }: DateFieldsProps): Rea
 
 interface ResultingDatesProps {
   row: ScheduleRow;
-  requestedStart: IsoDate;
+  preview: FormPreview;
   calendar: Calendar;
 }
 
-function ResultingDates({ row, requestedStart, calendar }: ResultingDatesProps): ReactElement {
+function ResultingDates({ row, preview, calendar }: ResultingDatesProps): ReactElement {
+  const { requestedStart, laterFinish } = preview;
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const { colors } = useTheme();
@@ -97,9 +94,11 @@ function ResultingDates({ row, requestedStart, calendar }: ResultingDatesProps):
   return (
     <>
       {row.start !== requestedStart && (
-        <AppText aria-live="polite" variant="caption" tone="warning">
-          {t(`taskEditor.laterStart.${cause}`, { date: formatDate(row.start, 'weekdayDayMonth') })}
-        </AppText>
+        <DateWarning
+          message={t(`taskEditor.laterStart.${cause}`, {
+            date: formatDate(row.start, 'weekdayDayMonth'),
+          })}
+        />
       )}
       <View style={fieldStyles.inline}>
         <Icon size={16} color={colors.secondaryText} />
@@ -109,7 +108,23 @@ function ResultingDates({ row, requestedStart, calendar }: ResultingDatesProps):
           })}
         </AppText>
       </View>
+      {laterFinish && (
+        <DateWarning
+          message={t('taskEditor.laterFinish', {
+            date: formatDate(laterFinish, 'weekdayDayMonthYear'),
+          })}
+        />
+      )}
     </>
+  );
+}
+
+function DateWarning({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
+  return (
+    <AppText role="status" variant="caption" tone="warning">
+      {message}
+    </AppText>
   );
 }
 

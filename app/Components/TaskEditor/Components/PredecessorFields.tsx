@@ -113,7 +113,10 @@ function PredecessorItem(props: PredecessorItemProps): ReactElement {
         >
           <SegmentedControl
             label={`${t('taskEditor.predecessors.type')}: ${taskLabel}`}
-            options={types.map((type) => ({ value: type, label: type }))}
+            options={types.map((type) => ({
+              value: type,
+              label: t(`taskEditor.predecessors.typeCodes.${type}`),
+            }))}
             value={typeField.value}
             onChange={typeField.onChange}
             style={styles.types}

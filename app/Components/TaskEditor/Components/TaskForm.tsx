@@ -1,8 +1,9 @@
 import { Button } from '@Components/Button';
+import { CoverableView } from '@Components/CoverableView';
 import { useDiscardGuard } from '@Hooks/useDiscardGuard';
 import { type ReactElement, type Ref, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { useTaskForm } from '../hooks/useTaskForm';
 import type { OpenTask, PickerType, TaskEditorHandle } from '../types';
@@ -47,7 +48,7 @@ export function TaskForm({ ref, task, onClose }: TaskFormProps): ReactElement {
 
   return (
     <TaskPanel onRequestClose={requestClose}>
-      <View aria-hidden={pickerType !== null} style={styles.form}>
+      <CoverableView isCovered={pickerType !== null}>
         <TaskHeader task={task} onRequestClose={requestClose} onClose={onClose}>
           {(task.restriction === null || isDeleted) && (
             <Button
@@ -60,7 +61,7 @@ export function TaskForm({ ref, task, onClose }: TaskFormProps): ReactElement {
           )}
         </TaskHeader>
         <TaskFields task={task} form={form} onOpenPicker={openPicker} />
-      </View>
+      </CoverableView>
       {pickerType === 'workType' && <CategoryPicker {...pickerProps} type="workType" />}
       {pickerType === 'group' && <CategoryPicker {...pickerProps} type="group" />}
       {pickerType === 'assignee' && <AssigneePicker {...pickerProps} />}
@@ -70,6 +71,5 @@ export function TaskForm({ ref, task, onClose }: TaskFormProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  form: { flex: 1 },
   saveButton: { minWidth: 88, maxWidth: '60%', marginLeft: 8 },
 });

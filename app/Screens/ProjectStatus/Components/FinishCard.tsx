@@ -39,22 +39,30 @@ export function FinishCard({
     },
   ];
 
+  function renderSlip(
+    textKey: 'againstSchedule' | 'againstBaseline',
+    plannedEnd: IsoDate,
+    end: IsoDate,
+  ): ReactElement {
+    const { label, tone } = describeSlip(countSlipDays(workingCalendar, plannedEnd, end));
+    return <StatusChip tone={tone} label={t(`status.finish.${textKey}`, { slip: label })} />;
+  }
+
   return (
     <Card tintColor={accent} style={styles.card}>
       <View accessible testID="forecast-finish">
         <AppText variant="caption" tone="secondaryText">
           {t('status.finish.forecast')}
         </AppText>
-        <View style={styles.forecast}>
-          <AppText variant="title">
-            {forecastFinish ? formatDay(forecastFinish) : t('status.finish.allDone')}
-          </AppText>
-          {forecastFinish && (
-            <StatusChip
-              {...describeSlip(countSlipDays(workingCalendar, scheduledFinish, forecastFinish))}
-            />
-          )}
-        </View>
+        <AppText variant="title">
+          {forecastFinish ? formatDay(forecastFinish) : t('status.finish.allDone')}
+        </AppText>
+        {forecastFinish && (
+          <View style={styles.slips}>
+            {renderSlip('againstSchedule', scheduledFinish, forecastFinish)}
+            {baseline && renderSlip('againstBaseline', baseline.end, forecastFinish)}
+          </View>
+        )}
       </View>
       <View style={[styles.others, { borderColor: getTint(accent, 0.24) }]}>
         {otherFinishes.map(({ label, value }) => (
@@ -72,12 +80,7 @@ export function FinishCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.gap },
-  forecast: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.gap,
-  },
+  slips: { alignItems: 'flex-start', gap: 6, paddingTop: 6 },
   others: { flexDirection: 'row', gap: SPACING.gap, paddingTop: SPACING.gap, borderTopWidth: 1 },
   other: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import type { BaselineTask } from '@Types/records';
 
 import { computeForecast, type Forecast } from './forecast';
 import { getIndexOffset } from './positions';
+import { findRecord } from './recordIndexes';
 import { getSchedule } from './schedule';
 import { isUnfinishedLeaf } from './status';
 import type { ScheduleRow } from './types';
@@ -114,7 +115,11 @@ function listProgressEvents(
   const currentValues = data.tasks
     .filter(({ progress, progressDate }) => progress > 0 || progressDate !== null)
     .map(({ id, progress, progressDate }) => ({ taskId: id, progress, date: progressDate }));
-  const events = [...reports, ...currentValues].flatMap(({ taskId, date, progress }) => {
+  // The current value holds from its date on. A later report can only repeat an outdated one.
+  const validReports = reports.filter(
+    ({ taskId, date }) => date <= (findRecord(data.tasks, taskId)?.progressDate ?? date),
+  );
+  const events = [...validReports, ...currentValues].flatMap(({ taskId, date, progress }) => {
     const row = rowsByTaskId.get(taskId);
     if (!row || row.isSummary) return [];
     const index = date

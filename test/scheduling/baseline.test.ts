@@ -118,6 +118,19 @@ describe('computeProgressCurves', () => {
     ]);
   });
 
+  it('does not dip on a report that was written before an earlier one was corrected', () => {
+    const tasks = [createTask('a', { durationDays: 4, progress: 50, progressDate: MONDAY })];
+    const reports = [
+      { taskId: 'a', date: MONDAY, progress: 50 },
+      { taskId: 'a', date: TUESDAY, progress: 20 },
+    ];
+    expect(listPoints('actual', tasks, reports, FRIDAY)).toEqual([
+      [0, 0],
+      [1, 50],
+      [4, 50],
+    ]);
+  });
+
   it('continues from today with the remaining work', () => {
     const tasks = [createTask('a', { durationDays: 4, progress: 50, progressDate: TUESDAY })];
     expect(listPoints('forecast', tasks, [], FRIDAY)).toEqual([

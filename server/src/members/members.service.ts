@@ -15,7 +15,7 @@ import { ProjectAccessService } from './project-access.service.js';
 export class MembersService {
   constructor(
     private readonly access: ProjectAccessService,
-    private readonly accounts: UsersService,
+    private readonly usersService: UsersService,
     private readonly database: DatabaseService,
     private readonly records: RecordsRepository,
     private readonly users: UsersRepository,
@@ -48,8 +48,8 @@ export class MembersService {
 
   async transferOwnership(owner: User, projectId: string, memberId: string): Promise<void> {
     const newOwner = await this.replaceOwner(owner, projectId, memberId);
-    await this.accounts.markProjectsBeyondFreeLimit(newOwner);
-    await this.accounts.markProjectsBeyondFreeLimit(owner);
+    await this.usersService.markProjectsBeyondFreeLimit(newOwner);
+    await this.usersService.markProjectsBeyondFreeLimit(owner);
   }
 
   /** Returns the new owner. */

@@ -72,7 +72,7 @@ function advanceCursor(
 @Injectable()
 export class PushService {
   constructor(
-    private readonly accounts: UsersService,
+    private readonly usersService: UsersService,
     private readonly database: DatabaseService,
     private readonly instructionMail: InstructionMailService,
     private readonly records: RecordsRepository,
@@ -116,7 +116,9 @@ export class PushService {
     });
 
     this.instructionMail.queueMails(userId, batch.issuedInstructions);
-    if (changes.some(affectsProjectLimit)) await this.accounts.markProjectsBeyondFreeLimit(user);
+    if (changes.some(affectsProjectLimit)) {
+      await this.usersService.markProjectsBeyondFreeLimit(user);
+    }
     return {
       results,
       records: batch.serverRecords.map(serializeRecord),

@@ -29,6 +29,7 @@ describe('dates', () => {
     '令和９年３月２日',
     'R9.3.2',
     '2027. 3. 2.',
+    "'27.03.02",
     '2027년 3월 2일',
   ])('%s is 2 March 2027', (text) => {
     expect(parseColumn('start', [text])).toMatchObject([{ start: '2027-03-02' }]);

@@ -123,6 +123,16 @@ Frame||1/11/27|1/29/27
 |Steel|1/11/27|1/20/27
 |Roof|1/21/27|1/29/27`,
   },
+  {
+    description: 'English, from Primavera P6',
+    text: `Activity ID|Activity Name|Start|Finish
+Substructure||14-Dec-26 A|08-Jan-27
+  A1000|Excavation|14-Dec-26 A|18-Dec-26 A
+  A1010|Rebar|21-Dec-26|08-Jan-27
+Frame||11-Jan-27|29-Jan-27
+  A1020|Steel|11-Jan-27|20-Jan-27
+  A1030|Roof|21-Jan-27|29-Jan-27*`,
+  },
 ];
 
 function importRows(bytes) {

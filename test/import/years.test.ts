@@ -26,12 +26,31 @@ test.each([
   expect(parseDates([text])).toMatchObject({ assumedYear: 2027, tasks: [{ start: '2027-03-15' }] });
 });
 
-test.each(['3/15～3/19', '3/15-3/19', '3.15—3.19', '3月15日～19日', '15 Mar to 19 Mar 2027'])(
-  'the range %s gives both dates',
-  (text) => {
-    expect(getSpans([text], { header: 'name,期間' })).toEqual(['2027-03-15 2027-03-19']);
-  },
-);
+test.each([
+  '3/15～3/19',
+  '3/15-3/19',
+  '3.15—3.19',
+  '3月15日～19日',
+  '15 Mar to 19 Mar 2027',
+  '15–19 Mar',
+  'Mar 15-19',
+  'del 15 al 19 de marzo',
+])('the range %s gives both dates', (text) => {
+  expect(getSpans([text], { header: 'name,期間' })).toEqual(['2027-03-15 2027-03-19']);
+});
+
+test('a period may be three cells under one header', () => {
+  expect(getSpans(['3/1,～,3/5'], { header: '作業,工期,,' })).toEqual(['2027-03-01 2027-03-05']);
+});
+
+test('a date that is written once for a day applies to all of its tasks', () => {
+  const { tasks } = parseLines(['日付,作業', '3/1,A', '3/2,B', ',C'], { year: 2027 });
+  expect(tasks.map(({ start }) => start)).toEqual(['2027-03-01', '2027-03-02', '2027-03-02']);
+});
+
+test('a range of numbers under another header is no period', () => {
+  expect(parseLines(['name,depth', 'A,1.5-2.5']).hasFileDates).toBe(false);
+});
 
 test('dates continue past New Year', () => {
   expect(getSpans(['12/14,12/18', '12/21,1/8', '1/11,1/15', '12/7,12/9'])).toEqual([

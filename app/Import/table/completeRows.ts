@@ -1,6 +1,14 @@
 // Fills in what a table leaves to its layout: names in a neighbouring column, and repeated values.
 import type { ColumnField } from '../types';
-import { getCell, hasContent, type SheetRow, type Table } from './sheet';
+import {
+  getCell,
+  getRawCell,
+  hasColumn,
+  hasContent,
+  SCHEDULE_FIELDS,
+  type SheetRow,
+  type Table,
+} from './sheet';
 
 const CATEGORY_FIELDS = ['workType', 'group'] as const;
 const DITTO_MARK = /^(〃|″|同上|상동|[ií]dem|ditto)$/i;
@@ -58,9 +66,15 @@ function completeName(table: Table, row: SheetRow, nextRow: SheetRow | undefined
   return { ...withCell(row, nameIndex, category), role: hasTasks ? 'heading' : 'category' };
 }
 
-/** True for a category that is written once for each block of rows, as CSV saves merged cells. */
+/** True for a value that is written once for each block of rows, as CSV saves merged cells. */
 function isWrittenOncePerBlock(table: Table, field: ColumnField, columnIndex: number): boolean {
   if (field === 'assignees' || !isLeftOfName(table, field)) return false;
+  // In a table that has other schedule columns, an empty start is an undated task.
+  if (
+    field === 'start' &&
+    SCHEDULE_FIELDS.some((other) => other !== field && hasColumn(table, other))
+  )
+    return false;
   const values = table.rows.map((row) => getCell(table, row, field));
   return (
     values[0] !== '' &&
@@ -84,9 +98,23 @@ function fillColumn(table: Table, rows: SheetRow[], field: ColumnField): SheetRo
   });
 }
 
+/** Primavera P6 indents the id column, and has each summary's name there. */
+function moveIdIndentation({ mapping }: Table, row: SheetRow): SheetRow {
+  const id = row.cells[mapping.id ?? -1] ?? '';
+  const name = row.cells[mapping.name ?? 0];
+  return withCell(row, mapping.name ?? 0, hasContent(name) ? id.replace(/\S.*/s, '') + name : id);
+}
+
 export function completeRows(table: Table): SheetRow[] {
-  let rows = table.rows.map((row, index) => completeName(table, row, table.rows[index + 1]));
-  for (const field of [...CATEGORY_FIELDS, 'assignees'] as const) {
+  const hasIndentedIds = table.rows.some((row) =>
+    /^ {2,}[^\d ]/.test(getRawCell(table, row, 'id')),
+  );
+  let rows = table.rows.map((row, index) =>
+    hasIndentedIds
+      ? moveIdIndentation(table, row)
+      : completeName(table, row, table.rows[index + 1]),
+  );
+  for (const field of [...CATEGORY_FIELDS, 'assignees', 'start'] as const) {
     rows = fillColumn(table, rows, field);
   }
   return rows;

@@ -7,14 +7,14 @@ const DAY = /^\d\d? ?[日号일]?(?: ?\(.+\))?$/;
 /** The part of "3月1日" or "2027/3/1" before the day. */
 const DAY_PREFIX = /^.+[月월](?= ?\d)|^\d{4}[-/.] ?\d\d?[-/.]/;
 
-/** Splits "2027/3/1～2027/3/5" or "3月1日～5日". Any other text is a `start` with an empty `end`. */
+const DAYS_BEFORE_MONTH = /^(?:del )?(\d\d?) ?(?:[-–]|to|al) ?(\d\d?)( [a-z].+)$/i;
+const DAYS_AFTER_MONTH = /^([a-z]+\.? )(\d\d?) ?[-–] ?(\d\d?(?:,? \d{4})?)$/i;
+
+/** Splits "2027/3/1～2027/3/5", "3月1日～5日" or "1–5 Mar". Any other text is a `start` with an empty `end`. */
 export function splitDateRange(cell: string): { start: string; end: string } {
-  const match = RANGE.exec(cell) ?? DASH_RANGE.exec(cell);
+  const range = cell.replace(DAYS_BEFORE_MONTH, '$1$3~$2$3').replace(DAYS_AFTER_MONTH, '$1$2~$1$3');
+  const match = RANGE.exec(range) ?? DASH_RANGE.exec(range);
   if (!match || !parseDateText(match[1])) return { start: cell, end: '' };
   const [start, end] = match.slice(1).map((text) => text.normalize('NFKC').trim());
   return { start, end: DAY.test(end) ? (DAY_PREFIX.exec(start)?.[0] ?? '') + end : end };
-}
-
-export function isDateRangeCell(cell = ''): boolean {
-  return parseDateText(splitDateRange(cell).end) !== null;
 }

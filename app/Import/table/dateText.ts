@@ -50,11 +50,13 @@ const DATE_MARKER = / a$| ?\*$/;
 const LEADING_WORD = /^([a-zéá]+)\.?,? (.+)$/;
 const TRAILING_WORD = /^(.+?) ?(?:\((\D+)\)|((?:周|星期).|.曜日?|.요일))$/;
 const ERA_YEAR = /(令和|平成|\b[rh]) ?(\d{1,2}|元)(?= ?[-/.年])/;
-const YEAR_FIRST = /^(\d{4}|\d\d(?= ?[年년])) ?[-/.年년] ?(\d\d?) ?[-/.月월] ?(\d\d?) ?[.日号일]?$/;
+/** A two-digit year comes first when it is marked: "27年" or "'27". */
+const YEAR_FIRST =
+  /^['’]?(\d{4}|\d\d(?= ?[年년])|(?!^)\d\d) ?[-/.年년] ?(\d\d?) ?[-/.月월] ?(\d\d?) ?[.日号일]?$/;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)$/;
 const SERIAL = /^\d{5}([.,]\d+)?$/;
 const DAY_MONTH_NAME =
-  /^(\d\d?)(?:st|nd|rd|th)?[-/. ]*(?:de )?([a-z]{3})[a-z]*[-/., ]*(?:del? )?'?(\d{4}|\d\d)$/;
+  /^(\d\d?)(?:st|nd|rd|th|\.?o )?[-/. ]*(?:de )?([a-z]{3})[a-z]*[-/., ]*(?:del? )?'?(\d{4}|\d\d)$/;
 const MONTH_NAME_DAY = /^([a-z]{3})[a-z]*[-/. ]+(\d\d?)(?:st|nd|rd|th)?[-/, ]+'?(\d{4}|\d\d)$/;
 const NUMERIC = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d?)\.?$/;
 const MONTH_DAY = /^(\d\d?) ?[月월] ?(\d\d?) ?[日号일]?$/;

@@ -1,8 +1,8 @@
 import { toSingleLine } from '../text';
 import type { ColumnMapping, ImportOptions, TableLayout } from '../types';
-import { isDateRangeCell } from './dateRange';
 import { isDateCell } from './dateText';
 import { getHeaderField, isOtherDatesHeading, recognizeColumns } from './headers';
+import { mapDateColumns } from './mapDateColumns';
 import { hasContent, type Sheet, type SheetRow, type Table } from './sheet';
 
 /** How far down a sheet the header, and each column's example, is searched. */
@@ -91,20 +91,6 @@ function guessHeader(rows: readonly SheetRow[]): Header {
   };
 }
 
-/** In a table without date columns, makes a column of ranges such as "2027/3/1～2027/3/5" the start. */
-function mapRangeColumn(mapping: ColumnMapping, rows: readonly SheetRow[]): ColumnMapping {
-  if (mapping.start !== undefined || mapping.end !== undefined) return mapping;
-  const { duration, ...otherColumns } = mapping;
-  const mappedIndexes = Object.values(otherColumns);
-  for (const { cells } of rows.slice(0, HEADER_SEARCH_ROW_COUNT)) {
-    const start = cells.findIndex(
-      (cell, index) => !mappedIndexes.includes(index) && isDateRangeCell(cell),
-    );
-    if (start !== -1) return { ...(start === duration ? otherColumns : mapping), start };
-  }
-  return mapping;
-}
-
 function findTitle(rowsAboveHeader: readonly SheetRow[]): string {
   const cells = rowsAboveHeader.at(0)?.cells.filter(hasContent) ?? [];
   return cells.length === 1 ? toSingleLine(cells[0].trim()) : '';
@@ -126,7 +112,10 @@ export function findTable(sheets: readonly Sheet[], options: ImportOptions): Tab
     headers,
     headerRowNumber: rowIndex === -1 ? 0 : sheet.rows[rowIndex].rowNumber,
     rows,
-    mapping: { ...mapRangeColumn(mapping, rows), ...options.columns },
+    mapping: {
+      ...mapDateColumns(mapping, headers, rows.slice(0, HEADER_SEARCH_ROW_COUNT)),
+      ...options.columns,
+    },
     isGuessed: header.score === 0 && !options.columns,
   };
 }

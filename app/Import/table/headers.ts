@@ -115,6 +115,8 @@ const DATE_QUALIFIERS =
   /planned|scheduled|plan|date|予定|計画|计划|日期|时间|年月日|日時|日$|예정|계획|날짜|일자|일$|fechade|fecha|previst[oa]|planificad[oa]/g;
 /** A column of actual or baseline dates is not the plan. */
 const OTHER_DATE_QUALIFIERS = /actual|baseline|実績|实际|실적|실제|real/;
+/** What remains of "Dates" or "作業日" without its `DATE_QUALIFIERS`. */
+const PLAIN_DATE_WORD = /^(|s|periodo?|日付|日程|月|作業|起止|施工|일정)$/;
 const PARENTHESES = /[([]([^()[\]]*)[)\]]/;
 const MAX_HEADER_LENGTH = 60;
 
@@ -179,6 +181,11 @@ export function recognizeColumns(headers: readonly string[]): ColumnMapping {
 export function isOtherDatesHeading(heading: string): boolean {
   const key = toHeaderKey(heading).replace(DATE_QUALIFIERS, '');
   return OTHER_DATE_QUALIFIERS.exec(key)?.[0] === key;
+}
+
+/** True for a header such as "Date" or "予定", which does not say whether it is a start or an end. */
+export function isPlainDateHeader(header: string): boolean {
+  return header !== '' && PLAIN_DATE_WORD.test(toHeaderKey(header).replace(DATE_QUALIFIERS, ''));
 }
 
 /** Returns the field that `header` names. */

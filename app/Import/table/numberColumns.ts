@@ -9,7 +9,7 @@ import { getValueCell, locateCell, type SheetRow, type Table } from './sheet';
 const EXPONENT_NOTATION = /^\d+(\.\d+)?e[+-]\d+$/i;
 const PERCENT_SIGN = /[%％]$/;
 const FINISHED_WORDS = /^(done|completed?|finished|完了|済|已?完成|완료|(complet|termin)ad[oa])$/i;
-const UNSTARTED_WORDS = /^(not started|未着手|未开始|미착수|sin empezar|pendiente)$/i;
+const UNSTARTED_WORDS = /^(not started|未着手|未开始|미착수|예정|予定|sin empezar|pendiente)$/i;
 
 export function parseCellNumber(text: string): number | null {
   return EXPONENT_NOTATION.test(text) ? Number(text) : parseNumber(text);

@@ -13,6 +13,7 @@ import {
   hasColumn,
   hasContent,
   locateCell,
+  SCHEDULE_FIELDS,
   type SheetRow,
   type Table,
 } from './sheet';
@@ -22,7 +23,6 @@ const SUBTOTAL_LABEL = /^sub[- ]?total\b|\bsub[- ]?total$|(小\s*[計计]|소\s*
 const TOTAL_LABEL = /^(grand )?total(s|es)?\b|\btotals?$|(^|\s|[合総总합총]\s*)[計计계]$/i;
 const DECORATION = /^[(（【[<〈*■\s]+|[)）】\]>〉:：\s]+$/g;
 const NOTE_LABEL = /^(※|(notes?|notas?|注記?|備考|备注|说明|주|비고)\s*\d?[:：)）])/i;
-const SCHEDULE_FIELDS = ['start', 'end', 'duration', 'predecessors'] as const;
 const TASK_FIELDS = [...SCHEDULE_FIELDS, 'progress', 'assignees'] as const;
 
 function getRowReference(table: Table, row: SheetRow): RowReference {

@@ -39,6 +39,8 @@ export interface Table {
   isGuessed: boolean;
 }
 
+export const SCHEDULE_FIELDS = ['start', 'end', 'duration', 'predecessors'] as const;
+
 export function hasContent(cell: string | undefined): cell is string {
   return cell !== undefined && cell.trim() !== '';
 }

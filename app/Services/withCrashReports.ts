@@ -4,6 +4,18 @@ import Constants from 'expo-constants';
 
 import type { Services } from './Services';
 
+const SAFE_EVENT_KEYS = [
+  'event_id',
+  'timestamp',
+  'level',
+  'platform',
+  'release',
+  'dist',
+  'environment',
+  'sdk',
+  'debug_meta',
+] as const;
+
 /** Sends unhandled and reported errors to Sentry. Without a `dsn`, Sentry is never started. */
 export function withCrashReports(services: Services, dsn: string | undefined): Services {
   if (!dsn) return services;
@@ -27,18 +39,6 @@ function reportError(error: unknown): void {
 
 /** Keeps only listed properties. Messages are dropped too, since any of them may quote user text. */
 function scrubEvent(event: ErrorEvent): ErrorEvent {
-  const {
-    type,
-    event_id,
-    timestamp,
-    level,
-    platform,
-    release,
-    dist,
-    environment,
-    sdk,
-    debug_meta,
-  } = event;
   const values = event.exception?.values?.map(({ type: errorType, stacktrace, mechanism }) => ({
     type: errorType,
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
@@ -46,16 +46,8 @@ function scrubEvent(event: ErrorEvent): ErrorEvent {
     stacktrace: { frames: stacktrace?.frames?.filter((frame) => frame.colno !== undefined) },
   }));
   return {
-    type,
-    event_id,
-    timestamp,
-    level,
-    platform,
-    release,
-    dist,
-    environment,
-    sdk,
-    debug_meta,
+    ...Object.fromEntries(SAFE_EVENT_KEYS.map((key) => [key, event[key]])),
+    type: event.type,
     tags: { apiErrorCode: event.tags?.apiErrorCode },
     exception: { values },
   };

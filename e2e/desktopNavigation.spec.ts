@@ -119,3 +119,19 @@ test('Enter picks a typed date', TAG, async ({ page }) => {
   await expect(page.getByText('Mon 1 Mar 2027')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test.describe('in a browser that puts the month first', () => {
+  test.use({ locale: 'en-US' });
+
+  test("a date is typed in the app's order, also after a mistake", TAG, async ({ page }) => {
+    await launchDesktop(page, '/new-site');
+    await page.getByRole('button', { name: /Start date/ }).click();
+    await page.getByLabel('Type a date').fill('1/');
+    await page.keyboard.press('Enter');
+    await expect(page.getByText('Write the date like 20 Jan 2027.')).toBeVisible();
+
+    await page.keyboard.type('3\n');
+
+    await expect(page.getByText('Mon 1 Mar 2027')).toBeVisible();
+  });
+});

@@ -27,8 +27,8 @@ export interface MouseListener {
 export interface KeyboardListener {
   /** `chord` has its modifiers in the order "Ctrl+Alt+Shift+Z". Command counts as Ctrl. */
   onKey: (chord: string, isInForm: boolean) => boolean;
-  onPaste: (text: string, isInForm: boolean) => boolean;
-  onCopy: () => string | null;
+  onPaste?: (text: string, isInForm: boolean) => boolean;
+  onCopy?: () => string | null;
 }
 
 /** Each subscription returns a function that ends it. */

@@ -38,9 +38,11 @@ body {
   will-change: transform;
 }
 
-/* The date dialog shows its own month. */
-::-webkit-calendar-picker-indicator {
-  display: none;
+button,
+[role='tab'],
+[role='radio'],
+[role='switch'] {
+  user-select: none;
 }
 
 .splash {

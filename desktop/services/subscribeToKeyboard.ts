@@ -41,10 +41,10 @@ export function subscribeToKeyboard(listener: KeyboardListener): () => void {
   });
   interceptEvent('paste', (event) => {
     const text = event.clipboardData?.getData('text/plain') ?? '';
-    return listener.onPaste(text, isInside(event, FORM_SELECTOR));
+    return listener.onPaste?.(text, isInside(event, FORM_SELECTOR)) ?? false;
   });
   interceptEvent('copy', (event) => {
-    const text = listener.onCopy();
+    const text = listener.onCopy?.() ?? null;
     if (text !== null) event.clipboardData?.setData('text/plain', text);
     return text !== null;
   });

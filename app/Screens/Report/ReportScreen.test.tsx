@@ -10,6 +10,7 @@ import {
 } from '@test/records';
 import { readPageTexts } from '@test/reports/fixtures';
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 const paidUser = buildUser({ plan: 'paid' });
@@ -172,3 +173,16 @@ describe('states', () => {
     expect(await screen.findByText(/Could not create the pages/)).toBeOnTheScreen();
   });
 });
+
+it.each([
+  { width: 820, height: 1180, isAboveForm: true },
+  { width: 1180, height: 820, isAboveForm: false },
+])(
+  'at $width points, the preview is above the form: $isAboveForm',
+  async ({ isAboveForm, ...size }) => {
+    Dimensions.set({ window: { ...size, scale: 2, fontScale: 1 } });
+    await openReport();
+
+    expect(screen.queryByText('Show all pages') !== null).toBe(isAboveForm);
+  },
+);

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useExportJob } from '../hooks/useExportJob';
+import { usePrintShortcut } from '../hooks/usePrintShortcut';
 
 const ACTIONS = [
   { name: 'printDocument', icon: Printer, variant: 'secondary' },
@@ -27,9 +28,11 @@ export function PrintActions({ layout }: { layout?: ReportLayout }): ReactElemen
   const { runningJob, runJob } = useExportJob<ActionName>(t('report.actions.printFailed'));
 
   function runAction(name: ActionName): void {
-    if (!layout || !requireFeature('pdf')) return;
+    if (!layout || runningJob || !requireFeature('pdf')) return;
     void runJob(name, () => printer[name](layout.renderDocument()));
   }
+
+  usePrintShortcut(() => runAction('printDocument'));
 
   return (
     <View style={styles.container}>

@@ -22,6 +22,8 @@ import { PrintActions } from './PrintActions';
 import { ProblemView } from './ProblemView';
 
 const FORM_PANE_WIDTH = 420;
+/** In a narrower window, the pages are larger above the form than beside it. */
+const MIN_TWO_PANE_WIDTH = 1000;
 
 interface ReportBuilderProps {
   data: ProjectData;
@@ -30,14 +32,14 @@ interface ReportBuilderProps {
 
 export function ReportBuilder({ data, allRecords }: ReportBuilderProps): ReactElement {
   const { t } = useTranslation();
-  const { isWide } = useWindowLayout();
+  const hasTwoPanes = useWindowLayout().contentWidth >= MIN_TWO_PANE_WIDTH;
   const form = useReportForm(data, allRecords);
   const { range, paperSize } = form.options;
   const records = useMemo(() => filterRecordsByRange(allRecords, range), [allRecords, range]);
   const result = useReportLayout(data, records, form.options);
   const { layout, problem } = result;
   const [isEnlarged, setIsEnlarged] = useState(false);
-  const showsOnlyPages = isEnlarged && !isWide && layout !== undefined;
+  const showsOnlyPages = isEnlarged && !hasTwoPanes && layout !== undefined;
   usePreventRemove(showsOnlyPages, () => setIsEnlarged(false));
 
   const pages = t('report.pageCount', { count: layout?.pageSections.length ?? 0 });
@@ -45,7 +47,7 @@ export function ReportBuilder({ data, allRecords }: ReportBuilderProps): ReactEl
   const printActions = <PrintActions layout={layout} />;
   const header = {
     title: t('report.title'),
-    subtitle: isWide && layout ? `${data.project.name} · ${summary}` : data.project.name,
+    subtitle: hasTwoPanes && layout ? `${data.project.name} · ${summary}` : data.project.name,
     actions: (
       <CsvButton data={data} records={records} range={range} sections={form.availableSections} />
     ),
@@ -70,7 +72,7 @@ export function ReportBuilder({ data, allRecords }: ReportBuilderProps): ReactEl
       </Screen>
     );
   }
-  if (isWide) {
+  if (hasTwoPanes) {
     return (
       <Screen isFullWidth {...header}>
         <View style={styles.panes}>

@@ -7,6 +7,7 @@ import { TodayScreen } from '@Screens/Today/TodayScreen';
 import { TodosScreen } from '@Screens/Todos/TodosScreen';
 import type { ReactElement } from 'react';
 
+import { Scene } from './Components/Scene';
 import { TabBar } from './Components/TabBar';
 import type { TabParamList } from './types';
 
@@ -20,6 +21,7 @@ export function MainTabs(): ReactElement {
       screenOptions={{ headerShown: false }}
       // A browser's Back retraces every tab; Android's returns to the first.
       backBehavior={linking ? 'fullHistory' : 'firstRoute'}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       tabBar={(props) => !isWide && <TabBar {...props} />}
     >
       <Tabs.Screen name="Sites" component={SitesScreen} />

@@ -1,3 +1,4 @@
+import { useServices } from '@Contexts/RuntimeContext';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AboutScreen } from '@Screens/About/AboutScreen';
 import { AccountScreen } from '@Screens/Account/AccountScreen';
@@ -27,6 +28,7 @@ import type { ReactElement } from 'react';
 
 import { AccountBoundary } from './Components/AccountBoundary';
 import { ProjectGuard } from './Components/ProjectGuard';
+import { Scene } from './Components/Scene';
 import { SideRailLayout } from './Components/SideRail';
 import { Unavailable } from './Components/Unavailable';
 import { MainTabs } from './MainTabs';
@@ -40,21 +42,27 @@ const GANTT_OPTIONS = { gestureEnabled: false, animation: 'fade' } as const;
 /** From iOS 26 a swipe back starts anywhere by default, which would compete with the sliders. */
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
+/** A browser lays out a covered screen only below a transparent one. `Scene` hides it. */
+const BROWSER_SCREEN_OPTIONS = { ...SCREEN_OPTIONS, presentation: 'transparentModal' } as const;
+
 export function RootStack(): ReactElement {
+  const { linking } = useServices();
   return (
     <Stack.Navigator
-      screenOptions={SCREEN_OPTIONS}
+      screenOptions={linking ? BROWSER_SCREEN_OPTIONS : SCREEN_OPTIONS}
       layout={({ state, children }) => <SideRailLayout state={state}>{children}</SideRailLayout>}
-      screenLayout={({ route, children }) =>
-        // Sign-in changes the account, and then has a further step.
-        route.name === 'SignIn' ? (
-          children
-        ) : (
-          <AccountBoundary>
-            <ProjectGuard route={route}>{children}</ProjectGuard>
-          </AccountBoundary>
-        )
-      }
+      screenLayout={({ route, children }) => (
+        <Scene>
+          {/* Sign-in changes the account, and then has a further step. */}
+          {route.name === 'SignIn' ? (
+            children
+          ) : (
+            <AccountBoundary>
+              <ProjectGuard route={route}>{children}</ProjectGuard>
+            </AccountBoundary>
+          )}
+        </Scene>
+      )}
     >
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="NewProject" component={NewProjectScreen} />

@@ -12,6 +12,7 @@ import { extractText, getDocumentProxy } from 'unpdf';
 
 import { launchApp, test } from './support/fixtures';
 import { buyPlan } from './support/plan';
+import { getPrintPreview } from './support/report';
 import { createEmail, signIn, test as serverTest } from './support/serverFixtures';
 
 const project = buildProject();
@@ -26,10 +27,6 @@ const records = [
   buildInstruction(project, { receivedAt: getInstant('08:20') }),
 ];
 const path = `/sites/${project.id}/report`;
-
-function getPreview(page: Page) {
-  return page.locator('iframe[title="Print preview"]:not([inert])');
-}
 
 /** Prints `html` in Chromium. Returns the paper size in points and the text of each page. */
 async function renderPdf(appPage: Page, html: string) {
@@ -52,7 +49,7 @@ serverTest(
     await page.context().setOffline(true);
     await page.getByRole('radio', { name: 'A3' }).click();
     await page.getByRole('button', { name: 'Show all pages' }).click();
-    await expect(getPreview(page).contentFrame().locator('section')).toContainText([
+    await expect(getPrintPreview(page).contentFrame().locator('section')).toContainText([
       'Construction schedule',
       'Daily reports',
       'Instruction log',
@@ -81,7 +78,10 @@ test('a long report prints whole, on the A4 pages that the preview counts', asyn
   await page.getByRole('radio', { name: 'A4' }).click();
   await page.getByRole('button', { name: 'Show all pages' }).click();
 
-  const { size, pageTexts } = await renderPdf(page, await getPreview(page).getAttribute('srcdoc'));
+  const { size, pageTexts } = await renderPdf(
+    page,
+    await getPrintPreview(page).getAttribute('srcdoc'),
+  );
 
   expect(size).toEqual([842, 595]);
   await expect(page.getByText(`A4 landscape · ${pageTexts.length} pages`)).toBeVisible();

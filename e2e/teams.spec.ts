@@ -1,33 +1,11 @@
-import { buildProject, buildTask } from '@test/records';
+import { buildProject } from '@test/records';
 
-import { expect, launchApp, rotatePhone } from './support/fixtures';
+import { expect, rotatePhone } from './support/fixtures';
 import { addRows, dragBar, expectBarDates } from './support/gantt';
 import { buyPlan } from './support/plan';
-import { createEmail, signIn, test } from './support/serverFixtures';
-import { chooseSiteMenuItem, getSiteCard } from './support/sites';
-import { inviteMember, runMemberAction } from './support/team';
-
-const SITE_NAME = 'Riverside Clinic';
-
-/** Leaves the owner on Members in `page`, and the member Ken on Sites in `secondPage`. */
-async function launchTeam(
-  { page, secondPage, server },
-  role: 'Editor' | 'Viewer',
-  otherRecords = [],
-) {
-  const project = buildProject({ name: SITE_NAME });
-  const memberEmail = createEmail('member');
-  await launchApp(page, {
-    records: [project, buildTask(project, { name: 'Formwork' }), ...otherRecords],
-  });
-  await signIn(page, server, { email: createEmail('owner'), name: 'Aiko' });
-  await chooseSiteMenuItem(page, SITE_NAME, 'Members');
-  await inviteMember(page, memberEmail, role);
-  await launchApp(secondPage);
-  await signIn(secondPage, server, { email: memberEmail, name: 'Ken' });
-  await expect(getSiteCard(secondPage, SITE_NAME)).toBeVisible();
-  return { memberEmail };
-}
+import { test } from './support/serverFixtures';
+import { chooseSiteMenuItem } from './support/sites';
+import { launchTeam, runMemberAction, SITE_NAME } from './support/team';
 
 async function openGantt(page) {
   await page.getByText(SITE_NAME, { exact: true }).click();

@@ -1,0 +1,5 @@
+import type { Page } from '@playwright/test';
+
+export function getPrintPreview(page: Page) {
+  return page.locator('iframe[title="Print preview"]:not([inert])');
+}

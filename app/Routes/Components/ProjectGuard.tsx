@@ -1,9 +1,10 @@
 import { RouteProjectContext } from '@Contexts/RouteProjectContext';
 import { type Route, usePreventRemoveContext } from '@react-navigation/native';
 import { getRole, isFeatureAvailable } from '@Stores/access';
-import { useWorkspaceState } from '@Stores/hooks/useWorkspaceState';
+import { useSyncSummary } from '@Stores/hooks/useSync';
+import { useUser, useWorkspaceState } from '@Stores/hooks/useWorkspaceState';
 import type { Feature } from '@Types/records';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
 
 import type { StackParamList } from '../types';
 import { Unavailable } from './Unavailable';
@@ -40,5 +41,13 @@ export function ProjectGuard({ route, children }: ProjectGuardProps): ReactNode 
   if (hasUnsavedChanges || (project !== undefined && !isFeatureMissing)) {
     return <RouteProjectContext value={lastProject}>{children}</RouteProjectContext>;
   }
-  return <Unavailable cause={isFeatureMissing ? 'missingFeature' : 'missingProject'} />;
+  return isFeatureMissing ? <Unavailable cause="missingFeature" /> : <MissingProject />;
+}
+
+/** A link to a site can be opened before its account is on the device. */
+function MissingProject(): ReactElement {
+  const isGuest = useUser() === null;
+  const { hasSynced } = useSyncSummary();
+  if (isGuest) return <Unavailable cause="signedOut" />;
+  return <Unavailable cause={hasSynced ? 'missingProject' : 'notDownloaded'} />;
 }

@@ -1,5 +1,5 @@
 import { Banner } from '@Components/Banner';
-import { SPACING } from '@Constants/theme';
+import { SIZE, SPACING } from '@Constants/theme';
 import { useFormatDay } from '@Hooks/useFormatDay';
 import { usePlanGate } from '@Hooks/usePlanGate';
 import { useNavigation } from '@react-navigation/native';
@@ -34,4 +34,6 @@ export function PlanExpiryBanner({ today }: { today: IsoDate }): ReactElement | 
   );
 }
 
-const styles = StyleSheet.create({ banner: { padding: SPACING.gap / 2 } });
+const styles = StyleSheet.create({
+  banner: { maxWidth: SIZE.contentMaxWidth, padding: SPACING.gap / 2 },
+});

@@ -82,7 +82,7 @@ export function SiteCard({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 0 },
-  progress: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: 14, paddingTop: 12 },
+  progress: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: 14, paddingTop: 8 },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -97,8 +97,8 @@ const styles = StyleSheet.create({
   main: { flexDirection: 'row', gap: SPACING.gap, paddingHorizontal: 14, paddingTop: 14 },
   tile: { width: 48, height: 48, alignItems: 'center', justifyContent: 'center', borderRadius: 14 },
   titles: { flex: 1 },
-  captions: { minHeight: 28, justifyContent: 'center' },
+  captions: { minHeight: 28, marginTop: 2, justifyContent: 'center' },
   status: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
-  overlaidStatus: { position: 'absolute', right: 14, bottom: -9, maxWidth: '43%', paddingLeft: 6 },
+  overlaidStatus: { position: 'absolute', right: 14, bottom: -8, maxWidth: '43%', paddingLeft: 6 },
   stackedStatus: { alignSelf: 'flex-start', paddingHorizontal: 14 },
 });

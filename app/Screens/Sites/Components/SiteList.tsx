@@ -3,7 +3,7 @@ import { EmptyState } from '@Components/EmptyState';
 import { ProjectMenu } from '@Components/ProjectMenu/ProjectMenu';
 import { SearchField } from '@Components/SearchField';
 import { TAB_BAR_CLEARANCE } from '@Components/TabScreen';
-import { SPACING } from '@Constants/theme';
+import { SIZE, SPACING } from '@Constants/theme';
 import { useLanguage } from '@Hooks/useLanguage';
 import { usePlanGate } from '@Hooks/usePlanGate';
 import { useTabListProps } from '@Hooks/useTabListProps';
@@ -126,7 +126,7 @@ export function SiteList({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.page, paddingVertical: 4 },
+  search: { maxWidth: SIZE.contentMaxWidth, paddingHorizontal: SPACING.page, paddingVertical: 4 },
   list: { paddingHorizontal: SPACING.page - SPACING.gap / 2, paddingBottom: TAB_BAR_CLEARANCE },
   cell: { flexGrow: 1, padding: SPACING.gap / 2 },
 });

@@ -1,6 +1,6 @@
 import { Banner } from '@Components/Banner';
 import { OptionSheet } from '@Components/OptionSheet';
-import { SPACING } from '@Constants/theme';
+import { SIZE, SPACING } from '@Constants/theme';
 import type { Project } from '@Types/records';
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, useState } from 'react';
@@ -47,4 +47,7 @@ export function ChoiceBanner({
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginBottom: SPACING.gap } });
+const styles = StyleSheet.create({
+  // As wide as the date strip above it.
+  banner: { maxWidth: SIZE.contentMaxWidth - 2 * SPACING.page, marginBottom: SPACING.gap },
+});

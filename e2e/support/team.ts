@@ -10,7 +10,7 @@ import { chooseSiteMenuItem, getSiteCard } from './sites';
 export const SITE_NAME = 'Riverside Clinic';
 
 /** Invites `email` from the open Members screen. */
-async function inviteMember(page: Page, email: string, role: 'Editor' | 'Viewer') {
+export async function inviteMember(page: Page, email: string, role: 'Editor' | 'Viewer') {
   await page.getByRole('button', { name: 'Invite by e-mail' }).click();
   await page.getByLabel('E-mail address').fill(email);
   await page.getByRole('radio', { name: role }).click();

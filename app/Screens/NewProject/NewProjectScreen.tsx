@@ -1,6 +1,7 @@
 import { Button } from '@Components/Button';
 import { FormColorField } from '@Components/FormColorField';
 import { FormScrollView } from '@Components/FormScrollView';
+import { HeaderButton } from '@Components/HeaderButton';
 import { ProjectNameField } from '@Components/ProjectNameField';
 import { Screen } from '@Components/Screen';
 import { StartDateField } from '@Components/StartDateField';
@@ -30,8 +31,7 @@ export function NewProjectScreen({ navigation }: ScreenProps<'NewProject'>): Rea
       onSubmit={formState.isSubmitting ? undefined : submitForm}
       title={t('sites.new.title')}
       actions={
-        <Button
-          variant="text"
+        <HeaderButton
           icon={FileInput}
           label={t('sites.menu.import')}
           onPress={() => navigation.replace('Import')}

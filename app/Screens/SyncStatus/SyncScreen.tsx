@@ -1,4 +1,5 @@
 import { Button } from '@Components/Button';
+import { FormScrollView } from '@Components/FormScrollView';
 import { QueryView } from '@Components/QueryView';
 import { Screen } from '@Components/Screen';
 import { SignInPrompt } from '@Components/SignInPrompt';
@@ -10,6 +11,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChangeList } from './Components/ChangeList';
+import { StatusCard } from './Components/StatusCard';
 
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
@@ -29,6 +31,18 @@ export function SyncScreen(): ReactElement {
       onPress={sync.syncNow}
     />
   );
+  if (
+    changesQuery.status === 'ready' &&
+    changesQuery.data.pending.length + changesQuery.data.rejected.length === 0
+  ) {
+    return (
+      <Screen card="form" title={t('sync.title')} footer={footer}>
+        <FormScrollView>
+          <StatusCard />
+        </FormScrollView>
+      </Screen>
+    );
+  }
   return (
     <Screen title={t('sync.title')} footer={footer}>
       <QueryView query={changesQuery}>{(changes) => <ChangeList {...changes} />}</QueryView>

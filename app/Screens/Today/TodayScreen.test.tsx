@@ -130,12 +130,12 @@ describe('the banner of unfinished reports', () => {
   });
 });
 
-test('a task is named with its summary, here and in the report', async () => {
+test("a task's caption names its summary, here and in the report", async () => {
   const floor = buildTask(project, { name: 'Level 2' });
   await openToday([project, floor, buildTask(project, { parentId: floor.id })]);
-  expect(screen.getByText('Formwork · Level 2')).toBeOnTheScreen();
+  expect(screen.getByText('until Fri 22 Jan · Level 2')).toBeOnTheScreen();
 
   await pressControl('Write report: Riverside Clinic');
 
-  expect(screen.getByText('Formwork · Level 2')).toBeOnTheScreen();
+  expect(screen.getByText('1.1 · was 0% · Level 2')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { QueryView } from '@Components/QueryView';
 import { TabScreen } from '@Components/TabScreen';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useToday } from '@Hooks/useToday';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { useSiteDays } from '@Stores/hooks/useSiteDays';
 import type { IsoDate } from '@Types/dates';
 import { type ReactElement, useState } from 'react';
@@ -16,6 +17,7 @@ import { countTasks } from './listItems';
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
+  const { isNarrow } = useWindowLayout();
   const today = useToday();
   // A selection lasts for the day on which it was made, so that each morning starts on `today`.
   const [selection, setSelection] = useState({ date: today, today });
@@ -43,7 +45,11 @@ export function TodayScreen(): ReactElement {
 
   return (
     <TabScreen
-      title={date === today ? t('common.today') : formatDate(date, 'weekdayDayMonth')}
+      title={
+        date === today
+          ? t('common.today')
+          : formatDate(date, isNarrow ? 'dayMonth' : 'weekdayDayMonth')
+      }
       caption={getCaption()}
       actions={
         <>

@@ -1,7 +1,7 @@
 import { DatePickerButton } from '@Components/DatePickerButton';
 import { DateStrip } from '@Components/DateStrip';
 import { Screen } from '@Components/Screen';
-import { useDateFormatter } from '@Hooks/useDateFormatter';
+import { useFormatDay } from '@Hooks/useFormatDay';
 import { getWorkingCalendar } from '@Scheduling/index';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,13 +18,13 @@ export function ReportFrame({ source, today, footer, children }: ReportFrameProp
   const { date, data } = source;
   const { t } = useTranslation();
   const [, selectDate] = useReportDate();
-  const { formatDate } = useDateFormatter();
+  const formatDay = useFormatDay();
   const calendar = getWorkingCalendar(data.calendar);
 
   return (
     <Screen
       title={t('dailyReports.title')}
-      subtitle={`${formatDate(date, 'dayMonthYear')} · ${data.project.name}`}
+      subtitle={`${formatDay(date)} · ${data.project.name}`}
       actions={<DatePickerButton value={date} maximumDate={today} onPick={selectDate} />}
       footer={footer}
     >

@@ -3,7 +3,6 @@ import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { ProgressBar } from '@Components/ProgressBar';
 import { ProgressSlider } from '@Components/ProgressSlider';
-import { TaskName } from '@Components/TaskName';
 import { SPACING } from '@Constants/theme';
 import { usePlanGate } from '@Hooks/usePlanGate';
 import { useTheme } from '@Hooks/useTheme';
@@ -47,6 +46,7 @@ export const ReportTaskCard = memo(function ReportTaskCard(
     if (isScheduleUnchanged && leaf.task.progress !== progress) {
       parts.push(t('dailyReports.task.current', { percent: leaf.task.progress }));
     }
+    if (task.parentName) parts.push(task.parentName);
     return parts.join(' · ');
   }
 
@@ -54,8 +54,8 @@ export const ReportTaskCard = memo(function ReportTaskCard(
     <Card style={styles.card}>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <TaskName name={name} parentName={task.parentName} numberOfLines={3} />
-          <AppText variant="caption" tone="secondaryText">
+          <AppText numberOfLines={3}>{name}</AppText>
+          <AppText variant="caption" tone="secondaryText" numberOfLines={3}>
             {getCaption()}
           </AppText>
         </View>

@@ -3,6 +3,7 @@ import { Button } from '@Components/Button';
 import { ButtonGroup } from '@Components/ButtonGroup';
 import { Card } from '@Components/Card';
 import { FormScrollView } from '@Components/FormScrollView';
+import { HeaderButton } from '@Components/HeaderButton';
 import { Screen } from '@Components/Screen';
 import { Section } from '@Components/Section';
 import { SPACING } from '@Constants/theme';
@@ -35,9 +36,7 @@ export function InstructionView({ instruction }: { instruction: Instruction }): 
   const status = getInstructionStatus(instruction);
 
   const shareButton = status !== 'withdrawn' && (
-    <Button
-      isCompact
-      variant="secondary"
+    <HeaderButton
       icon={Share}
       label={t('instructions.share.action')}
       onPress={() => shareInstruction(instruction)}

@@ -5,6 +5,7 @@ import { SyncBadge } from '@Components/SyncBadge';
 import { Touchable } from '@Components/Touchable';
 import { useProjectActions } from '@Hooks/useProjectActions';
 import { useTheme } from '@Hooks/useTheme';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { useNavigation } from '@react-navigation/native';
 import type { OpenInstruction } from '@Stores/hooks/useInstructionDelivery';
 import { useProjectAccess, useUser } from '@Stores/hooks/useWorkspaceState';
@@ -36,6 +37,7 @@ export function SiteCard({
   const navigation = useNavigation();
   const accent = useTheme().getAccent(project.color);
   const { shortcuts } = useProjectActions(project);
+  const { isNarrow } = useWindowLayout();
   const { role } = useProjectAccess(project);
   const userId = useUser()?.id;
   const openCount = openInstructions.filter(
@@ -49,7 +51,7 @@ export function SiteCard({
         <SiteProgress site={site} today={today} accent={accent} />
       </Touchable>
       <View style={styles.footer}>
-        <View style={styles.sync}>
+        <View style={[styles.sync, isNarrow && styles.stackedSync]}>
           <SyncBadge projectId={project.id} />
         </View>
         {shortcuts.map(({ label, icon, hasBadge, onPress }) => (
@@ -85,11 +87,14 @@ const styles = StyleSheet.create({
   progress: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: 14, paddingTop: 8 },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     paddingLeft: 14,
     paddingRight: 2,
     paddingBottom: 2,
   },
   count: { top: 2, right: 0 },
-  sync: { flex: 1, flexDirection: 'row' },
+  sync: { flexGrow: 1, flexBasis: 0, flexDirection: 'row' },
+  stackedSync: { flexBasis: '100%' },
 });

@@ -1,10 +1,10 @@
 import { AppText } from '@Components/AppText';
 import { ProgressBar } from '@Components/ProgressBar';
-import { TaskName } from '@Components/TaskName';
 import { Touchable } from '@Components/Touchable';
 import { SIZE } from '@Constants/theme';
 import { useFormatDay } from '@Hooks/useFormatDay';
 import { useTheme } from '@Hooks/useTheme';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { useNavigation } from '@react-navigation/native';
 import type { DayTask, SiteDay } from '@Stores/siteDays';
 import { addDays } from '@Utils/dates';
@@ -19,6 +19,7 @@ export function DayTaskRow({ site, task }: { site: SiteDay; task: DayTask }): Re
   const navigation = useNavigation();
   const formatDay = useFormatDay();
   const { getAccent } = useTheme();
+  const { isNarrow } = useWindowLayout();
   const isOverdue = end < date;
 
   function describeDelay(): string {
@@ -38,18 +39,25 @@ export function DayTaskRow({ site, task }: { site: SiteDay; task: DayTask }): Re
       style={styles.row}
     >
       <View style={styles.titles}>
-        <TaskName name={name} parentName={parentName} numberOfLines={2} />
-        <AppText variant="caption" tone={isOverdue ? 'danger' : 'secondaryText'} numberOfLines={2}>
-          {isOverdue
-            ? describeDelay()
-            : [assigneeNames.join(', '), describeEnd()].filter(Boolean).join(' · ')}
+        <AppText numberOfLines={2}>{name || t('common.untitledTask')}</AppText>
+        <AppText variant="caption" tone="secondaryText" numberOfLines={2}>
+          {isOverdue ? (
+            <AppText variant="caption" tone="danger">
+              {describeDelay()}
+            </AppText>
+          ) : (
+            [assigneeNames.join(', '), describeEnd()].filter(Boolean).join(' · ')
+          )}
+          {parentName && ` · ${parentName}`}
         </AppText>
       </View>
-      <ProgressBar
-        percent={progress}
-        color={getAccent(color ?? project.color)}
-        style={styles.bar}
-      />
+      {!isNarrow && (
+        <ProgressBar
+          percent={progress}
+          color={getAccent(color ?? project.color)}
+          style={styles.bar}
+        />
+      )}
       <AppText variant="caption" style={styles.percent}>{`${progress}%`}</AppText>
     </Touchable>
   );

@@ -43,7 +43,7 @@ export function ReportButton({ site }: { site: SiteDay }): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { minHeight: SIZE.touchTarget, maxWidth: '50%', justifyContent: 'center' },
+  target: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

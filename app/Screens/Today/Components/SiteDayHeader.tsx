@@ -2,6 +2,7 @@ import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
 import { SIZE } from '@Constants/theme';
 import { useSyncIndicator } from '@Hooks/useSyncIndicator';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { useNavigation } from '@react-navigation/native';
 import { isFeatureAvailable } from '@Stores/access';
 import { useSyncSummary } from '@Stores/hooks/useSync';
@@ -19,6 +20,7 @@ export function SiteDayHeader({ site, today }: { site: SiteDay; today: IsoDate }
   const { project, date, calendar, holidayReason, reportStatus } = site;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isNarrow } = useWindowLayout();
   const { role, canEdit, readOnlyReason } = useProjectAccess(project);
   const { failure, pendingCount, rejectedCount } = useSyncSummary(project.id);
   const { label: syncLabel } = useSyncIndicator(project.id);
@@ -42,10 +44,10 @@ export function SiteDayHeader({ site, today }: { site: SiteDay; today: IsoDate }
     .join(' · ');
 
   return (
-    <View style={styles.header}>
+    <View style={!isNarrow && styles.row}>
       <Touchable
         onPress={() => navigation.navigate('Gantt', { projectId: project.id })}
-        style={styles.titles}
+        style={[styles.titles, !isNarrow && styles.titlesInRow]}
       >
         <AppText variant="heading" numberOfLines={2}>
           {project.name}
@@ -56,12 +58,19 @@ export function SiteDayHeader({ site, today }: { site: SiteDay; today: IsoDate }
           </AppText>
         )}
       </Touchable>
-      {hasReportButton && <ReportButton site={site} />}
+      {hasReportButton && (
+        <View style={isNarrow ? styles.stackedButton : styles.button}>
+          <ReportButton site={site} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  titles: { flex: 1, minHeight: SIZE.touchTarget, justifyContent: 'center', paddingVertical: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  titles: { minHeight: SIZE.touchTarget, justifyContent: 'center', paddingVertical: 6 },
+  titlesInRow: { flex: 1 },
+  button: { maxWidth: '50%' },
+  stackedButton: { alignSelf: 'flex-start' },
 });

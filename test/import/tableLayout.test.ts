@@ -205,3 +205,8 @@ test('the time axis of a drawn chart is not a task', () => {
   const { tasks } = parseLines(['作業,3/1,3/2,3/3,3/4,3/5', '配筋,■,■']);
   expect(tasks).toMatchObject([{ name: '配筋' }]);
 });
+
+test('the row of actual dates below each task is not its subtask', () => {
+  const lines = ['作業,,開始,終了', '配筋,予定,2027/3/1,2027/3/3', ',実績,2027/3/2,2027/3/9'];
+  expect(parseLines(lines).tasks).toMatchObject([{ start: '2027-03-01', durationDays: 3 }]);
+});

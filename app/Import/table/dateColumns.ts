@@ -15,7 +15,7 @@ import { type CellDate, createYearResolver } from './years';
 type DateField = DateCell['field'];
 type RowCells = Partial<Record<DateField, DateCell>>;
 
-export interface DateColumns {
+interface DateColumns {
   /** One for each row. */
   ranges: Partial<DateRange>[];
   /** The year of the first date, when its row states none. */

@@ -26,7 +26,7 @@ function keepBestOrders(
   return orders.filter((_, index) => counts[index] === Math.max(...counts));
 }
 
-/** Only Japanese, Chinese and Korean start "27/3/15" with the year, and they never start "3/4" with the day. */
+/** Only the CJK languages start "27/3/15" with the year, and they start "3/4" with the month. */
 function listPossibleOrders(table: Table, cells: readonly DateCell[]): DateOrder[] {
   const isCjk = CJK_CHARACTER.test([...table.headers, ...(cells.at(0)?.row.cells ?? [])].join(''));
   if (!isCjk) return ['dayFirst', 'monthFirst'];

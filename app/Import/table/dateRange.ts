@@ -10,7 +10,7 @@ const DAY_PREFIX = /^.+[月월](?= ?\d)|^\d{4}[-/.] ?\d\d?[-/.]/;
 const DAYS_BEFORE_MONTH = /^(?:del )?(\d\d?) ?(?:[-–]|to|al) ?(\d\d?)( [a-z].+)$/i;
 const DAYS_AFTER_MONTH = /^([a-z]+\.? )(\d\d?) ?[-–] ?(\d\d?(?:,? \d{4})?)$/i;
 
-/** Splits "2027/3/1～2027/3/5", "3月1日～5日" or "1–5 Mar". Any other text is a `start` with an empty `end`. */
+/** Splits "2027/3/1～2027/3/5", "3月1日～5日" or "1–5 Mar". Other text is returned as `start`. */
 export function splitDateRange(cell: string): { start: string; end: string } {
   const range = cell.replace(DAYS_BEFORE_MONTH, '$1$3~$2$3').replace(DAYS_AFTER_MONTH, '$1$2~$1$3');
   const match = RANGE.exec(range) ?? DASH_RANGE.exec(range);

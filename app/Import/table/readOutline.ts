@@ -116,7 +116,7 @@ function startsWithinParents(tasks: readonly DraftTask[], parentIndexes: ParentI
   });
 }
 
-/** Puts the top-level rows under the heading above them. Of adjacent headings, the first is outermost. */
+/** Puts top-level rows under the heading above. The first of adjacent headings is outermost. */
 function nestUnderHeadings(rows: readonly SheetRow[], parentIndexes: ParentIndexes): ParentIndexes {
   const isHeading = (index: number | null): boolean => rows[index ?? -1]?.role === 'heading';
   if (parentIndexes.some(isHeading)) return parentIndexes;

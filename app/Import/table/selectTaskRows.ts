@@ -5,8 +5,9 @@ import { ImportError } from '../ImportError';
 import { assertTaskCount } from '../limits';
 import { iterateInSteps, type Steps } from '../steps';
 import { COLUMN_FIELDS, type ImportWarning, type RowReference } from '../types';
-import { completeRows } from './completeRows';
+import { completeNames } from './completeNames';
 import { isDateCell } from './dateText';
+import { fillRepeatedValues } from './fillRepeatedValues';
 import {
   getCell,
   getValueCell,
@@ -21,7 +22,7 @@ import {
 const SUBTOTAL_LABEL = /^sub[- ]?total\b|\bsub[- ]?total$|(小\s*[計计]|소\s*계)$/i;
 /** "設計" and "설계" (design) also end in the character for a total. */
 const TOTAL_LABEL = /^(grand )?total(s|es)?\b|\btotals?$|(^|\s|[合総总합총]\s*)[計计계]$/i;
-const DECORATION = /^[(（【[<〈*■\s]+|[)）】\]>〉:：\s]+$/g;
+const DECORATION = /^[(（【[<〈*■\s]+|[)）】\]>〉:：\s]{1,3}$/g;
 const NOTE_LABEL = /^(※|(notes?|notas?|注記?|備考|备注|说明|주|비고)\s*\d?[:：)）])/i;
 const TASK_FIELDS = [...SCHEDULE_FIELDS, 'progress', 'assignees'] as const;
 
@@ -87,7 +88,8 @@ export function* selectTaskRows(table: Table, warnings: ImportWarning[]): Steps<
     warnings.push(createWarning(getRowReference(table, row), { code: 'nonTaskRow' }));
   }
   const taskRows: SheetRow[] = [];
-  yield* iterateInSteps(completeRows(table), (row) => {
+  const { rows } = fillRepeatedValues({ ...table, rows: completeNames(table) });
+  yield* iterateInSteps(rows, (row) => {
     const reference = getRowReference(table, row);
     if (reference.name === '') {
       const hasValues = SCHEDULE_FIELDS.some((field) => getValueCell(table, row, field) !== '');

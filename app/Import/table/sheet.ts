@@ -49,6 +49,16 @@ export function hasColumn({ mapping }: Table, field: ColumnField): boolean {
   return typeof mapping[field] === 'number';
 }
 
+export function isLeftOfName({ mapping }: Table, field: ColumnField): boolean {
+  return (mapping[field] ?? Infinity) < (mapping.name ?? 0);
+}
+
+export function replaceCell(row: SheetRow, columnIndex: number, value: string): SheetRow {
+  const cells = row.cells.slice();
+  cells[columnIndex] = value;
+  return { ...row, cells };
+}
+
 export function getRawCell({ mapping }: Table, row: SheetRow, field: ColumnField): string {
   const columnIndex = mapping[field];
   return typeof columnIndex === 'number' ? (row.cells[columnIndex] ?? '') : '';

@@ -12,7 +12,7 @@ export interface CellDate {
   hasYear: boolean;
 }
 
-export interface RowDates {
+interface RowDates {
   start?: CellDate;
   end?: CellDate;
 }
@@ -63,7 +63,7 @@ function chooseOccurrence(
   });
 }
 
-/** Completes a row from its date that has a year. An end in an earlier month is in the next year. */
+/** One of the two dates has a year. An end in an earlier month is in the next year. */
 function completeRow(start: CellDate, end: CellDate, locateCell: LocateCell): DateRange {
   const yearCount = end.date.slice(5, 7) < start.date.slice(5, 7) ? 1 : 0;
   const startDate = start.hasYear

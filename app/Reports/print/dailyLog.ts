@@ -46,7 +46,7 @@ function listTotalRows({ t }: PrintContext, rows: readonly DailyLogRow[]): Daily
   return [{ ...EMPTY_ROW, label: t('report.print.totalHeadcount'), headcount }];
 }
 
-/** A filter keeps the reports that list one of its tasks, and has no total: a headcount is the site's. */
+/** A filter keeps the reports that list its tasks, without a total: a headcount is the site's. */
 export function listDailyLogRows(context: PrintContext): DailyLogRow[] {
   const { records, schedule, getTaskDetail, formatDate } = context;
   const { filter } = context.options;

@@ -1,0 +1,48 @@
+import {
+  getCell,
+  hasColumn,
+  hasContent,
+  isLeftOfName,
+  replaceCell,
+  SCHEDULE_FIELDS,
+  type Table,
+} from './sheet';
+
+const REPEATED_FIELDS = ['workType', 'group', 'assignees', 'start'] as const;
+const DITTO_MARK = /^(〃|″|同上|상동|[ií]dem|ditto)$/i;
+
+type RepeatedField = (typeof REPEATED_FIELDS)[number];
+
+/** True for a value that is written once for each block of rows, as CSV saves merged cells. */
+function isWrittenOncePerBlock(table: Table, field: RepeatedField, columnIndex: number): boolean {
+  if (field === 'assignees' || !isLeftOfName(table, field)) return false;
+  // Beside other schedule columns, an empty start is an undated task.
+  const scheduleColumnCount = SCHEDULE_FIELDS.filter((other) => hasColumn(table, other)).length;
+  if (field === 'start' && scheduleColumnCount > 1) return false;
+  const values = table.rows.map((row) => getCell(table, row, field));
+  return (
+    values[0] !== '' &&
+    values.every((value, index) => value === '' || value !== values[index - 1]) &&
+    table.rows.every(({ mergedCells }) => !mergedCells?.[columnIndex])
+  );
+}
+
+function fillColumn(table: Table, field: RepeatedField): Table {
+  const columnIndex = table.mapping[field];
+  if (typeof columnIndex !== 'number') return table;
+  const fillsEmptyCells = isWrittenOncePerBlock(table, field, columnIndex);
+  let previousValue = '';
+  const rows = table.rows.map((row) => {
+    const cell = row.cells[columnIndex] ?? '';
+    const value = hasContent(cell) ? cell : (row.mergedCells?.[columnIndex] ?? '');
+    const isRepeat = value === '' ? fillsEmptyCells : DITTO_MARK.test(value.trim());
+    if (!isRepeat) previousValue = value;
+    return previousValue === cell ? row : replaceCell(row, columnIndex, previousValue);
+  });
+  return { ...table, rows };
+}
+
+/** Repeats a value through its merged cell or block, and where a ditto mark stands for it. */
+export function fillRepeatedValues(table: Table): Table {
+  return REPEATED_FIELDS.reduce(fillColumn, table);
+}

@@ -45,6 +45,19 @@ button,
   user-select: none;
 }
 
+:lang(ko) {
+  word-break: keep-all;
+}
+
+:lang(ja) {
+  line-break: strict;
+}
+
+/* As on the phone, an icon keeps its size beside a long text. */
+svg {
+  flex-shrink: 0;
+}
+
 .splash {
   display: grid;
   gap: 24px;

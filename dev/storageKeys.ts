@@ -3,3 +3,6 @@ export const API_URL_KEY = 'dev.apiUrl';
 
 /** Holds the `BillingMode` of the fake billing. */
 export const BILLING_MODE_KEY = 'dev.billingMode';
+
+/** Holds the changes, as JSON, that the next database starts with. */
+export const SEED_CHANGES_KEY = 'dev.seedChanges';

@@ -2,7 +2,7 @@ import { applyChanges } from '@Database/applyChanges';
 import { Database } from '@Database/Database';
 import type { Services } from '@Services/Services';
 
-export const SEED_CHANGES_KEY = 'dev.seedChanges';
+import { SEED_CHANGES_KEY } from './storageKeys';
 
 /** Applies the changes stored under `SEED_CHANGES_KEY`, once, to the next database that opens. */
 export function withSeedChanges(services: Services): Services {

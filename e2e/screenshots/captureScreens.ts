@@ -4,7 +4,7 @@ import { buildProject, TODAY } from '@test/records';
 
 import { buildDemoSites } from '../../dev/demoSites';
 import type { TestServer } from '../../dev/serverProcess';
-import { SEED_CHANGES_KEY } from '../../dev/withSeedChanges';
+import { SEED_CHANGES_KEY } from '../../dev/storageKeys';
 import { getButton, launchDesktop, test as desktopTest, waitForPrecache } from '../support/desktop';
 import { launchApp, test as guestTest } from '../support/fixtures';
 import { buyPlan } from '../support/plan';

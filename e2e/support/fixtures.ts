@@ -2,7 +2,7 @@ import { type BrowserContext, expect, type Page, test as baseTest } from '@playw
 import { TODAY } from '@test/records';
 import type { Change } from '@Types/changes';
 
-import { SEED_CHANGES_KEY } from '../../dev/withSeedChanges';
+import { SEED_CHANGES_KEY } from '../../dev/storageKeys';
 
 export { expect };
 

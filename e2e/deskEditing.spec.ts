@@ -10,54 +10,22 @@ import {
 import { rotatePhone } from './support/fixtures';
 import { dragBar, expectBarDates, getBar } from './support/gantt';
 import { createSite } from './support/sites';
+import {
+  expectNames,
+  getCells,
+  getInput,
+  getRows,
+  launchTable,
+  pasteText,
+  pressKeys,
+  typeCells,
+} from './support/taskTable';
 import { getCenter, type Point } from './support/touch';
 
 const TAG = { tag: '@desktop' };
-const THREE_TASKS = [
-  'Task\tStart\tDays\tPredecessors',
-  'Formwork\t2027-01-20\t3\t',
-  'Rebar\t2027-01-25\t2\t1',
-  'Pour\t2027-01-20\t2\t',
-].join('\n');
 
 function listStageNames(length: number) {
   return Array.from({ length }, (_, index) => `Stage ${index + 1}`);
-}
-
-function getRows(page: Page) {
-  return page.getByTestId('task-table-row');
-}
-
-/** Number, name, start, end, days, progress and predecessors. */
-function getCells(page: Page, name: string) {
-  return getRows(page)
-    .filter({ has: page.getByText(name, { exact: true }) })
-    .locator('> div');
-}
-
-function getInput(page: Page) {
-  return page.getByTestId('task-table-input');
-}
-
-async function expectNames(page: Page, names: string[]) {
-  await expect(getRows(page).locator('> :nth-child(2)')).toHaveText(names);
-}
-
-/** Types `text` without a pause. A tab is the Tab key, and a line break is Enter. */
-async function typeCells(page: Page, text: string) {
-  for (const part of text.split(/(\t)/)) {
-    await (part === '\t' ? page.keyboard.press('Tab') : page.keyboard.type(part));
-  }
-}
-
-async function pressKeys(page: Page, ...chords: string[]) {
-  for (const chord of chords) await page.keyboard.press(chord);
-}
-
-async function pasteText(page: Page, text: string) {
-  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
-  await page.evaluate((content) => navigator.clipboard.writeText(content), text);
-  await page.keyboard.press('Control+V');
 }
 
 async function dragMouse(page: Page, from: Point, to: Point) {
@@ -65,15 +33,6 @@ async function dragMouse(page: Page, from: Point, to: Point) {
   await page.mouse.down();
   await page.mouse.move(to.x, to.y, { steps: 12 });
   await page.mouse.up();
-}
-
-/** Leaves the cursor on the first name. */
-async function launchTable(page: Page, rows = THREE_TASKS) {
-  await launchDesktop(page);
-  await createSite(page, 'Oak Street House');
-  await expect(getButton(page, 'Add a task')).toBeVisible();
-  await pasteText(page, rows);
-  await expect(getInput(page)).toBeFocused();
 }
 
 test(

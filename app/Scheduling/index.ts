@@ -2,7 +2,7 @@ export { applyChangesToData } from './applyChangesToData';
 export { type DayExtent, getRowExtent, toDayExtent } from './dayExtent';
 export { fromDayNumber, toDayNumber } from './dayNumbers';
 export { type CalendarEdit, changeCalendar } from './edits/changeCalendar';
-export { addDependency } from './edits/addDependency';
+export { addDependency, chainTasks } from './edits/addDependency';
 export { type DragMode, type DragResult, dragTask } from './edits/drag';
 export {
   createDragPreview,
@@ -17,11 +17,12 @@ export {
   type PredecessorItem,
   previewTask,
   saveTask,
+  saveTasks,
   type TaskEdit,
   type TaskOutcome,
 } from './edits/saveTask';
 export { ORDER_STEP } from './edits/siblingOrder';
-export { addTask, deleteTask, duplicateTask } from './edits/taskEdits';
+export { addTask, deleteTasks, duplicateTask } from './edits/taskEdits';
 export { withPropagation } from './edits/withPropagation';
 export { computeSchedule, getSchedule } from './schedule';
 export type { Schedule, ScheduleRow, Span } from './types';

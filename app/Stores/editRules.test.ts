@@ -1,7 +1,7 @@
 import {
   addDependency,
   addTask,
-  deleteTask,
+  deleteTasks,
   dragTask,
   duplicateTask,
   runOutlineCommand,
@@ -33,8 +33,8 @@ const olderProjects = [1, 2, 3].map(() => buildProject({ createdAt: '2026-01-01T
 let workspace;
 const editProject = (buildEdit, origin?) => editSchedule(workspace, project.id, buildEdit, origin);
 const addRow = () => editProject((data) => addTask(data, { id: createId() }));
-const deleteRow = ({ id }) => editProject((data) => deleteTask(data, id));
-const moveRow = ({ id }, command) => editProject((data) => runOutlineCommand(data, id, command));
+const deleteRow = ({ id }) => editProject((data) => deleteTasks(data, [id]));
+const moveRow = ({ id }, command) => editProject((data) => runOutlineCommand(data, [id], command));
 const editRecord = ({ type, id }, fields) => editProject(() => [{ type, id, fields }]);
 const renameRow = (task) => editRecord(task, { name: 'Rebar' });
 const revertStep = (stack) => revertLastStep(workspace, project.id, stack);

@@ -1,7 +1,8 @@
 import {
   addDependency,
   addTask,
-  deleteTask,
+  chainTasks,
+  deleteTasks,
   type DragMode,
   type DragResult,
   dragTask,
@@ -9,7 +10,7 @@ import {
   getSchedule,
   type OutlineCommand,
   runOutlineCommand,
-  saveTask,
+  saveTasks,
   type Schedule,
   type ScheduleRow,
   type TaskEdit,
@@ -68,13 +69,25 @@ export async function connectRows(
   );
 }
 
-export async function relocateRow(
+/** Returns false when the rows were chained already. */
+export async function chainRows(
   workspace: Workspace,
   projectId: string,
-  taskId: string,
+  taskIds: readonly string[],
+): Promise<boolean> {
+  const changes = await editSchedule(workspace, projectId, (data) =>
+    chainTasks(data, taskIds, createId),
+  );
+  return changes.length > 0;
+}
+
+export async function relocateRows(
+  workspace: Workspace,
+  projectId: string,
+  taskIds: readonly string[],
   command: OutlineCommand,
 ): Promise<void> {
-  await editSchedule(workspace, projectId, (data) => runOutlineCommand(data, taskId, command));
+  await editSchedule(workspace, projectId, (data) => runOutlineCommand(data, taskIds, command));
 }
 
 /** Returns the id of the copy. */
@@ -89,12 +102,12 @@ export async function duplicateRow(
   return copyTaskId;
 }
 
-export async function deleteRow(
+export async function deleteRows(
   workspace: Workspace,
   projectId: string,
-  taskId: string,
+  taskIds: readonly string[],
 ): Promise<void> {
-  await editSchedule(workspace, projectId, (data) => deleteTask(data, taskId));
+  await editSchedule(workspace, projectId, (data) => deleteTasks(data, taskIds));
 }
 
 export async function renameRow(
@@ -108,13 +121,14 @@ export async function renameRow(
   );
 }
 
-/** Returns the task's row as it is after the edit. */
-export async function editRow(
+/** Returns the row of each task as it is after the edits, or none when they change nothing. */
+export async function editRows(
   workspace: Workspace,
   projectId: string,
-  edit: TaskEdit,
-): Promise<ScheduleRow | undefined> {
-  await editSchedule(workspace, projectId, (data) => saveTask(data, edit));
+  edits: readonly TaskEdit[],
+): Promise<(ScheduleRow | undefined)[]> {
+  const changes = await editSchedule(workspace, projectId, (data) => saveTasks(data, edits));
+  if (changes.length === 0) return [];
   const savedData = workspace.store.getState().projectData.get(projectId);
-  return savedData && getSchedule(savedData).rowsByTaskId.get(edit.taskId);
+  return edits.map(({ taskId }) => savedData && getSchedule(savedData).rowsByTaskId.get(taskId));
 }

@@ -1,9 +1,9 @@
-import { relocateTask } from '@Scheduling/edits/outlineEdits';
+import { relocateTasks } from '@Scheduling/edits/outlineEdits';
 import {
   addDependency,
   addTask,
   changeCalendar,
-  deleteTask,
+  deleteTasks,
   dragTask,
   duplicateTask,
   runOutlineCommand,
@@ -91,10 +91,10 @@ const EDITS = {
   drag: (data, { taskId, mode, deltaDays }) => dragTask(data, taskId, mode, deltaDays).changes,
   addTask: (data, { taskId, createId }) => addTask(data, { id: createId(), belowTaskId: taskId }),
   duplicateTask: (data, { taskId, createId }) => duplicateTask(data, taskId, createId).changes,
-  deleteTask: (data, { taskId }) => deleteTask(data, taskId),
-  runOutlineCommand: (data, { taskId, command }) => runOutlineCommand(data, taskId, command),
+  deleteTask: (data, { taskId }) => deleteTasks(data, [taskId]),
+  runOutlineCommand: (data, { taskId, command }) => runOutlineCommand(data, [taskId], command),
   relocateTask: (data, { taskId, otherTaskId }) =>
-    relocateTask(data, taskId, { parentId: otherTaskId, previousSiblingId: null }),
+    relocateTasks(data, [taskId], { parentId: otherTaskId, previousSiblingId: null }),
   addDependency: (data, { taskId, otherTaskId, type, lagDays, createId }) =>
     addDependency(data, {
       id: createId(),

@@ -3,7 +3,7 @@ import {
   applyChangesToData,
   changeCalendar,
   computeProgressCurves,
-  deleteTask,
+  deleteTasks,
   dragTask,
   getBaseline,
   getSchedule,
@@ -71,11 +71,11 @@ describe('a baseline', () => {
   });
 
   it('keeps its finish when the last task is deleted', () => {
-    expect(getBaseline(applyChangesToData(data, deleteTask(data, 'c'))).end).toBe(FRIDAY);
+    expect(getBaseline(applyChangesToData(data, deleteTasks(data, ['c']))).end).toBe(FRIDAY);
   });
 
   it('drops deleted tasks when it is replaced', () => {
-    const nextData = withBaseline(applyChangesToData(data, deleteTask(data, 'c')), TUESDAY);
+    const nextData = withBaseline(applyChangesToData(data, deleteTasks(data, ['c'])), TUESDAY);
     expect(getBaseline(nextData)).toMatchObject({ end: THURSDAY, savedOn: TUESDAY });
   });
 });

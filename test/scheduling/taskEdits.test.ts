@@ -1,7 +1,7 @@
 import {
   addTask,
   applyChangesToData,
-  deleteTask,
+  deleteTasks,
   duplicateTask,
   ORDER_STEP,
 } from '@Scheduling/index';
@@ -108,9 +108,9 @@ describe('duplicateTask', () => {
   });
 });
 
-describe('deleteTask', () => {
+describe('deleteTasks', () => {
   it('deletes the subtree with its dependencies and assignments', () => {
-    expect(applyChangesToData(data, deleteTask(data, 'phase'))).toMatchObject({
+    expect(applyChangesToData(data, deleteTasks(data, ['phase']))).toMatchObject({
       tasks: [{ id: 'last' }],
       dependencies: [],
       assignments: [],
@@ -118,10 +118,10 @@ describe('deleteTask', () => {
   });
 
   it('leaves a successor on its date', () => {
-    expect(getRows(data, deleteTask(data, 'phase')).last.start).toBe(WEDNESDAY);
+    expect(getRows(data, deleteTasks(data, ['phase'])).last.start).toBe(WEDNESDAY);
   });
 
   it('works in a project that a merge left over the task limit', () => {
-    expect(deleteTask(createLongChain(20_002), formatId(20_001))).toHaveLength(2);
+    expect(deleteTasks(createLongChain(20_002), [formatId(20_001)])).toHaveLength(2);
   });
 });

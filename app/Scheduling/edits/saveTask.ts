@@ -98,7 +98,15 @@ function listDirectChanges(data: ProjectData, edit: TaskEdit): Change[] {
 
 /** Saves the Task Editor's form as one edit. */
 export function saveTask(data: ProjectData, edit: TaskEdit): Change[] {
-  return withPropagation(data, listDirectChanges(data, edit));
+  return saveTasks(data, [edit]);
+}
+
+/** Saves edits of different tasks as one. */
+export function saveTasks(data: ProjectData, edits: readonly TaskEdit[]): Change[] {
+  return withPropagation(
+    data,
+    edits.flatMap((edit) => listDirectChanges(data, edit)),
+  );
 }
 
 export interface TaskOutcome {

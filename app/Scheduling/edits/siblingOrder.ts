@@ -21,34 +21,37 @@ export function getChildRows(input: ScheduleInput, parentId: string | null): Sch
 }
 
 /**
- * Returns the `order` that puts `taskId` at a position. When no integer is free there,
- * `siblingChanges` renumbers the following siblings until their order is ascending again.
+ * Returns the `order` values that put `taskIds` at a position. When too few integers are free
+ * there, `siblingChanges` renumbers the following siblings until their order is ascending again.
  */
-export function allocateOrder(
+export function allocateOrders(
   data: ProjectData,
-  taskId: string,
+  taskIds: readonly string[],
   { parentId, previousSiblingId }: OutlinePosition,
-): { order: number; siblingChanges: Change[] } {
+): { orders: number[]; siblingChanges: Change[] } {
+  const insertedIds = new Set(taskIds);
   const siblings = getChildRows(data, parentId)
-    .filter((row) => row.taskId !== taskId)
+    .filter((row) => !insertedIds.has(row.taskId))
     .map((row) => requireRecord(data.tasks, row.taskId));
+  const stepCount = taskIds.length + 1;
+  const listOrders = (previousOrder: number, step = ORDER_STEP): number[] =>
+    taskIds.map((_, index) => previousOrder + (index + 1) * step);
   const siblingChanges: Change[] = [];
   if (previousSiblingId === null) {
-    const order = siblings.length > 0 ? siblings[0].order - ORDER_STEP : ORDER_STEP;
-    return { order, siblingChanges };
+    const previousOrder = siblings.length > 0 ? siblings[0].order - stepCount * ORDER_STEP : 0;
+    return { orders: listOrders(previousOrder), siblingChanges };
   }
 
   const previous = requireRecord(siblings, previousSiblingId);
   const following = siblings.slice(siblings.indexOf(previous) + 1);
-  if (following.length === 0) return { order: previous.order + ORDER_STEP, siblingChanges };
+  if (following.length === 0) return { orders: listOrders(previous.order), siblingChanges };
 
-  const gap = following[0].order - previous.order;
-  const order = previous.order + Math.floor((gap > 1 ? gap : ORDER_STEP) / 2);
-  let lastOrder = order;
+  const step = Math.floor((following[0].order - previous.order) / stepCount) || ORDER_STEP / 2;
+  let lastOrder = previous.order + taskIds.length * step;
   for (const sibling of following) {
     if (sibling.order > lastOrder) break;
     lastOrder += ORDER_STEP / 2;
     siblingChanges.push({ type: 'task', id: sibling.id, fields: { order: lastOrder } });
   }
-  return { order, siblingChanges };
+  return { orders: listOrders(previous.order, step), siblingChanges };
 }

@@ -5,7 +5,7 @@ import { groupBy } from '@Utils/collections';
 
 import { getSchedule } from '../schedule';
 import { createDeletion, getSubtreeRows, requireRecord, requireRow } from './records';
-import { allocateOrder, getChildRows, ORDER_STEP } from './siblingOrder';
+import { allocateOrders, getChildRows, ORDER_STEP } from './siblingOrder';
 import { assertSupportedDate, getDependencyKey } from './validation';
 import { withPropagation } from './withPropagation';
 
@@ -39,11 +39,11 @@ export function addTask(data: ProjectData, { id, belowTaskId, ...values }: NewTa
 
   const parentId = previousSibling?.parentId ?? null;
   const previousSiblingId = previousSibling?.taskId ?? null;
-  const { order, siblingChanges } = allocateOrder(data, id, { parentId, previousSiblingId });
+  const { orders, siblingChanges } = allocateOrders(data, [id], { parentId, previousSiblingId });
   const fields: Omit<Task, 'id'> = {
     projectId: data.project.id,
     parentId,
-    order,
+    order: orders[0],
     name,
     start,
     propagatedStart: null,
@@ -82,7 +82,7 @@ export function duplicateTask(
   const copyIds = new Map<string | null, string>([[taskId, copyTaskId]]);
   for (const row of descendants) copyIds.set(row.taskId, createId());
   const position = { parentId: root.parentId, previousSiblingId: taskId };
-  const { order, siblingChanges } = allocateOrder(data, copyTaskId, position);
+  const { orders, siblingChanges } = allocateOrders(data, [copyTaskId], position);
   const changes: Change[] = [];
 
   for (const { id, ...task } of data.tasks) {
@@ -92,7 +92,7 @@ export function duplicateTask(
     const fields = {
       ...task,
       parentId: copyIds.get(row.parentId) ?? root.parentId,
-      order: row === root ? order : (row.rowIndex - root.rowIndex) * ORDER_STEP,
+      order: row === root ? orders[0] : (row.rowIndex - root.rowIndex) * ORDER_STEP,
       start: row.start,
       propagatedStart: null,
       progress: 0,
@@ -115,9 +115,11 @@ export function duplicateTask(
   return { changes: withPropagation(data, [...changes, ...siblingChanges]), copyTaskId };
 }
 
-/** Deletes the subtree of `taskId`, with its dependencies and assignments. */
-export function deleteTask(data: ProjectData, taskId: string): Change[] {
-  const taskIds = new Set(getSubtreeRows(data, taskId).map((row) => row.taskId));
+/** Deletes the subtrees of `rootIds`, with their dependencies and assignments. */
+export function deleteTasks(data: ProjectData, rootIds: readonly string[]): Change[] {
+  const taskIds = new Set(
+    rootIds.flatMap((id) => getSubtreeRows(data, id)).map((row) => row.taskId),
+  );
   const dependencies = data.dependencies.filter(
     ({ fromTaskId, toTaskId }) => taskIds.has(fromTaskId) || taskIds.has(toTaskId),
   );

@@ -4,7 +4,7 @@ import { PanelHeader } from '@Components/PanelHeader';
 import { useRunEdit } from '@Hooks/useRunEdit';
 import { useTheme } from '@Hooks/useTheme';
 import { useUndoToast } from '@Hooks/useUndoToast';
-import { deleteRow } from '@Stores/ganttEdits';
+import { deleteRows } from '@Stores/ganttEdits';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -38,7 +38,7 @@ export function TaskHeader({
   async function handleDelete(): Promise<void> {
     // Closing first keeps a second tap from replacing the Undo toast with an error.
     onClose();
-    if (await runEdit((workspace) => deleteRow(workspace, projectId, row.taskId))) {
+    if (await runEdit((workspace) => deleteRows(workspace, projectId, [row.taskId]))) {
       showUndoToast(t('gantt.toast.deleted', { count: row.descendantCount + 1 }));
     }
   }

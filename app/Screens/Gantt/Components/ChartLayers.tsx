@@ -12,6 +12,7 @@ import { TaskBars } from './Bars/TaskBars';
 import { TileGrid } from './Bars/TileGrid';
 import { ChartFooter } from './Rows/ChartFooter';
 import { PaneRows } from './Rows/PaneRows';
+import { SelectionBand } from './Rows/SelectionBand';
 import { RowLayer, TimeLayer } from './ScrollLayer';
 import { TableMarks } from './Table/TableMarks';
 import { GridColumn, TodayLine } from './Timeline/GridColumn';
@@ -38,6 +39,7 @@ export const ChartLayers = memo(function ChartLayers(): ReactElement {
 
       <View style={styles.body}>
         <RowLayer>
+          <SelectionBand />
           <PaneRows />
           {columns.length > 0 && <TableMarks />}
           <ChartFooter />

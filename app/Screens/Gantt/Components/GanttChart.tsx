@@ -11,6 +11,7 @@ import { MountedRangeProvider } from '../MountedRangeProvider';
 import { ChartLayers } from './ChartLayers';
 import { DragOverlay } from './DragOverlay';
 import { MouseLayer } from './Mouse/MouseLayer';
+import { Scrollbar } from './Mouse/Scrollbar';
 import { RangeTracker } from './RangeTracker';
 import { NameField } from './Rows/NameField';
 import { ScrollIndicator } from './ScrollIndicator';
@@ -26,15 +27,14 @@ interface GanttChartProps {
 }
 
 export function GanttChart({ gantt, updateView }: GanttChartProps): ReactElement {
-  const { model, bounds, viewport, touch, dragStore, commands, isPaneNarrow, columns } =
-    gantt.chart;
+  const { model, bounds, viewport, touch, isPaneNarrow, columns } = gantt.chart;
   const { revealPosition } = gantt.viewportCommands;
   const { deskInput } = useServices();
   const chartRef = useRef<View>(null);
   const hasTable = columns.length > 0;
-  // The controls below render in the background, after the chart itself.
-  const isComplete = useDeferredValue(true, false);
-  const handlers = useDragHandlers(model, commands, dragStore, touch.dayOffsetLimits);
+  // The scrollbars and the resizer render in the background, after the chart itself.
+  const hasHandles = useDeferredValue(true, false);
+  const handlers = useDragHandlers(gantt.chart);
   const context = useMemo(
     () => ({ viewport, bounds, touch, handlers }),
     [viewport, bounds, touch, handlers],
@@ -59,14 +59,12 @@ export function GanttChart({ gantt, updateView }: GanttChartProps): ReactElement
         </View>
       </GestureDetector>
       <NameField naming={gantt.naming} revealPosition={revealPosition} />
-      {isComplete && (
+      <RangeTracker />
+      {deskInput ? <MouseLayer chartRef={chartRef} updateView={updateView} /> : <ScrollIndicator />}
+      {hasHandles && (
         <>
-          <RangeTracker />
-          {deskInput ? (
-            <MouseLayer chartRef={chartRef} updateView={updateView} />
-          ) : (
-            <ScrollIndicator />
-          )}
+          {deskInput && <Scrollbar axis="x" />}
+          {deskInput && bounds.contentHeight > bounds.bodyHeight && <Scrollbar axis="y" />}
           {hasTable && <TableResizer onResize={(tableWidth) => updateView({ tableWidth })} />}
         </>
       )}

@@ -73,6 +73,9 @@ function startPan(context: GestureContext, pointer: Point, isLongPress: boolean)
   const bar = findTouchedBar(context);
   // A mouse has its wheel for scrolling, so it drags a bar in any direction.
   if (bar && touch.isMouseOver.get()) return startDrag(context, bar);
+  if (isLongPress && touch.origin.get().x < bounds.paneWidth && !touch.isMouseOver.get()) {
+    scheduleOnRN(context.handlers.holdName, getPositionAt(viewport, bounds, touch.origin.get().y));
+  }
   if (isLongPress) return bar ? startDrag(context, { target: bar.target, part: 'FS' }) : 'scroll';
 
   const distanceX = Math.abs(pointer.x - touch.origin.get().x);

@@ -2,20 +2,30 @@ import { showToast } from '@Components/Toast';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useLanguage } from '@Hooks/useLanguage';
 import { type RunEdit, useRunEdit } from '@Hooks/useRunEdit';
+import { useUndoToast } from '@Hooks/useUndoToast';
 import { DATE_ORDERS_BY_LANGUAGE } from '@Import/parseTypedDate';
-import { getLaterStartCause } from '@Scheduling/index';
-import { addRow, editRow } from '@Stores/ganttEdits';
+import { getLaterStartCause, type ScheduleRow } from '@Scheduling/index';
+import { addRow, editRows } from '@Stores/ganttEdits';
+import type { Workspace } from '@Stores/workspace';
 import { EditError } from '@Types/EditError';
 import { getToday } from '@Utils/dates';
 import { createId } from '@Utils/ids';
 import { useTranslation } from 'react-i18next';
 
 import type { ValueField } from '../table/columns';
-import { CellError, isClearableField, parseCell } from '../table/parseCell';
+import { CellError, isCalculatedCell, isClearableField, parseCell } from '../table/parseCell';
 import type { ChartModel } from './useChartModel';
 
-/** Each function resolves to null when it has saved, and otherwise to the message for the cell. */
+interface ColumnCell {
+  /** Missing for a value below the last row. */
+  row: ScheduleRow | null | undefined;
+  text: string;
+}
+
 export interface CellWriter {
+  /** Writes all cells as one undo step, or none, and reports the result in a toast. */
+  writeColumn: (field: ValueField, cells: readonly ColumnCell[]) => Promise<boolean>;
+  /** Like `writeDraft`, resolves to null when it has saved, and otherwise to the cell's message. */
   writeCell: (taskId: string, field: ValueField, text: string) => Promise<string | null>;
   writeDraft: (
     aboveTaskIds: readonly string[],
@@ -30,6 +40,11 @@ export function useCellWriter({ data, schedule, filterGroup }: ChartModel): Cell
   const dateOrder = DATE_ORDERS_BY_LANGUAGE[useLanguage()];
   const runEdit = useRunEdit();
   const projectId = data.project.id;
+  const showUndoToast = useUndoToast(projectId);
+
+  function describeError({ code, value }: CellError): string {
+    return t(`taskTable.errors.${code}`, { value });
+  }
 
   async function runCellEdit(edit: Parameters<RunEdit>[0]): Promise<string | null> {
     let refusal: string | null = null;
@@ -37,8 +52,7 @@ export function useCellWriter({ data, schedule, filterGroup }: ChartModel): Cell
       try {
         await edit(workspace);
       } catch (error) {
-        if (error instanceof CellError)
-          refusal = t(`taskTable.errors.${error.code}`, { value: error.value });
+        if (error instanceof CellError) refusal = describeError(error);
         else if (error instanceof EditError) refusal = t(`common.editErrors.${error.code}`);
         else throw error;
       }
@@ -46,7 +60,39 @@ export function useCellWriter({ data, schedule, filterGroup }: ChartModel): Cell
     return isCompleted ? refusal : t('common.saveFailed');
   }
 
+  async function saveColumn(
+    workspace: Workspace,
+    field: ValueField,
+    cells: readonly ColumnCell[],
+  ): Promise<void> {
+    const today = getToday();
+    const edits = cells.flatMap(({ row, text }) => {
+      if (text === '' && (!row || !isClearableField(field))) return [];
+      if (!row) throw new CellError('missingRow', text);
+      if (isCalculatedCell(row, field)) return [];
+      const edit = parseCell(field, text, { data, row, dateOrder });
+      return { ...edit, taskId: row.taskId, today, expectedStart: edit.fields.start ?? row.start };
+    });
+    const savedRows = await editRows(workspace, projectId, edits);
+    if (savedRows.length === 0) return;
+    const hasMovedDate =
+      (field === 'start' || field === 'end') &&
+      edits.some(({ expectedStart }, index) => savedRows[index]?.start !== expectedStart);
+    showUndoToast(
+      hasMovedDate
+        ? t('taskTable.datesMoved')
+        : t('taskTable.cellsChanged', { count: edits.length }),
+    );
+  }
+
   return {
+    writeColumn: (field, cells) =>
+      runEdit((workspace) =>
+        saveColumn(workspace, field, cells).catch((error) => {
+          if (!(error instanceof CellError)) throw error;
+          showToast({ isError: true, message: `${error.value}: ${describeError(error)}` });
+        }),
+      ),
     writeDraft: (aboveTaskIds, name, onAdd) =>
       runCellEdit(async (workspace) => {
         const id = createId();
@@ -64,11 +110,9 @@ export function useCellWriter({ data, schedule, filterGroup }: ChartModel): Cell
         const row = schedule.rowsByTaskId.get(taskId);
         if (!row) throw new EditError('recordMissing', `No task has id ${taskId}.`);
         const edit = parseCell(field, text, { data, row, dateOrder });
-        const savedRow = await editRow(workspace, projectId, {
-          ...edit,
-          taskId,
-          today: getToday(),
-        });
+        const [savedRow] = await editRows(workspace, projectId, [
+          { ...edit, taskId, today: getToday() },
+        ]);
 
         const { start } = edit.fields;
         if (!start || !savedRow || savedRow.start === start) return;

@@ -6,15 +6,11 @@ import {
   getRowExtent,
 } from '@Scheduling/index';
 import { useLayoutEffect, useMemo, useRef } from 'react';
-import type { SharedValue } from 'react-native-reanimated';
-import type { StoreApi } from 'zustand/vanilla';
 
+import type { Chart } from '../ChartContext';
 import { getMovedDates, toWorkingDayOffset } from '../model/barExtent';
-import type { DragState } from '../model/dragState';
 import type { DependencyHandleType } from '../model/hitTest';
-import type { Limits } from '../model/viewport';
-import type { ChartModel } from './useChartModel';
-import type { ScheduleCommands } from './useScheduleCommands';
+import { extendSelection } from '../model/selection';
 
 /** The JavaScript half of a drag. The UI thread calls it at the start, at each snap and at the end. */
 export interface DragHandlers {
@@ -25,6 +21,8 @@ export interface DragHandlers {
   startDependencyDrag: (taskId: string, type: DependencyHandleType) => void;
   snapDependencyDrag: (position: number) => void;
   endDependencyDrag: (isCompleted: boolean) => void;
+  /** Extends the selection, if there is one, to the row at `position`. */
+  holdName: (position: number) => void;
 }
 
 interface DragSession {
@@ -37,12 +35,9 @@ interface DragSession {
 const MAX_DRAG_DAYS = 5000;
 
 /** The handlers keep their identity, so that an edit does not rebuild a running gesture. */
-export function useDragHandlers(
-  model: ChartModel,
-  commands: ScheduleCommands,
-  store: StoreApi<DragState>,
-  dayOffsetLimits: SharedValue<Limits>,
-): DragHandlers {
+export function useDragHandlers(chart: Chart): DragHandlers {
+  const { model, commands, dragStore: store, selectionStore, table } = chart;
+  const { dayOffsetLimits } = chart.touch;
   const { playHapticTick } = useServices();
   const sessionRef = useRef<DragSession | null>(null);
   const latestRef = useRef({ model, commands });
@@ -121,7 +116,14 @@ export function useDragHandlers(
         const { from, to, type } = dependencyDrag;
         void latestRef.current.commands.createDependency(from, to, type);
       },
+
+      holdName: (position) => {
+        const row = latestRef.current.model.layout.rows[position];
+        if (!row || !selectionStore.getState().selection) return;
+        playHapticTick();
+        table.queue.enqueueCommand(() => extendSelection(selectionStore, row.taskId));
+      },
     }),
-    [dayOffsetLimits, playHapticTick, store],
+    [dayOffsetLimits, playHapticTick, selectionStore, store, table],
   );
 }

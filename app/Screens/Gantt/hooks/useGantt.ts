@@ -91,7 +91,7 @@ export function useGantt({ data, view, updateView, onOpenTask }: GanttOptions): 
   const viewportCommands = useViewportCommands(viewport, bounds, model, updateView);
   const selectedRow = useSelectedRow(selection, model, viewportCommands, updateView);
   const naming = useRowNaming(namingStore, model, selectTask);
-  const commands = useScheduleCommands(model, selectTask);
+  const commands = useScheduleCommands(model, selectionStore);
   const columns = useMemo(
     () => (hasTable ? layOutColumns(leftInset, bounds.paneWidth) : []),
     [bounds.paneWidth, hasTable, leftInset],

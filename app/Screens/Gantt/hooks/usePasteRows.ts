@@ -9,15 +9,10 @@ import { appendImportedSchedule } from '@Stores/importedSchedules';
 import type { ProjectData } from '@Types/projectData';
 import { useTranslation } from 'react-i18next';
 
-import type { ValueField } from '../table/columns';
 import { readPastedRows } from '../table/readPastedRows';
 
-/** Appends the rows in `text` as one undo step. `field` is the cursor's column. */
-export type PasteRows = (
-  text: string,
-  field: ValueField,
-  onAppend: (firstTaskId: string) => void,
-) => Promise<void>;
+/** Appends the rows in `text` as one undo step. */
+export type PasteRows = (text: string, onAppend: (firstTaskId: string) => void) => Promise<void>;
 
 /** These report no change to a pasted value. */
 const HARMLESS_WARNING_CODES: ImportWarning['code'][] = ['undatedTask', 'endOfDayMilestone'];
@@ -43,11 +38,7 @@ export function usePasteRows(data: ProjectData): PasteRows {
     });
   }
 
-  return async (text, field, onAppend) => {
-    // A column of dates or numbers would become task names.
-    if (field !== 'name' && !text.includes('\t')) {
-      return showToast({ isError: true, message: t('taskTable.paste.namesMissing') });
-    }
+  return async (text, onAppend) => {
     const schedule = await readPastedRows(text, data).catch(showFailure);
     if (!schedule) return;
     await runEdit(async (workspace) => {

@@ -4,31 +4,46 @@ import { useRunEdit } from '@Hooks/useRunEdit';
 import { useUndoToast } from '@Hooks/useUndoToast';
 import type { DragMode, OutlineCommand, ScheduleRow } from '@Scheduling/index';
 import { revertLastStep } from '@Stores/edits';
-import { connectRows, deleteRow, dragRow, duplicateRow, relocateRow } from '@Stores/ganttEdits';
+import {
+  chainRows,
+  connectRows,
+  deleteRows,
+  dragRow,
+  duplicateRow,
+  relocateRows,
+} from '@Stores/ganttEdits';
 import { commitGapClosure } from '@Stores/replanning';
 import type { History } from '@Stores/workspaceState';
 import type { DependencyType } from '@Types/records';
 import { getToday } from '@Utils/dates';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { StoreApi } from 'zustand/vanilla';
 
+import {
+  buildRowSelection,
+  listRootRows,
+  listTaskIds,
+  type SelectionState,
+} from '../model/selection';
 import type { ChartModel } from './useChartModel';
 
 /** Each command resolves to true when it was saved. Otherwise the user has been told why not. */
 export interface ScheduleCommands {
   commitDrag: (taskId: string, mode: DragMode, requestedDays: number) => Promise<boolean>;
   createDependency: (from: ScheduleRow, to: ScheduleRow, type: DependencyType) => Promise<boolean>;
-  relocateTask: (taskId: string, command: OutlineCommand) => Promise<boolean>;
+  /** Chains the rows, without the summaries whose children are shown. */
+  chainTasks: (rows: readonly ScheduleRow[]) => Promise<boolean>;
+  relocateTasks: (rows: readonly ScheduleRow[], command: OutlineCommand) => Promise<boolean>;
   duplicateTask: (row: ScheduleRow) => Promise<boolean>;
-  deleteTask: (row: ScheduleRow) => Promise<boolean>;
+  deleteTasks: (rows: readonly ScheduleRow[]) => Promise<boolean>;
   closeGaps: (taskId: string) => Promise<boolean>;
   revertStep: (stack: keyof History) => Promise<boolean>;
 }
 
-/** `selectTask` receives a task that has been relocated or created, and should be shown. */
 export function useScheduleCommands(
-  { data, access, getName, canEditRow }: ChartModel,
-  selectTask: (taskId: string) => void,
+  { data, access, collapsedTaskIds, getName, canEditRow }: ChartModel,
+  selectionStore: StoreApi<SelectionState>,
 ): ScheduleCommands {
   const { t } = useTranslation();
   const runEdit = useRunEdit();
@@ -79,22 +94,50 @@ export function useScheduleCommands(
           if (count > 0) showUndoToast(t('gantt.toast.moved', { count }));
           else showToast({ message: t('status.closeGaps.none') });
         }),
-      relocateTask: (taskId, command) =>
+      chainTasks: (rows) =>
         runEdit(async (workspace) => {
-          await relocateRow(workspace, projectId, taskId, command);
-          selectTask(taskId);
+          const taskIds = listTaskIds(
+            rows.filter((row) => !row.isSummary || collapsedTaskIds.has(row.taskId)),
+          );
+          if (taskIds.length < 2) return showToast({ message: t('gantt.toast.chainTooShort') });
+          const message = t('gantt.toast.chained', { taskCount: taskIds.length });
+          if (await chainRows(workspace, projectId, taskIds)) showUndoToast(message);
+          else showToast({ message });
+        }),
+      relocateTasks: (rows, command) =>
+        runEdit(async (workspace) => {
+          await relocateRows(workspace, projectId, listTaskIds(listRootRows(rows)), command);
+          // A new object brings the selection into view.
+          selectionStore.setState(({ selection }) => ({
+            selection: selection && { ...selection },
+          }));
         }),
       duplicateTask: ({ taskId, descendantCount }) => {
         if (data.tasks.length + descendantCount >= access.rowLimit) return refuseAtRowLimit();
         return runEdit(async (workspace) =>
-          selectTask(await duplicateRow(workspace, projectId, taskId)),
+          selectionStore.setState(
+            buildRowSelection(await duplicateRow(workspace, projectId, taskId)),
+          ),
         );
       },
-      deleteTask: ({ taskId, descendantCount }) =>
+      deleteTasks: (rows) =>
         runEdit(async (workspace) => {
-          await deleteRow(workspace, projectId, taskId);
-          showUndoToast(t('gantt.toast.deleted', { count: descendantCount + 1 }));
+          const rootRows = listRootRows(rows);
+          await deleteRows(workspace, projectId, listTaskIds(rootRows));
+          const count = rootRows.reduce((sum, row) => sum + row.descendantCount + 1, 0);
+          showUndoToast(t('gantt.toast.deleted', { count }));
         }),
     };
-  }, [access, canEditRow, data, explainLimit, selectTask, getName, runEdit, showUndoToast, t]);
+  }, [
+    access,
+    canEditRow,
+    collapsedTaskIds,
+    data,
+    explainLimit,
+    selectionStore,
+    getName,
+    runEdit,
+    showUndoToast,
+    t,
+  ]);
 }

@@ -21,8 +21,8 @@ export interface TableColumn {
 export const COLUMN_WIDTHS: Record<TableField, number> = {
   wbs: 52,
   name: 168,
-  start: 112,
-  end: 112,
+  start: 122,
+  end: 122,
   duration: 56,
   progress: 76,
   predecessors: 108,

@@ -2,7 +2,14 @@ import type { ScheduleRow } from '@Scheduling/index';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { HIDDEN_POSITION } from '../model/rowLayout';
-import { buildRowSelection, findPosition, findRow, type SelectionState } from '../model/selection';
+import {
+  buildRowSelection,
+  extendSelection,
+  findPosition,
+  findRow,
+  listSelectedRows,
+  type SelectionState,
+} from '../model/selection';
 import { getEditedField, type TableField } from './columns';
 import type { Cell } from './createEntryQueue';
 import { type CellAddress, type CursorMove, moveCursor } from './moveCursor';
@@ -12,10 +19,14 @@ export interface TableCursor {
   getCell: () => Cell | null;
   /** Undefined on the draft, and when the selected row is not shown. */
   getRow: () => ScheduleRow | undefined;
+  /** The selected rows, from top to bottom. */
+  listRows: () => ScheduleRow[];
   getPosition: () => number;
   canMove: (move: CursorMove) => boolean;
   /** Past the last row, this opens a draft. */
   applyMove: (move: CursorMove) => void;
+  /** Moves within the rows, and keeps the other end of the selection. */
+  extendByMove: (move: CursorMove) => void;
   selectCell: (taskId: string | null, field?: TableField) => void;
   /** Selects the last row when `position` is below it. */
   selectPosition: (position: number) => void;
@@ -91,12 +102,20 @@ export function createTableCursor(
     else openDraft();
   }
 
+  function extendByMove(move: CursorMove): void {
+    const destination = getRow() && findDestination(move);
+    const row = destination && getContext().model.layout.rows[destination.position];
+    if (row) extendSelection(store, row.taskId);
+  }
+
   return {
     getCell,
     getRow,
+    listRows: () => listSelectedRows(getContext().model, store.getState().selection),
     getPosition,
     canMove: (move) => findDestination(move) !== null,
     applyMove,
+    extendByMove,
     selectCell,
     selectPosition,
     openDraft,

@@ -2,7 +2,7 @@ import { createRef, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { findRow, type SelectionState } from '../model/selection';
+import { extendSelection, findRow, type SelectionState } from '../model/selection';
 import { formatCell } from './cellText';
 import type { TableField } from './columns';
 import { type Cell, createEntryQueue, type EntryQueue } from './createEntryQueue';
@@ -22,7 +22,7 @@ export interface TaskTable {
   startEditing: () => void;
   startDraft: () => void;
   /** Moves the cursor to a cell, or edits the cell that has it. */
-  pressCell: (taskId: string, field: TableField) => void;
+  pressCell: (taskId: string, field: TableField, extendsSelection: boolean) => void;
 }
 
 export function createTaskTable(
@@ -75,10 +75,13 @@ export function createTaskTable(
       queue.enqueueCommand(cursor.openDraft);
       focusInput();
     },
-    pressCell: (taskId, field) => {
+    pressCell: (taskId, field, extendsSelection) => {
       queue.enqueueCommand(() => {
+        if (extendsSelection) return extendSelection(selectionStore, taskId);
         const isSelected =
-          cursor.getRow()?.taskId === taskId && selectionStore.getState().field === field;
+          cursor.getRow()?.taskId === taskId &&
+          cursor.listRows().length === 1 &&
+          selectionStore.getState().field === field;
         if (!isSelected) return cursor.selectCell(taskId, field);
         if (field === 'wbs') return context.onOpenTask(taskId);
         if (!canEditCursorCell()) return;

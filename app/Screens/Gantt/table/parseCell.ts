@@ -22,7 +22,8 @@ type CellErrorCode =
   | 'invalidLag'
   | 'unknownPredecessor'
   | 'ambiguousPredecessor'
-  | 'calculated';
+  | 'calculated'
+  | 'missingRow';
 
 /** Text that is no value for its cell. `value` is the part that is at fault. */
 export class CellError extends Error {

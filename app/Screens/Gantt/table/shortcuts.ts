@@ -2,9 +2,12 @@ import type { OutlineCommand, ScheduleRow } from '@Scheduling/index';
 import type { History } from '@Stores/workspaceState';
 import { toggleItem } from '@Utils/toggleItem';
 
+import { findPosition } from '../model/selection';
+import { formatCell } from './cellText';
+import type { ValueField } from './columns';
 import type { TaskTable } from './createTaskTable';
 import type { CursorMove } from './moveCursor';
-import { isCalculatedCell, isClearableField } from './parseCell';
+import { isClearableField } from './parseCell';
 import type { TableContext } from './TableContext';
 
 /** Where the focus is: in an open cell, on a selected cell, or on no text field at all. */
@@ -32,22 +35,29 @@ function createTabMove(move: CursorMove): Action {
 }
 
 /** When `edit` removes the cursor's row, the cursor moves to the row that takes its position. */
-function createEdit(edit: (context: TableContext, row?: ScheduleRow) => unknown): Action {
+function createEdit(
+  edit: (context: TableContext, rows: ScheduleRow[], field: ValueField) => unknown,
+): Action {
   return ({ queue, cursor, getContext }) =>
     queue.enqueueCommand(async () => {
       const row = cursor.getRow();
-      const position = cursor.getPosition();
-      await edit(getContext(), row);
+      const rows = cursor.listRows();
+      const position = findPosition(getContext().model, rows[0]?.taskId);
+      await edit(getContext(), rows, cursor.getCell()?.field ?? 'name');
       if (row && !getContext().model.schedule.rowsByTaskId.has(row.taskId)) {
         cursor.selectPosition(position);
       }
     });
 }
 
+function createExtension(move: CursorMove): Action {
+  return ({ queue, cursor }) => queue.enqueueCommand(() => cursor.extendByMove(move));
+}
+
 function createRelocation(command: OutlineCommand): Action {
   return createEdit(
-    ({ model, commands }, row) =>
-      row && model.canEditRow(row) && commands.relocateTask(row.taskId, command),
+    ({ model, commands }, rows) =>
+      rows.length > 0 && rows.every(model.canEditRow) && commands.relocateTasks(rows, command),
   );
 }
 
@@ -55,13 +65,18 @@ function createRevert(stack: keyof History): Action {
   return createEdit(({ commands }) => commands.revertStep(stack));
 }
 
-const deleteRow = createEdit(
-  ({ model, commands }, row) => row && model.access.role !== 'viewer' && commands.deleteTask(row),
+const deleteRows = createEdit(
+  ({ model, commands }, rows) =>
+    rows.length > 0 && model.access.role !== 'viewer' && commands.deleteTasks(rows),
 );
 
-const openTask = createEdit(({ onOpenTask }, row) => row && onOpenTask(row.taskId));
+const chainRows = createEdit(
+  ({ model, commands }, rows) => model.access.canEdit && commands.chainTasks(rows),
+);
 
-const toggleCollapsed = createEdit(({ model, updateView }, row) => {
+const openTask = createEdit(({ onOpenTask }, [row]) => row && onOpenTask(row.taskId));
+
+const toggleCollapsed = createEdit(({ model, updateView }, [row]) => {
   if (!row?.isSummary) return;
   updateView({ collapsedTaskIds: toggleItem([...model.collapsedTaskIds], row.taskId) });
 });
@@ -73,16 +88,23 @@ export function submitCell({ queue, cursor }: TaskTable): void {
   );
 }
 
-function clearCell(table: TaskTable): void {
-  createEdit(({ model, commands, cellWriter }, row) => {
-    const field = table.cursor.getCell()?.field;
-    if (!row || !field || model.access.role === 'viewer') return;
-    if (field === 'name') return commands.deleteTask(row);
-    const canClear =
-      model.canEditRow(row) && isClearableField(field) && !isCalculatedCell(row, field);
-    return canClear && cellWriter.writeCell(row.taskId, field, '');
-  })(table);
-}
+const clearCells = createEdit(({ model, commands, cellWriter }, rows, field) => {
+  if (rows.length === 0 || model.access.role === 'viewer') return;
+  if (field === 'name') return commands.deleteTasks(rows);
+  const cells = rows.filter(model.canEditRow).map((row) => ({ row, text: '' }));
+  return isClearableField(field) && cellWriter.writeColumn(field, cells);
+});
+
+/** Copies the top cell into the other selected rows, or into a single row the cell above it. */
+const fillDown = createEdit(({ model, cellWriter }, rows, field) => {
+  if (rows.length === 0 || !model.access.canEdit) return;
+  const source =
+    rows.length > 1 ? rows[0] : model.layout.rows[findPosition(model, rows[0].taskId) - 1];
+  if (!source) return;
+  const text = formatCell(model, source, field, (isoDate) => isoDate);
+  const cells = rows.filter((row) => row !== source).map((row) => ({ row, text }));
+  return cellWriter.writeColumn(field, cells);
+});
 
 function selectWholeRow({ queue, cursor }: TaskTable): void {
   queue.enqueueCommand(() => {
@@ -130,11 +152,20 @@ export const SHORTCUTS = {
     scopes: IN_TABLE,
     actionsByChord: { Enter: submitCell, 'Shift+Enter': createMove('up') },
   },
-  clear: { scopes: ON_CELL, actionsByChord: { Delete: clearCell } },
+  clear: { scopes: ON_CELL, actionsByChord: { Delete: clearCells } },
   openTask: { scopes: IN_TABLE, actionsByChord: { 'Shift+F2': openTask } },
   addRow: { scopes: ANYWHERE, actionsByChord: { Insert: startDraft, 'Ctrl+Enter': startDraft } },
-  deleteRow: { scopes: ON_CELL, actionsByChord: { 'Ctrl+Delete': deleteRow } },
+  deleteRow: { scopes: ON_CELL, actionsByChord: { 'Ctrl+Delete': deleteRows } },
   selectRow: { scopes: ON_CELL, actionsByChord: { 'Shift+Space': selectWholeRow } },
+  selectRows: {
+    scopes: ON_CELL,
+    actionsByChord: {
+      'Shift+ArrowUp': createExtension('up'),
+      'Shift+ArrowDown': createExtension('down'),
+    },
+  },
+  fillDown: { scopes: ON_CELL, actionsByChord: { 'Ctrl+D': fillDown } },
+  chain: { scopes: ON_CELL, actionsByChord: { 'Ctrl+F2': chainRows } },
   indent: {
     scopes: ANYWHERE,
     actionsByChord: {

@@ -2,7 +2,7 @@ import { useServices } from '@Contexts/RuntimeContext';
 import type { MouseCursor } from '@Services/InputServices';
 import type { UpdateGanttView } from '@Stores/hooks/useGanttView';
 import type { Point } from '@Utils/dependencyPath';
-import { type ReactElement, type RefObject, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, type RefObject, useEffect, useEffectEvent, useState } from 'react';
 import type { View } from 'react-native';
 
 import { useChart } from '../../ChartContext';
@@ -12,7 +12,6 @@ import { MOUSE_RESIZER_WIDTH } from '../../model/metrics';
 import { HIDDEN_POSITION } from '../../model/rowLayout';
 import { getPositionAt } from '../../model/viewport';
 import { RowHover } from './RowHover';
-import { Scrollbar } from './Scrollbar';
 
 interface MouseLayerProps {
   chartRef: RefObject<View | null>;
@@ -27,8 +26,8 @@ const CURSORS: Record<MouseBarPart, MouseCursor> = {
   FS: 'crosshair',
 };
 
-/** What a mouse adds to the chart: the wheel, cursors, hover marks and scrollbars. */
-export function MouseLayer({ chartRef, updateView }: MouseLayerProps): ReactElement {
+/** What a mouse adds to the chart: the wheel, cursors and hover marks. */
+export function MouseLayer({ chartRef, updateView }: MouseLayerProps): ReactNode {
   const { deskInput } = useServices();
   const { model, viewport, bounds, touch, columns } = useChart();
   const [position, setPosition] = useState(HIDDEN_POSITION);
@@ -71,11 +70,5 @@ export function MouseLayer({ chartRef, updateView }: MouseLayerProps): ReactElem
   }, [chartRef, deskInput, touch]);
 
   const row = model.layout.rows[position];
-  return (
-    <>
-      {row && <RowHover row={row} position={position} isOverBar={isOverBar} />}
-      <Scrollbar axis="x" />
-      {bounds.contentHeight > bounds.bodyHeight && <Scrollbar axis="y" />}
-    </>
-  );
+  return row && <RowHover row={row} position={position} isOverBar={isOverBar} />;
 }

@@ -7,7 +7,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { LinearTransition } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -43,7 +43,6 @@ export const NameRow = memo(function NameRow({ row, position }: MountedRow): Rea
       layout={isSelected ? REORDER_TRANSITION : undefined}
       style={styles.row}
     >
-      {isSelected && <View style={styles.selection} />}
       <View style={[styles.cell, { width: bounds.paneWidth, paddingLeft: insets.left }]}>
         <Touchable
           aria-label={[`${row.wbs} ${name}`, assignees].filter(Boolean).join(', ')}
@@ -96,7 +95,6 @@ export const NameRow = memo(function NameRow({ row, position }: MountedRow): Rea
 
 const useStyles = createStyles(({ colors, getTint }) => ({
   row: { borderBottomWidth: 1, borderColor: getTint(colors.line, 0.6) },
-  selection: { ...StyleSheet.absoluteFill, opacity: 0.1, backgroundColor: colors.primaryText },
   // The negative margin extends the touch target over the row's border.
   cell: { flex: 1, flexDirection: 'row', marginBottom: -1 },
   target: {

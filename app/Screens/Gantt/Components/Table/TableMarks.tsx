@@ -15,7 +15,7 @@ import {
   type TableField,
 } from '../../table/columns';
 
-/** Draws over the rows: text that is being written or was refused, the selection and the cursor. */
+/** Draws over the rows: text that is being written or was refused, and the cursor. */
 export const TableMarks = memo(function TableMarks(): ReactElement {
   const styles = useStyles();
   const { model, bounds, columns, table, hasMouse } = useChart();
@@ -66,12 +66,7 @@ export const TableMarks = memo(function TableMarks(): ReactElement {
         );
       })}
       {cursorBox && (
-        <>
-          <View style={[cursorBox, styles.selection]} />
-          <View
-            style={[styles.cursor, hasMouse && !isTableFocused && styles.unfocused, cursorBox]}
-          />
-        </>
+        <View style={[styles.cursor, hasMouse && !isTableFocused && styles.unfocused, cursorBox]} />
       )}
     </>
   );
@@ -86,14 +81,6 @@ const useStyles = createStyles(({ colors, getTint }) => ({
   },
   refused: { backgroundColor: getTint(colors.danger) },
   number: { paddingRight: CELL_PADDING, textAlign: 'right' },
-  selection: {
-    position: 'absolute',
-    left: 0,
-    width: '100%',
-    opacity: 0.1,
-    backgroundColor: colors.primaryText,
-    pointerEvents: 'none',
-  },
   cursor: {
     position: 'absolute',
     borderWidth: 2,

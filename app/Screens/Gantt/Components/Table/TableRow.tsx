@@ -8,7 +8,13 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextStyle, View, type ViewStyle } from 'react-native';
+import {
+  type GestureResponderEvent,
+  StyleSheet,
+  type TextStyle,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { useChart } from '../../ChartContext';
 import { isPressSuppressed } from '../../gestures/touchState';
@@ -18,6 +24,12 @@ import { formatCell } from '../../table/cellText';
 import { CELL_PADDING, COLUMN_WIDTHS, getNameIndent } from '../../table/columns';
 
 const TOGGLE_ICON_SIZE = 16;
+
+/** Only the press of a mouse has modifier keys. */
+function isShiftPressed(event?: GestureResponderEvent): boolean {
+  const nativeEvent = event?.nativeEvent ?? {};
+  return 'shiftKey' in nativeEvent && nativeEvent.shiftKey === true;
+}
 
 /** A row's line across the chart, and its cells. `TableMarks` draws all that the cursor changes. */
 export const TableRow = memo(function TableRow({ row, position }: MountedRow): ReactElement {
@@ -41,7 +53,9 @@ export const TableRow = memo(function TableRow({ row, position }: MountedRow): R
           variant="caption"
           weight={row.isSummary ? 'semibold' : 'medium'}
           tone={field === 'wbs' || isPastLimit ? 'secondaryText' : 'text'}
-          onPress={() => isPressSuppressed(touch) || table.pressCell(row.taskId, field)}
+          onPress={(event) =>
+            isPressSuppressed(touch) || table.pressCell(row.taskId, field, isShiftPressed(event))
+          }
           style={[
             heightStyles.cell,
             cellStyles[field],

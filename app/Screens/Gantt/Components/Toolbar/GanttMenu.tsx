@@ -18,7 +18,7 @@ interface GanttMenuProps {
 /** The project menu, with the view options and the rain day. */
 export function GanttMenu({ view, updateView, onClose }: GanttMenuProps): ReactElement {
   const { t } = useTranslation();
-  const { model } = useChart();
+  const { model, hasMouse } = useChart();
   const openRainDay = useOpenRainDay();
   const date = model.schedule.workingCalendar.addWorkingDays(model.today, 0);
   const rainDayAction = {
@@ -32,7 +32,12 @@ export function GanttMenu({ view, updateView, onClose }: GanttMenuProps): ReactE
       screenActions={model.access.canEdit ? [rainDayAction] : []}
       onClose={onClose}
     >
-      <ViewOptions model={model} view={view} updateView={updateView} />
+      <ViewOptions
+        model={model}
+        showsSelectionHint={model.access.canEdit && !hasMouse}
+        view={view}
+        updateView={updateView}
+      />
     </ProjectMenu>
   );
 }

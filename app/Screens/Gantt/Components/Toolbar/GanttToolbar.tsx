@@ -61,7 +61,7 @@ export function GanttToolbar(props: GanttToolbarProps): ReactElement {
       showsHorizontalScrollIndicator={false}
       style={isOneLine ? styles.inlineTools : styles.secondLine}
     >
-      {hasRowTools && <RowTools row={selectedRow} onDeselect={() => selectTask(null)} />}
+      {hasRowTools && <RowTools onDeselect={() => selectTask(null)} />}
       {hasRowTools && hasAllTools && <View style={styles.toolGap} />}
       {(!hasRowTools || hasAllTools) && (
         <ViewTools

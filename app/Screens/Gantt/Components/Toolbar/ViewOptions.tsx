@@ -17,6 +17,7 @@ import { Legend } from '../Legend';
 interface ViewOptionsProps {
   /** A prop, since a sheet renders outside `ChartContext`. */
   model: ChartModel;
+  showsSelectionHint: boolean;
   view: GanttView;
   updateView: UpdateGanttView;
 }
@@ -24,7 +25,12 @@ interface ViewOptionsProps {
 const COLOR_SOURCES = ['workType', 'group'] as const;
 
 /** The Gantt's part of the project menu. */
-export function ViewOptions({ model, view, updateView }: ViewOptionsProps): ReactElement {
+export function ViewOptions({
+  model,
+  showsSelectionHint,
+  view,
+  updateView,
+}: ViewOptionsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -56,6 +62,11 @@ export function ViewOptions({ model, view, updateView }: ViewOptionsProps): Reac
         )}
       </View>
       <Legend model={model} />
+      {showsSelectionHint && (
+        <AppText variant="caption" tone="secondaryText">
+          {t('gantt.selectionHint')}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -131,3 +131,22 @@ test('overlapping edits are applied in call order', async () => {
 
   expect((await readTask()).record).toMatchObject({ name: 'Second', memo: 'Kept' });
 });
+
+test('a field that a creation omits has no timestamp', async () => {
+  const { sql, commitChanges } = await openDatabase();
+  const fields = { projectId: project.id, date: '2027-01-20', headcount: 14 };
+
+  await commitChanges({ type: 'dailyReport', id: 'report', fields });
+
+  const { timestamps } = (await selectStoredRecords(sql, 'dailyReport', ['report'])).get('report');
+  expect(Object.keys(timestamps).sort()).toEqual(['date', 'headcount', 'projectId']);
+});
+
+test('a deletion leaves the timestamps of the other fields', async () => {
+  const { editTask, readTask } = await openDatabase();
+  const { deleted: _deleted, ...expected } = (await readTask()).timestamps;
+
+  await editTask({ deleted: true });
+
+  expect((await readTask()).timestamps).toMatchObject(expected);
+});

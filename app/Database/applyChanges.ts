@@ -7,8 +7,9 @@ import { EMPTY_TIMESTAMP, type Timestamp } from '@Utils/timestamps';
 import { issueTimestamp } from './clock';
 import type { Transaction } from './Database';
 import { type FieldValues, normalizeChanges } from './normalizeChanges';
+import { getPackedTimestamp, type PackedTimestamps } from './packedTimestamps';
 import { enqueueEntries, type QueueEntry } from './pendingQueue';
-import { selectStoredRecords, type StoredRecord, writeStoredRecords } from './records';
+import { type PackedRecord, selectPackedRecords, writePackedRecords } from './records';
 import { getFieldDefinitions } from './recordTables';
 import { listChangedSwitchKeys } from './switches';
 
@@ -25,8 +26,10 @@ interface RecordEdit {
   type: RecordType;
   id: string;
   values: FieldValues;
-  existing: StoredRecord | undefined;
+  existing: PackedRecord | undefined;
 }
+
+type StampedRecord = PackedRecord & Pick<QueueEntry, 'baseTimestamps'>;
 
 /**
  * The one way in which a user's edit reaches SQLite: writes the fields, gives each a new
@@ -38,11 +41,10 @@ export async function applyChanges(
 ): Promise<AppliedChange[]> {
   const editsByType = new Map<RecordType, RecordEdit[]>();
   for (const [type, valuesById] of normalizeChanges(changes)) {
-    const stored = await selectStoredRecords(transaction.sql, type, [...valuesById.keys()]);
-    editsByType.set(
-      type,
-      [...valuesById].map(([id, values]) => ({ type, id, values, existing: stored.get(id) })),
-    );
+    const stored = await selectPackedRecords(transaction.sql, type, [...valuesById.keys()]);
+    const edits: RecordEdit[] = [];
+    valuesById.forEach((values, id) => edits.push({ type, id, values, existing: stored.get(id) }));
+    editsByType.set(type, edits);
   }
   const allEdits = [...editsByType.values()].flat();
   if (allEdits.length === 0) return [];
@@ -50,13 +52,13 @@ export async function applyChanges(
   const timestamp = await issueTimestamp(transaction, findLatestTimestamp(allEdits));
   const queueEntries: QueueEntry[] = [];
   for (const [type, edits] of editsByType) {
-    const storedRecords: StoredRecord[] = [];
-    for (const edit of edits) {
-      const { storedRecord, queueEntry } = stampEdit(edit, timestamp);
-      storedRecords.push(storedRecord);
-      queueEntries.push(queueEntry);
+    const stampedRecords = edits.map((edit) =>
+      edit.existing ? stampUpdate(edit, edit.existing, timestamp) : stampCreation(edit, timestamp),
+    );
+    await writePackedRecords(transaction, type, stampedRecords);
+    for (const { record, baseTimestamps } of stampedRecords) {
+      queueEntries.push({ type, id: record.id, projectId: getProjectId(record), baseTimestamps });
     }
-    await writeStoredRecords(transaction, type, storedRecords);
   }
   await enqueueEntries(transaction, queueEntries);
   return allEdits.map((edit) => describeEdit(edit, timestamp));
@@ -65,7 +67,8 @@ export async function applyChanges(
 function findLatestTimestamp(edits: readonly RecordEdit[]): Timestamp {
   let latest = EMPTY_TIMESTAMP;
   for (const { existing } of edits) {
-    for (const timestamp of Object.values(existing?.timestamps ?? {})) {
+    for (const key in existing?.packed) {
+      const timestamp = existing.packed[key];
       if (timestamp && timestamp > latest) latest = timestamp;
     }
   }
@@ -88,22 +91,30 @@ function listStampedKeys({ type, values, existing }: RecordEdit, record: object)
   return isPartialProgress ? [...new Set([...fields, 'progress', 'progressDate'])] : fields;
 }
 
-function stampEdit(
+function stampUpdate(
   edit: RecordEdit,
+  existing: PackedRecord,
   timestamp: Timestamp,
-): { storedRecord: StoredRecord; queueEntry: QueueEntry } {
-  const { type, id, values, existing } = edit;
-  const record = existing ? { ...existing.record, ...values } : createRecord(edit);
-  const timestamps = { ...existing?.timestamps };
+): StampedRecord {
+  const record = { ...existing.record, ...edit.values };
+  const packed = { ...existing.packed };
   const baseTimestamps: Record<string, Timestamp> = {};
   for (const key of listStampedKeys(edit, record)) {
-    baseTimestamps[key] = timestamps[key] ?? EMPTY_TIMESTAMP;
-    timestamps[key] = timestamp;
+    baseTimestamps[key] = getPackedTimestamp(packed, key);
+    packed[key] = timestamp;
   }
-  return {
-    storedRecord: { record, timestamps },
-    queueEntry: { type, id, projectId: getProjectId(record), baseTimestamps },
-  };
+  return { record, packed, baseTimestamps };
+}
+
+function stampCreation(edit: RecordEdit, timestamp: Timestamp): StampedRecord {
+  const record = createRecord(edit);
+  const baseTimestamps: Record<string, Timestamp> = {};
+  for (const key of listStampedKeys(edit, record)) baseTimestamps[key] = EMPTY_TIMESTAMP;
+  const packed: PackedTimestamps = { common: timestamp };
+  for (const field in record) {
+    if (field !== 'id' && !(field in baseTimestamps)) packed[field] = EMPTY_TIMESTAMP;
+  }
+  return { record, packed, baseTimestamps };
 }
 
 function createRecord({ type, id, values }: RecordEdit): RecordMap[RecordType] {

@@ -20,13 +20,17 @@ export function packTimestamps(
   return packed;
 }
 
+export function getPackedTimestamp(packed: PackedTimestamps, field: string): Timestamp {
+  return packed[field] ?? packed.common ?? EMPTY_TIMESTAMP;
+}
+
 export function unpackTimestamps(
   packed: PackedTimestamps,
   fields: readonly string[],
 ): FieldTimestamps {
   const timestamps: FieldTimestamps = {};
   for (const field of fields) {
-    const timestamp = packed[field] ?? packed.common;
+    const timestamp = getPackedTimestamp(packed, field);
     if (timestamp) timestamps[field] = timestamp;
   }
   return timestamps;

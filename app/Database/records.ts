@@ -1,7 +1,7 @@
 // Records cross into SQLite as one JSON text per statement: one native call for any row count.
 import type { TypedRecord } from '@Types/changes';
 import type { RecordMap, RecordType } from '@Types/records';
-import { getFieldValue, getProjectId } from '@Utils/records';
+import { getProjectId } from '@Utils/records';
 
 import type { Transaction } from './Database';
 import {
@@ -21,14 +21,17 @@ export interface StoredRecord<Type extends RecordType = RecordType> {
   timestamps: FieldTimestamps;
 }
 
-const ID_LIST_CONDITION = 'id IN (SELECT value FROM json_each(?))';
-
-function listFieldsWithoutId(type: RecordType): string[] {
-  return Object.keys(getFieldDefinitions(type)).filter((field) => field !== 'id');
+/** A record with its timestamps as the row holds them. An edit needs no more than that. */
+export interface PackedRecord<Type extends RecordType = RecordType> {
+  record: RecordMap[Type];
+  packed: PackedTimestamps;
 }
 
+const ID_LIST_CONDITION = 'id IN (SELECT value FROM json_each(?))';
+
 function listTimestampKeys(type: RecordType): string[] {
-  return [...listFieldsWithoutId(type), ...listSwitchKeys(type)];
+  const fields = Object.keys(getFieldDefinitions(type)).filter((field) => field !== 'id');
+  return [...fields, ...listSwitchKeys(type)];
 }
 
 /** Returns the JSON `expression` of each row of `source`, which is the SQL after FROM. */
@@ -74,6 +77,30 @@ export function selectProjectRecords<Type extends Exclude<RecordType, 'project'>
   return selectRecords(sql, type, 'project_id = ?', [projectId]);
 }
 
+function selectPackedRows<Type extends RecordType>(
+  sql: SqlConnection,
+  type: Type,
+  condition: string,
+  params: SqlValue[],
+): Promise<PackedRecord<Type>[]> {
+  return selectJsonRows(
+    sql,
+    `json_object('record', ${buildRecordExpression(type)}, 'packed', json(field_timestamps))`,
+    `${RECORD_TABLES[type].name} WHERE ${condition}`,
+    params,
+  );
+}
+
+/** Returns the records with `ids`, deleted ones included, by id. */
+export async function selectPackedRecords(
+  sql: SqlConnection,
+  type: RecordType,
+  ids: readonly string[],
+): Promise<Map<string, PackedRecord>> {
+  const rows = await selectPackedRows(sql, type, ID_LIST_CONDITION, [JSON.stringify(ids)]);
+  return new Map(rows.map((row) => [row.record.id, row]));
+}
+
 /** Returns the records that match the SQL `condition`, deleted ones included. */
 export async function selectStoredRows<Type extends RecordType>(
   sql: SqlConnection,
@@ -81,14 +108,9 @@ export async function selectStoredRows<Type extends RecordType>(
   condition = 'TRUE',
   params: SqlValue[] = [],
 ): Promise<StoredRecord<Type>[]> {
-  const rows = await selectJsonRows<[RecordMap[Type], PackedTimestamps]>(
-    sql,
-    `json_array(${buildRecordExpression(type)}, json(field_timestamps))`,
-    `${RECORD_TABLES[type].name} WHERE ${condition}`,
-    params,
-  );
+  const rows = await selectPackedRows(sql, type, condition, params);
   const keys = listTimestampKeys(type);
-  return rows.map(([record, packed]) => ({ record, timestamps: unpackTimestamps(packed, keys) }));
+  return rows.map(({ record, packed }) => ({ record, timestamps: unpackTimestamps(packed, keys) }));
 }
 
 /** Returns the records with `ids`, deleted ones included, by id. */
@@ -113,18 +135,30 @@ export function selectStoredProjectRecords<Type extends RecordType>(
 }
 
 /** Replaces whole records without queueing them. A user's edit goes through `applyChanges`. */
-export async function writeStoredRecords<Type extends RecordType>(
+export function writeStoredRecords<Type extends RecordType>(
   transaction: Transaction,
   type: Type,
   storedRecords: readonly StoredRecord<Type>[],
 ): Promise<void> {
-  if (storedRecords.length === 0) return;
-  const fields = listFieldsWithoutId(type);
-  const timestampKeys = listTimestampKeys(type);
-  const columns = ['id', 'field_timestamps', ...fields.map(toColumnName)];
-  const rows = storedRecords.map(({ record, timestamps }) => {
-    const row: unknown[] = [record.id, packTimestamps(timestamps, timestampKeys)];
-    for (const field of fields) row.push(getFieldValue(record, field));
+  const keys = listTimestampKeys(type);
+  const rows = storedRecords.map(({ record, timestamps }) => ({
+    record,
+    packed: packTimestamps(timestamps, keys),
+  }));
+  return writePackedRecords(transaction, type, rows);
+}
+
+export async function writePackedRecords<Type extends RecordType>(
+  transaction: Transaction,
+  type: Type,
+  packedRecords: readonly PackedRecord<Type>[],
+): Promise<void> {
+  if (packedRecords.length === 0) return;
+  const fields = Object.keys(getFieldDefinitions(type));
+  const columns = [...fields.map(toColumnName), 'field_timestamps'];
+  const rows = packedRecords.map(({ record, packed }) => {
+    const row: unknown[] = fields.map((field) => record[field as keyof typeof record]);
+    row.push(packed);
     return row;
   });
   // Without MATERIALIZED, SQLite serializes each row again for every column.
@@ -137,7 +171,7 @@ export async function writeStoredRecords<Type extends RecordType>(
   await registerWrite(
     transaction,
     type,
-    storedRecords.map(({ record }) => record),
+    packedRecords.map(({ record }) => record),
   );
 }
 

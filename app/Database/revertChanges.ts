@@ -2,13 +2,13 @@ import type { Change } from '@Types/changes';
 import type { IsoDate } from '@Types/dates';
 import { groupBy } from '@Utils/collections';
 import { getFieldValue } from '@Utils/records';
-import { EMPTY_TIMESTAMP, parseTimestamp, type Timestamp } from '@Utils/timestamps';
+import { parseTimestamp } from '@Utils/timestamps';
 import isEqual from 'fast-deep-equal';
 
 import type { AppliedChange } from './applyChanges';
 import type { FieldValues } from './normalizeChanges';
-import type { FieldTimestamps } from './packedTimestamps';
-import { selectStoredRecords, type StoredRecord } from './records';
+import { getPackedTimestamp } from './packedTimestamps';
+import { type PackedRecord, selectPackedRecords } from './records';
 import type { SqlConnection } from './SqlConnection';
 
 /** Written as a side effect of an edit of another record. */
@@ -26,7 +26,7 @@ export async function buildRevertChanges(
   const changes: Change[] = [];
   for (const [type, appliedChanges] of groupBy(step, (change) => change.type)) {
     const ids = appliedChanges.map((change) => change.id);
-    const storedRecords = await selectStoredRecords(sql, type, ids);
+    const storedRecords = await selectPackedRecords(sql, type, ids);
     for (const applied of appliedChanges) {
       const stored = storedRecords.get(applied.id);
       if (!stored) continue;
@@ -36,27 +36,28 @@ export async function buildRevertChanges(
   return changes;
 }
 
-/** Returns the fields that a device other than that of `stepTimestamp` has written after it. */
-function listRemoteFields(timestamps: FieldTimestamps, stepTimestamp: Timestamp): string[] {
-  const { deviceId } = parseTimestamp(stepTimestamp);
-  return Object.keys(timestamps).filter((field) => {
-    const timestamp = timestamps[field] ?? EMPTY_TIMESTAMP;
-    return timestamp > stepTimestamp && !timestamp.endsWith(deviceId);
-  });
-}
-
 function buildRevertFields(
   { before, after, timestamp }: AppliedChange,
-  { record, timestamps }: StoredRecord,
+  { record, packed }: PackedRecord,
   today: IsoDate,
 ): FieldValues {
-  const remoteFields = listRemoteFields(timestamps, timestamp);
-  if (before.deleted && remoteFields.some((field) => !INDIRECT_FIELDS.includes(field))) return {};
+  function isWrittenElsewhere(field: string): boolean {
+    const fieldTimestamp = getPackedTimestamp(packed, field);
+    return (
+      fieldTimestamp > timestamp &&
+      parseTimestamp(fieldTimestamp).deviceId !== parseTimestamp(timestamp).deviceId
+    );
+  }
+
+  if (before.deleted) {
+    const remoteFields = Object.keys(record).filter(isWrittenElsewhere);
+    if (remoteFields.some((field) => !INDIRECT_FIELDS.includes(field))) return {};
+  }
 
   const fields: FieldValues = {};
-  for (const field of Object.keys(after)) {
+  for (const field in after) {
     const isUnchangedSince =
-      !remoteFields.includes(field) && isEqual(getFieldValue(record, field), after[field]);
+      !isWrittenElsewhere(field) && isEqual(getFieldValue(record, field), after[field]);
     if (isUnchangedSince && field !== 'progressDate') fields[field] = before[field];
   }
   // Progress merges by date first, so restoring the earlier date would lose on the server.

@@ -4,7 +4,7 @@ import { readRecords } from '@test/workspace';
 
 import { applyChanges } from './applyChanges';
 import { Database } from './Database';
-import { selectStoredRecords, writeStoredRecords } from './records';
+import { selectStoredRecords, writeStoredRecords } from './storedRecords';
 
 const project = buildProject();
 const task = buildTask(project);

@@ -9,8 +9,8 @@ import type { Transaction } from './Database';
 import { type FieldValues, normalizeChanges } from './normalizeChanges';
 import { getPackedTimestamp, type PackedTimestamps } from './packedTimestamps';
 import { enqueueEntries, type QueueEntry } from './pendingQueue';
-import { type PackedRecord, selectPackedRecords, writePackedRecords } from './records';
 import { getFieldDefinitions } from './recordTables';
+import { type PackedRecord, selectPackedRecords, writePackedRecords } from './storedRecords';
 import { listChangedSwitchKeys } from './switches';
 
 /** What an edit did to one record. A creation is described as a change of `deleted`. */

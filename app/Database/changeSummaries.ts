@@ -6,9 +6,9 @@ import { getFieldValue } from '@Utils/records';
 import { EMPTY_TIMESTAMP } from '@Utils/timestamps';
 
 import type { PendingRecord } from './pendingQueue';
-import { selectStoredRecords, type StoredRecord } from './records';
 import type { ReportKey } from './reportDrafts';
 import type { SqlConnection } from './SqlConnection';
+import { selectStoredRecords, type StoredRecord } from './storedRecords';
 
 /** A record's title is the first of these fields that it has, or else the names of its tasks. */
 const TITLE_FIELDS = ['name', 'subject', 'taskName', 'date', 'text'];

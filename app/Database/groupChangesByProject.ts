@@ -2,8 +2,8 @@ import type { Change } from '@Types/changes';
 import { groupBy } from '@Utils/collections';
 import { getProjectId } from '@Utils/records';
 
-import { selectStoredRecords } from './records';
 import type { SqlConnection } from './SqlConnection';
+import { selectStoredRecords } from './storedRecords';
 
 /** Undefined when only the stored record tells. */
 function getStatedProjectId(change: Change): string | null | undefined {

@@ -3,9 +3,10 @@ import { groupBy } from '@Utils/collections';
 import type { Timestamp } from '@Utils/timestamps';
 
 import type { Transaction } from './Database';
-import { selectJsonRows, selectStoredRecords, type StoredRecord } from './records';
+import { selectJsonRows } from './records';
 import { RECORD_TYPES } from './recordTables';
 import type { SqlConnection, SqlValue } from './SqlConnection';
+import { selectStoredRecords, type StoredRecord } from './storedRecords';
 
 export interface RecordKey {
   type: RecordType;

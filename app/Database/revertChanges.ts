@@ -8,8 +8,8 @@ import isEqual from 'fast-deep-equal';
 import type { AppliedChange } from './applyChanges';
 import type { FieldValues } from './normalizeChanges';
 import { getPackedTimestamp } from './packedTimestamps';
-import { type PackedRecord, selectPackedRecords } from './records';
 import type { SqlConnection } from './SqlConnection';
+import { type PackedRecord, selectPackedRecords } from './storedRecords';
 
 /** Written as a side effect of an edit of another record. */
 const INDIRECT_FIELDS = ['propagatedStart', 'order'];

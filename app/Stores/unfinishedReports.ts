@@ -1,6 +1,7 @@
-import { selectRecords, selectStoredRecords } from '@Database/records';
+import { selectRecords } from '@Database/records';
 import { type ReportKey, selectReportDraftKeys } from '@Database/reportDrafts';
 import type { SqlConnection } from '@Database/SqlConnection';
+import { selectStoredRecords } from '@Database/storedRecords';
 import type { TextConflict } from '@Types/records';
 import { compareText, groupBy } from '@Utils/collections';
 import isEqual from 'fast-deep-equal';

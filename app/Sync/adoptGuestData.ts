@@ -12,7 +12,7 @@ import {
   selectStoredRows,
   type StoredRecord,
   writeStoredRecords,
-} from '@Database/records';
+} from '@Database/storedRecords';
 import { updateSyncState } from '@Database/syncState';
 import type { RecordType } from '@Types/records';
 import { getProjectId } from '@Utils/records';

@@ -1,7 +1,7 @@
 import { issueTimestamp } from '@Database/clock';
 import type { Transaction } from '@Database/Database';
 import { selectPendingRecords, selectQueueKeys } from '@Database/pendingQueue';
-import { writeStoredRecords } from '@Database/records';
+import { writeStoredRecords } from '@Database/storedRecords';
 import { updateSyncState } from '@Database/syncState';
 import { groupBy } from '@Utils/collections';
 import { EMPTY_TIMESTAMP, parseTimestamp } from '@Utils/timestamps';

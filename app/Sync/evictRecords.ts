@@ -1,13 +1,17 @@
 // Removes what the user may no longer read. Unsent edits of those records become rejected changes.
 import type { Transaction } from '@Database/Database';
 import { deleteQueueEntries, selectPendingRecords } from '@Database/pendingQueue';
-import { removeRecords, selectStoredProjectRecords, type StoredRecord } from '@Database/records';
 import { RECORD_TYPES } from '@Database/recordTables';
 import {
   insertRejectedChanges,
   markRejectionsAsAccessLost,
   rejectReportDrafts,
 } from '@Database/rejectedChanges';
+import {
+  removeRecords,
+  selectStoredProjectRecords,
+  type StoredRecord,
+} from '@Database/storedRecords';
 import type { RecordType, Role } from '@Types/records';
 import type { RejectionReason } from '@Types/sync';
 

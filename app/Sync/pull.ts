@@ -1,6 +1,6 @@
 import type { PullResponse } from '@Api/types';
 import type { Transaction } from '@Database/Database';
-import { selectStoredRecords } from '@Database/records';
+import { selectStoredRecords } from '@Database/storedRecords';
 import { selectSyncState, updateSyncState } from '@Database/syncState';
 
 import { updateClockOffset } from './clockCorrection';

@@ -2,12 +2,9 @@
 import type { Transaction } from '@Database/Database';
 import { enqueueEntries, type QueueEntry } from '@Database/pendingQueue';
 import { selectProjectOwners } from '@Database/projects';
-import {
-  selectProjectRecords,
-  selectStoredProjectRecords,
-  type StoredRecord,
-} from '@Database/records';
+import { selectProjectRecords } from '@Database/records';
 import { RECORD_TYPES } from '@Database/recordTables';
+import { selectStoredProjectRecords, type StoredRecord } from '@Database/storedRecords';
 import type { RecordType } from '@Types/records';
 import { getProjectId } from '@Utils/records';
 

@@ -2,8 +2,12 @@ import type { SyncRecord } from '@Api/types';
 import type { Transaction } from '@Database/Database';
 import type { FieldTimestamps } from '@Database/packedTimestamps';
 import { selectQueueEntries } from '@Database/pendingQueue';
-import { selectStoredRecords, type StoredRecord, writeStoredRecords } from '@Database/records';
 import { listSyncedFields, RECORD_TYPES } from '@Database/recordTables';
+import {
+  selectStoredRecords,
+  type StoredRecord,
+  writeStoredRecords,
+} from '@Database/storedRecords';
 import { listSwitchKeys } from '@Database/switches';
 import { groupBy, indexById } from '@Utils/collections';
 import { getFieldValue } from '@Utils/records';

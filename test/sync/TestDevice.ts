@@ -1,7 +1,7 @@
 import type { HttpClient } from '@Api/httpClient';
 import { applyChanges } from '@Database/applyChanges';
-import { selectStoredRecords } from '@Database/records';
 import { selectRejectedChanges } from '@Database/rejectedChanges';
+import { selectStoredRecords } from '@Database/storedRecords';
 import { dragTask } from '@Scheduling/index';
 import type { SessionServices } from '@Stores/account';
 import { editSchedule } from '@Stores/edits';

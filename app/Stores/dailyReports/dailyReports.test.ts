@@ -1,4 +1,4 @@
-import { selectStoredRecords } from '@Database/records';
+import { selectStoredRecords } from '@Database/storedRecords';
 import { buildDailyReport, buildReportEntry } from '@test/dailyRecords';
 import { buildMembership, buildProject, buildTask, buildUser, MONDAY, TODAY } from '@test/records';
 import { createWorkspace, readRecords } from '@test/workspace';

@@ -1,8 +1,8 @@
 import { applyChanges } from '@Database/applyChanges';
 import { selectReportEntries } from '@Database/dailyReports';
-import { selectStoredRecords } from '@Database/records';
 import { type ReportKey, writeReportDraft } from '@Database/reportDrafts';
 import type { SqlConnection } from '@Database/SqlConnection';
+import { selectStoredRecords } from '@Database/storedRecords';
 import type { Change } from '@Types/changes';
 import type { ReportDraft } from '@Types/dailyReports';
 import type { IsoDate } from '@Types/dates';

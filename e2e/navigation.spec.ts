@@ -46,3 +46,24 @@ test(
     await expect(page.getByRole('button', { name: 'Sign in' })).toBeFocused();
   },
 );
+
+test(
+  'a sheet closes when an item is chosen in its first frame',
+  { tag: '@navigation' },
+  async ({ page }) => {
+    await launchApp(page, { records: [buildProject()] });
+    await page.evaluate(() => {
+      new MutationObserver((_mutations, observer) => {
+        const item = document.querySelector<HTMLElement>('[role=dialog] [aria-label=Members]');
+        if (!item) return;
+        observer.disconnect();
+        item.click();
+      }).observe(document.body, { childList: true, subtree: true });
+    });
+
+    await page.getByRole('button', { name: 'Menu' }).tap();
+
+    await expect(page.getByRole('heading', { name: 'Members' })).toBeVisible();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  },
+);

@@ -1,14 +1,13 @@
 import { RADIUS, SPACING } from '@Constants/theme';
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useHardwareBack } from '@Hooks/useHardwareBack';
 import { createStyles } from '@Hooks/useTheme';
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,31 +35,25 @@ function Handle(): ReactElement {
   );
 }
 
-/** The frame of a `Sheet` on a phone. */
+/**
+ * The frame of a `Sheet` on a phone. The library's `BottomSheetModal` would stay on screen when
+ * unmounted in its first frames.
+ */
 export function BottomSheetFrame({ title, onClose, children }: SheetProps): ReactElement {
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
-
-  useEffect(() => modalRef.current?.present(), []);
   useHardwareBack(onClose);
 
-  function handleDismiss(): void {
-    // The library also calls this at the end of the closing animation that follows an unmount.
-    if (modalRef.current) onClose();
-  }
-
   return (
-    <BottomSheetModal
-      ref={modalRef}
+    <BottomSheet
+      enablePanDownToClose
       accessible={false}
-      stackBehavior="push"
       topInset={insets.top + SPACING.gap}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
-      onDismiss={handleDismiss}
+      onClose={onClose}
     >
       <BottomSheetScrollView>
         <View
@@ -74,7 +67,7 @@ export function BottomSheetFrame({ title, onClose, children }: SheetProps): Reac
           {children}
         </View>
       </BottomSheetScrollView>
-    </BottomSheetModal>
+    </BottomSheet>
   );
 }
 

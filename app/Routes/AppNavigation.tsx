@@ -1,7 +1,6 @@
 import { OverlayHost } from '@Components/Overlay';
 import { ConfirmProvider } from '@Contexts/ConfirmProvider';
 import { useServices } from '@Contexts/RuntimeContext';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useTheme } from '@Hooks/useTheme';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { usePlanExpiry } from '@Stores/hooks/usePlanExpiry';
@@ -40,11 +39,9 @@ export function AppNavigation(): ReactElement {
       onStateChange={updateOrientation}
     >
       <ConfirmProvider>
-        <BottomSheetModalProvider>
-          <OverlayHost>
-            <RootStack />
-          </OverlayHost>
-        </BottomSheetModalProvider>
+        <OverlayHost>
+          <RootStack />
+        </OverlayHost>
       </ConfirmProvider>
     </NavigationContainer>
   );

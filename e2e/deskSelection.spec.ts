@@ -2,7 +2,15 @@ import { expect } from '@playwright/test';
 
 import { test } from './support/desktop';
 import { expectBarDates } from './support/gantt';
-import { getCells, getRows, launchTable, pasteText, pressKeys } from './support/taskTable';
+import {
+  getCells,
+  getInput,
+  getRows,
+  launchTable,
+  pasteText,
+  pressKeys,
+  typeCells,
+} from './support/taskTable';
 
 const TAG = { tag: '@desktop' };
 const TO_DAYS_COLUMN = ['Tab', 'Tab', 'Tab'];
@@ -53,3 +61,17 @@ for (const [text, message] of [
     await expectDays(page, ['3', '2', '2']);
   });
 }
+
+test('Escape returns to refused text, and then discards it', TAG, async ({ page }) => {
+  await launchTable(page);
+  await typeCells(page, '\t\t\tsoon\n');
+  await expect(page.getByRole('alert').filter({ hasText: 'whole working days' })).toBeVisible();
+  await getInput(page).blur();
+  await getCells(page, 'Pour').nth(1).click();
+
+  await pressKeys(page, 'Escape');
+  await expect(getInput(page)).toHaveAccessibleName('Days 1: 3');
+  await pressKeys(page, 'Escape');
+
+  await expect(page.getByText('soon')).toBeHidden();
+});

@@ -16,6 +16,7 @@ import {
 } from '@test/phone/gantt';
 import { flushUpdates, getRouteName, openScreen, renderApp } from '@test/phone/renderApp';
 import {
+  buildAssignment,
   buildDependency,
   buildMembership,
   buildProject,
@@ -312,6 +313,14 @@ describe('the task table of a tablet', () => {
     await fireQueuedEvent(input, 'submitEditing');
 
     expect(getBarDates('Rebar')).toBe('25 – 26 Jan');
+  });
+
+  test('assignees follow the name when their column does not fit', async () => {
+    await renderGantt([...linkedTasks, buildAssignment(formwork)]);
+
+    await rotateToLandscape({ width: 1180, height: 820 });
+
+    expect(screen.getByText('Formwork Rebar crew')).toBeOnTheScreen();
   });
 
   test('a viewer cannot open a cell', async () => {

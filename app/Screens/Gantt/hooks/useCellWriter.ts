@@ -6,6 +6,7 @@ import { useUndoToast } from '@Hooks/useUndoToast';
 import { DATE_ORDERS_BY_LANGUAGE } from '@Import/parseTypedDate';
 import { getLaterStartCause, type ScheduleRow } from '@Scheduling/index';
 import { addRow, editRows } from '@Stores/ganttEdits';
+import { useActiveMembers } from '@Stores/hooks/useWorkspaceState';
 import type { Workspace } from '@Stores/workspace';
 import { EditError } from '@Types/EditError';
 import { getToday } from '@Utils/dates';
@@ -40,6 +41,7 @@ export function useCellWriter({ data, schedule, filterGroup }: ChartModel): Cell
   const dateOrder = DATE_ORDERS_BY_LANGUAGE[useLanguage()];
   const runEdit = useRunEdit();
   const projectId = data.project.id;
+  const members = useActiveMembers(projectId);
   const showUndoToast = useUndoToast(projectId);
 
   function describeError({ code, value }: CellError): string {
@@ -70,7 +72,7 @@ export function useCellWriter({ data, schedule, filterGroup }: ChartModel): Cell
       if (text === '' && (!row || !isClearableField(field))) return [];
       if (!row) throw new CellError('missingRow', text);
       if (isCalculatedCell(row, field)) return [];
-      const edit = parseCell(field, text, { data, row, dateOrder });
+      const edit = parseCell(field, text, { data, row, members, dateOrder });
       return { ...edit, taskId: row.taskId, today, expectedStart: edit.fields.start ?? row.start };
     });
     const savedRows = await editRows(workspace, projectId, edits);
@@ -109,7 +111,7 @@ export function useCellWriter({ data, schedule, filterGroup }: ChartModel): Cell
         if (text === '' && !isClearableField(field)) return;
         const row = schedule.rowsByTaskId.get(taskId);
         if (!row) throw new EditError('recordMissing', `No task has id ${taskId}.`);
-        const edit = parseCell(field, text, { data, row, dateOrder });
+        const edit = parseCell(field, text, { data, row, members, dateOrder });
         const [savedRow] = await editRows(workspace, projectId, [
           { ...edit, taskId, today: getToday() },
         ]);

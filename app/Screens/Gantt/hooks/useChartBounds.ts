@@ -12,7 +12,7 @@ import {
   WIDE_PANE_WIDTH,
 } from '../model/metrics';
 import { type ChartBounds, clampToLimits } from '../model/viewport';
-import { DEFAULT_TABLE_WIDTH, MIN_TABLE_WIDTH } from '../table/columns';
+import { getDefaultTableWidth, MIN_TABLE_WIDTH } from '../table/columns';
 import type { ChartModel } from './useChartModel';
 
 interface BoundsOptions extends Pick<GanttView, 'isPaneNarrow' | 'tableWidth'> {
@@ -22,17 +22,13 @@ interface BoundsOptions extends Pick<GanttView, 'isPaneNarrow' | 'tableWidth'> {
 }
 
 const MAX_PANE_SHARE = 0.42;
-const DEFAULT_TABLE_SHARE = 0.52;
 const MIN_TIMELINE_WIDTH = 240;
 /** The days that can be scrolled to before and after the project and today. */
 const MARGIN_DAYS = 31;
 
 function getPaneWidth(chartWidth: number, options: BoundsOptions): number {
   if (options.hasTable) {
-    const defaultWidth = Math.min(
-      DEFAULT_TABLE_WIDTH,
-      Math.round(chartWidth * DEFAULT_TABLE_SHARE),
-    );
+    const defaultWidth = getDefaultTableWidth(chartWidth);
     const maxWidth = Math.max(chartWidth - MIN_TIMELINE_WIDTH, MIN_TABLE_WIDTH);
     return clampToLimits(options.tableWidth ?? defaultWidth, [MIN_TABLE_WIDTH, maxWidth]);
   }

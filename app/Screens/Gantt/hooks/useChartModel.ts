@@ -15,7 +15,7 @@ import { findRowAbove } from '@Stores/ganttEdits';
 import type { GanttView } from '@Stores/ganttView';
 import type { IsoDate } from '@Types/dates';
 import type { ProjectData } from '@Types/projectData';
-import type { Category, HexColor, Task } from '@Types/records';
+import type { Assignment, Category, HexColor, Task } from '@Types/records';
 import { groupBy, indexById, sortByOrder } from '@Utils/collections';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +44,9 @@ export interface ChartModel {
   /** Null when none is saved or it is hidden. */
   baseline: Baseline | null;
   getName: (taskId: string) => string;
-  getAssignees: (taskId: string) => string;
+  /** Empty for a summary, whose own assignments count nowhere. */
+  getAssignments: (row: ScheduleRow) => readonly Assignment[];
+  getAssignees: (row: ScheduleRow) => string;
   getColor: (taskId: string) => HexColor;
   canEditRow: (row: ScheduleRow) => boolean;
 }
@@ -77,6 +79,8 @@ export function useChartModel(
     const { startDate } = data.project;
     const findTask = (taskId: string): Task | undefined => findRecord(data.tasks, taskId);
     const assignmentsByTaskId = groupBy(data.assignments, ({ taskId }) => taskId);
+    const getAssignments = ({ taskId, isSummary }: ScheduleRow): Assignment[] =>
+      isSummary ? [] : (assignmentsByTaskId.get(taskId) ?? []);
     const collapsedTaskIds = new Set(collapsedIdList);
     const filterGroup = data.groups.find(({ id }) => id === groupId) ?? null;
     const layout = buildRowLayout(schedule, {
@@ -111,8 +115,11 @@ export function useChartModel(
       showsProgressLine,
       baseline: showsBaseline ? getBaseline(data) : null,
       getName: (taskId) => findTask(taskId)?.name || t('common.untitledTask'),
-      getAssignees: (taskId) =>
-        (assignmentsByTaskId.get(taskId) ?? []).map(({ personName }) => personName).join(', '),
+      getAssignments,
+      getAssignees: (row) =>
+        getAssignments(row)
+          .map(({ personName }) => personName)
+          .join(', '),
       getColor: (taskId) => findCategory(taskId)?.color ?? data.project.color,
       canEditRow: (row) => access.canEdit && row.rowIndex < access.rowLimit,
     };

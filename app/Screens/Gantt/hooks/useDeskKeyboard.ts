@@ -2,7 +2,9 @@ import { useServices } from '@Contexts/RuntimeContext';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
+import { findRow } from '../model/selection';
 import { copySelection, pasteText } from '../table/clipboard';
+import { getEditedField } from '../table/columns';
 import type { TaskTable } from '../table/createTaskTable';
 import { type KeyScope, runShortcut } from '../table/shortcuts';
 
@@ -31,10 +33,21 @@ export function useDeskKeyboard(table: TaskTable, options: KeyboardOptions): voi
     return table.queue.store.getState().entry ? 'entry' : 'cell';
   }
 
-  /** Closes the innermost of the open cell, the Task Editor and the selection. */
+  /**
+   * Closes the innermost of the open cell, the Task Editor and the selection.
+   * Before the last, it returns to any refused text.
+   */
   function handleEscape(): void {
     if (table.queue.discardEntry()) return;
     if (isTaskEditorOpen) return onCloseTaskEditor();
+    const { model, columns } = table.getContext();
+    const refusedCell = table.queue.store
+      .getState()
+      .unsavedCells.find(
+        ({ taskId, field, message }) =>
+          message !== null && findRow(model, taskId) && getEditedField(columns, field) === field,
+      );
+    if (refusedCell) return table.cursor.selectCell(refusedCell.taskId, refusedCell.field);
     table.queue.enqueueCommand(() => table.cursor.selectCell(null));
     table.inputRef.current?.blur();
   }

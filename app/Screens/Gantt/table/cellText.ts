@@ -1,4 +1,5 @@
-import { escapeCell, formatPredecessors } from '@Import/cellNotation';
+import { DEFAULT_HOURS_PER_DAY } from '@Constants/fields';
+import { escapeCell, formatAssignees, formatPredecessors } from '@Import/cellNotation';
 import { getSchedule, type PredecessorItem, type ScheduleRow } from '@Scheduling/index';
 import type { ProjectData } from '@Types/projectData';
 import type { Dependency } from '@Types/records';
@@ -9,7 +10,10 @@ import { roundPercent } from '@Utils/roundPercent';
 import type { ChartModel } from '../hooks/useChartModel';
 import { type TableField, VALUE_FIELDS } from './columns';
 
-type CellSource = Pick<ChartModel, 'data' | 'getName'>;
+type CellSource = Pick<ChartModel, 'data' | 'getName' | 'getAssignments'>;
+
+const DEFAULT_HOURS_SUFFIX = new RegExp(` \\[${DEFAULT_HOURS_PER_DAY}h]$`);
+const TEXT_FIELDS: readonly TableField[] = ['name', 'predecessors', 'assignees'];
 
 const dependenciesBySuccessorCache = new WeakMap<object, Map<string, Dependency[]>>();
 
@@ -32,7 +36,7 @@ export function listPredecessors(
 }
 
 export function formatCell(
-  { data, getName }: CellSource,
+  { data, getName, getAssignments }: CellSource,
   row: ScheduleRow,
   field: TableField,
   formatDate: DateFormatter['formatDate'],
@@ -55,6 +59,10 @@ export function formatCell(
           item.type === 'FS' && item.lagDays === 0 ? wbs : formatPredecessors([{ ...item, wbs }]),
         )
         .join(', ');
+    case 'assignees':
+      return getAssignments(row)
+        .map((assignment) => formatAssignees([assignment]).replace(DEFAULT_HOURS_SUFFIX, ''))
+        .join(', ');
   }
 }
 
@@ -70,5 +78,5 @@ export function formatForClipboard(
       .join('\t');
   }
   const text = formatCell(source, row, field, (isoDate) => isoDate);
-  return field === 'name' || field === 'predecessors' ? escapeCell(text) : text;
+  return TEXT_FIELDS.includes(field) ? escapeCell(text) : text;
 }

@@ -5,6 +5,7 @@ export const VALUE_FIELDS = [
   'duration',
   'progress',
   'predecessors',
+  'assignees',
 ] as const;
 export type ValueField = (typeof VALUE_FIELDS)[number];
 
@@ -26,15 +27,27 @@ export const COLUMN_WIDTHS: Record<TableField, number> = {
   duration: 56,
   progress: 76,
   predecessors: 108,
+  assignees: 148,
 };
 
 export const MIN_TABLE_WIDTH = COLUMN_WIDTHS.wbs + COLUMN_WIDTHS.name;
-export const DEFAULT_TABLE_WIDTH = 780;
 export const CELL_PADDING = 8;
 
 const TOGGLE_WIDTH = 22;
 const INDENT_WIDTH = 14;
 const MAX_INDENTED_DEPTH = 6;
+
+const DEFAULT_TABLE_SHARE = 0.52;
+const MAX_DEFAULT_WIDTH = 940;
+const NAMES_ONLY_WIDTH = 320;
+
+/** Until the user resizes it, the table has both date columns or neither. */
+export function getDefaultTableWidth(chartWidth: number): number {
+  const width = Math.min(Math.round(chartWidth * DEFAULT_TABLE_SHARE), MAX_DEFAULT_WIDTH);
+  return width < MIN_TABLE_WIDTH + COLUMN_WIDTHS.start + COLUMN_WIDTHS.end
+    ? NAMES_ONLY_WIDTH
+    : width;
+}
 
 /** Returns the columns that fit between `left` and `right`. */
 export function layOutColumns(left: number, right: number): TableColumn[] {

@@ -1,5 +1,6 @@
+import { MAX_HOURS_PER_DAY } from '@Constants/fields';
 import { MAX_TYPED_DAY_COUNT } from '@Constants/limits';
-import { parsePredecessors } from '@Import/cellNotation';
+import { parseAssignees, parsePredecessors } from '@Import/cellNotation';
 import { parseTypedDate } from '@Import/parseTypedDate';
 import { normalizeCode } from '@Import/table/codes';
 import { parseTimeSpan, type TimeSpan } from '@Import/timeSpan';
@@ -7,6 +8,7 @@ import type { DateOrder } from '@Import/types';
 import { getSchedule, type ScheduleRow, type TaskEdit } from '@Scheduling/index';
 import type { IsoDate } from '@Types/dates';
 import type { ProjectData } from '@Types/projectData';
+import type { Membership } from '@Types/records';
 import { createId } from '@Utils/ids';
 import { parseNumber } from '@Utils/parseNumber';
 import { normalizeText } from '@Utils/text';
@@ -20,6 +22,7 @@ type CellErrorCode =
   | 'invalidDuration'
   | 'invalidProgress'
   | 'invalidLag'
+  | 'invalidHours'
   | 'unknownPredecessor'
   | 'ambiguousPredecessor'
   | 'calculated'
@@ -40,6 +43,7 @@ export class CellError extends Error {
 interface CellContext {
   data: ProjectData;
   row: ScheduleRow;
+  members: readonly Membership[];
   /** Settles a date that is valid in several orders. */
   dateOrder: DateOrder;
 }
@@ -51,7 +55,7 @@ export function isCalculatedCell(row: ScheduleRow, field: ValueField): boolean {
 
 /** Every other field needs a value, and keeps the one it has when its cell is emptied. */
 export function isClearableField(field: ValueField): boolean {
-  return field === 'progress' || field === 'predecessors';
+  return field === 'progress' || field === 'predecessors' || field === 'assignees';
 }
 
 function parseDate(text: string, { row, dateOrder }: CellContext): IsoDate {
@@ -117,12 +121,32 @@ function parsePredecessorList(text: string, { data, row }: CellContext): TaskEdi
   return { initial, edited };
 }
 
+/** A person who stays keeps their record. A new one with a member's name is that member. */
+function parseAssigneeList(
+  text: string,
+  { data, row, members }: CellContext,
+): TaskEdit['assignments'] {
+  const initial = data.assignments.filter(({ taskId }) => taskId === row.taskId);
+  const assigneesByName = new Map(
+    parseAssignees(text).map((assignee) => [normalizeText(assignee.personName), assignee]),
+  );
+  const edited = [...assigneesByName].map(([name, assignee]) => {
+    if (assignee.hoursPerDay > MAX_HOURS_PER_DAY)
+      throw new CellError('invalidHours', assignee.personName);
+    const assignment = initial.find(({ personName }) => normalizeText(personName) === name);
+    if (assignment) return { ...assignee, id: assignment.id, memberId: assignment.memberId };
+    const member = members.find(({ displayName }) => normalizeText(displayName) === name);
+    return { ...assignee, id: createId(), memberId: member?.id ?? null };
+  });
+  return { initial, edited };
+}
+
 /** Returns the edit that the trimmed `text` stands for. Throws `CellError`. */
 export function parseCell(
   field: ValueField,
   text: string,
   context: CellContext,
-): Pick<TaskEdit, 'fields' | 'predecessors'> {
+): Pick<TaskEdit, 'fields' | 'predecessors' | 'assignments'> {
   if (isCalculatedCell(context.row, field)) throw new CellError('calculated', text);
   switch (field) {
     case 'name':
@@ -137,5 +161,7 @@ export function parseCell(
       return { fields: { progress: parseProgress(text) } };
     case 'predecessors':
       return { fields: {}, predecessors: parsePredecessorList(text, context) };
+    case 'assignees':
+      return { fields: {}, assignments: parseAssigneeList(text, context) };
   }
 }

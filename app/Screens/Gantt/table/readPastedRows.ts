@@ -4,6 +4,8 @@ import type { ColumnMapping, ImportedSchedule, TableLayout } from '@Import/types
 import { getSchedule } from '@Scheduling/index';
 import type { ProjectData } from '@Types/projectData';
 
+import { VALUE_FIELDS } from './columns';
+
 /** A byte order mark and a delimiter hint, so that the importer detects neither. */
 const TSV_PREFIX = '\uFEFFsep=\t\n';
 
@@ -18,8 +20,15 @@ function guessColumns({ columns, mapping }: TableLayout): ColumnMapping {
   const predecessors = others.find(
     (column) => column !== progress && column !== duration && /^\d/.test(column.example),
   );
+  // Any text could be names, so only a row in the table's own column order has assignees.
+  const indexes = [name, mapping.start, mapping.end, duration?.index, progress?.index];
+  const hasTableOrder = indexes.every((index, expectedIndex) => index === expectedIndex);
+  const assignees = others.find(
+    ({ index }) => hasTableOrder && VALUE_FIELDS[index] === 'assignees',
+  );
   return {
     name,
+    assignees: assignees === predecessors ? undefined : assignees?.index,
     duration: duration?.index,
     progress: progress?.index,
     predecessors: predecessors?.index,

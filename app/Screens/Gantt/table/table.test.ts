@@ -10,6 +10,8 @@ import { createEntryQueue } from './createEntryQueue';
 import { parseCell } from './parseCell';
 import { readPastedRows } from './readPastedRows';
 
+const MEMBERS = [{ id: 'member', displayName: 'Site Office' }];
+
 const getRow = (data, taskId) => getSchedule(data).rowsByTaskId.get(taskId);
 
 function parseText(
@@ -17,7 +19,7 @@ function parseText(
   text,
   { data = createChain(), taskId = 'c', dateOrder = 'dayFirst' } = {},
 ) {
-  return parseCell(field, text, { data, row: getRow(data, taskId), dateOrder });
+  return parseCell(field, text, { data, row: getRow(data, taskId), members: MEMBERS, dateOrder });
 }
 
 describe('parsing a cell', () => {
@@ -97,10 +99,58 @@ describe('parsing a cell', () => {
   });
 });
 
+describe('parsing assignees', () => {
+  const listAssignees = (text, options) => parseText('assignees', text, options).assignments.edited;
+
+  test('a name has 8 hours unless others follow it', () => {
+    expect(listAssignees('Rebar crew, Crane [4h]')).toMatchObject([
+      { personName: 'Rebar crew', hoursPerDay: 8, memberId: null },
+      { personName: 'Crane', hoursPerDay: 4 },
+    ]);
+  });
+
+  test("a member's name assigns that member, once", () => {
+    expect(listAssignees('site office、Site Office')).toMatchObject([{ memberId: 'member' }]);
+  });
+
+  test('a person who stays keeps their record', () => {
+    const assignment = {
+      id: 'kept',
+      taskId: 'c',
+      personName: 'Crane',
+      memberId: null,
+      hoursPerDay: 8,
+    };
+    const data = { ...createChain(), assignments: [assignment] };
+    expect(listAssignees('Crane [2h]', { data })).toMatchObject([{ id: 'kept', hoursPerDay: 2 }]);
+  });
+
+  test('more than 24 hours are refused', () => {
+    expect(() => listAssignees('Crane [25h]')).toThrow(/invalidHours/);
+  });
+});
+
 describe('the clipboard', () => {
+  test('a copied row pastes with its assignees', async () => {
+    const data = createData([createTask('a')]);
+    const assignees = [
+      { personName: 'Ito, K.', hoursPerDay: 8 },
+      { personName: 'Crane', hoursPerDay: 4 },
+    ];
+    const source = { data, getName: () => 'Slab', getAssignments: () => assignees };
+
+    const text = formatForClipboard(source, getRow(data, 'a'), 'wbs');
+
+    expect((await readPastedRows(text, data)).assignments).toMatchObject(assignees);
+  });
+
   test('a copied row pastes as the same task, and its name is no formula', async () => {
     const data = createData([createTask('a', { durationDays: 3, progress: 40 })]);
-    const text = formatForClipboard({ data, getName: () => '=Slab' }, getRow(data, 'a'), 'wbs');
+    const text = formatForClipboard(
+      { data, getName: () => '=Slab', getAssignments: () => [] },
+      getRow(data, 'a'),
+      'wbs',
+    );
 
     expect(text).toMatch(/^'=Slab\t/);
     expect((await readPastedRows(text, data)).tasks).toMatchObject([

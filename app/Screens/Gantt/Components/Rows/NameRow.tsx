@@ -32,7 +32,7 @@ export const NameRow = memo(function NameRow({ row, position }: MountedRow): Rea
   const insets = useSafeAreaInsets();
   const { model, bounds, rowActions, selectionStore, isPaneNarrow } = useChart();
   const name = model.getName(row.taskId);
-  const assignees = row.isSummary ? '' : model.getAssignees(row.taskId);
+  const assignees = model.getAssignees(row);
   const isSelected = useStore(selectionStore, ({ selection }) => selection?.taskId === row.taskId);
   const isCollapsed = model.collapsedTaskIds.has(row.taskId);
   const wbsWidth = Math.min(WBS_WIDTH + row.depth * INDENT_WIDTH, MAX_WBS_WIDTH);

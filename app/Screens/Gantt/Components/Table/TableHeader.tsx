@@ -19,7 +19,7 @@ export const TableHeader = memo(function TableHeader(): ReactElement {
   const month = useLeadingMonth();
   return (
     <View style={[styles.table, { width: bounds.paneWidth }]}>
-      <ChartText variant="caption" weight="semibold" style={styles.month}>
+      <ChartText variant="caption" weight="semibold" tone="primaryText" style={styles.month}>
         {formatDate(month, 'monthYear')}
       </ChartText>
       {columns.map(({ field, left, width }) => (

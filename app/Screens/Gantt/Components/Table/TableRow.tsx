@@ -37,6 +37,8 @@ export const TableRow = memo(function TableRow({ row, position }: MountedRow): R
   const { model, bounds, columns, table, touch } = useChart();
   const { formatDate } = useDateFormatter();
   const isPastLimit = model.access.canEdit && !model.canEditRow(row);
+  // Without a column of their own, the assignees follow the name.
+  const inlineAssignees = columns.at(-1)?.field === 'assignees' ? '' : model.getAssignees(row);
   const heightStyles = bounds.rowHeight === MOUSE_ROW_HEIGHT ? mouseStyles : touchStyles;
   const rowBox = {
     top: position * bounds.rowHeight,
@@ -63,6 +65,13 @@ export const TableRow = memo(function TableRow({ row, position }: MountedRow): R
           ]}
         >
           {formatCell(model, row, field, formatDate)}
+          {field === 'name' && inlineAssignees !== '' && (
+            <ChartText
+              variant="small"
+              tone="secondaryText"
+              style={styles.assignees}
+            >{`\u2003${inlineAssignees}`}</ChartText>
+          )}
         </ChartText>
       ))}
       {row.isSummary && <CollapseToggle row={row} />}
@@ -113,6 +122,7 @@ const cellStyles = StyleSheet.create({
   end: { ...DATE_CELL, width: COLUMN_WIDTHS.end },
   duration: { ...NUMBER_CELL, width: COLUMN_WIDTHS.duration },
   progress: { ...NUMBER_CELL, width: COLUMN_WIDTHS.progress },
+  assignees: { width: COLUMN_WIDTHS.assignees, paddingLeft: CELL_PADDING },
   predecessors: { width: COLUMN_WIDTHS.predecessors, paddingLeft: CELL_PADDING },
 });
 
@@ -126,6 +136,7 @@ const useStyles = createStyles(({ colors, getTint }) => ({
     borderBottomWidth: 1,
     borderColor: getTint(colors.line, 0.6),
   },
+  assignees: { lineHeight: TEXT_VARIANTS.caption.lineHeight },
   toggle: {
     position: 'absolute',
     top: 0,

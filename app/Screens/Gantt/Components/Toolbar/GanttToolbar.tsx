@@ -32,7 +32,9 @@ const ONE_LINE_MIN_WIDTH = 560;
 /** Below this width the zoom options fold into one button, and row tools replace the title. */
 const COMPACT_MAX_WIDTH = 720;
 /** From this width the view's tools stay beside those of a selected row. */
-const ALL_TOOLS_MIN_WIDTH = 1240;
+const ALL_TOOLS_MIN_WIDTH = 1040;
+/** The width that the tools of a selected row take from those of the view. */
+const ROW_TOOLS_WIDTH = 520;
 
 /** The tools in the middle are for the view or, while a row is selected, for that row. */
 export function GanttToolbar(props: GanttToolbarProps): ReactElement {
@@ -50,8 +52,8 @@ export function GanttToolbar(props: GanttToolbarProps): ReactElement {
   const hasRowTools = selectedRow !== null && !isViewer;
   const hasAllTools = width >= ALL_TOOLS_MIN_WIDTH;
   const isOneLine = width >= ONE_LINE_MIN_WIDTH;
-  const isCompact = width < COMPACT_MAX_WIDTH;
-  const hasTitle = !(hasRowTools && isOneLine && isCompact);
+  const isCompact = width < COMPACT_MAX_WIDTH + (hasRowTools ? ROW_TOOLS_WIDTH : 0);
+  const hasTitle = !(hasRowTools && isOneLine && width < COMPACT_MAX_WIDTH);
 
   const tools = (
     <ScrollView

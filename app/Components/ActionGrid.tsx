@@ -3,7 +3,7 @@ import { useTheme } from '@Hooks/useTheme';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -22,12 +22,14 @@ interface ActionGridProps {
 }
 
 const CELL_WIDTHS = { 2: '50%', 3: '33.33%' } as const;
+const THREE_COLUMN_MAX_FONT_SCALE = 1.3;
 
 /** The tiles of a menu sheet. In a short window each label is beside its icon, to save height. */
 export function ActionGrid({ actions, columnCount }: ActionGridProps): ReactElement {
   const { getTint } = useTheme();
   const { isShort, isNarrow } = useWindowLayout();
-  const cellWidth = CELL_WIDTHS[isNarrow ? 2 : columnCount];
+  const hasLargeText = useWindowDimensions().fontScale > THREE_COLUMN_MAX_FONT_SCALE;
+  const cellWidth = CELL_WIDTHS[isNarrow || hasLargeText ? 2 : columnCount];
   return (
     <View style={styles.grid}>
       {actions.map(({ label, icon: Icon, color, onPress }) => (
@@ -50,7 +52,7 @@ export function ActionGrid({ actions, columnCount }: ActionGridProps): ReactElem
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -4 },
-  cell: { padding: 4 },
+  cell: { flexGrow: 1, padding: 4 },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -55,7 +55,7 @@ export function ChipRow({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   target: {
     minHeight: SIZE.touchTarget,
-    maxWidth: 240,
+    maxWidth: 290,
     justifyContent: 'center',
     borderRadius: RADIUS.sheet,
   },
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 14,
+    paddingVertical: 2,
     borderRadius: RADIUS.sheet,
   },
   label: { flexShrink: 1 },

@@ -1,4 +1,4 @@
-import { RADIUS, SIZE, SPACING } from '@Constants/theme';
+import { MAX_HEADER_FONT_SCALE, RADIUS, SIZE, SPACING } from '@Constants/theme';
 import { createStyles } from '@Hooks/useTheme';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { useNavigation } from '@react-navigation/native';
@@ -74,11 +74,21 @@ export function Screen(props: ScreenProps): ReactElement {
             />
           )}
           <View style={styles.titles}>
-            <AppText role="heading" variant="figure" numberOfLines={2}>
+            <AppText
+              role="heading"
+              variant="figure"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="caption" tone="secondaryText" numberOfLines={1}>
+              <AppText
+                variant="caption"
+                tone="secondaryText"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              >
                 {subtitle}
               </AppText>
             ) : null}

@@ -1,10 +1,10 @@
-import { RADIUS, SIZE } from '@Constants/theme';
+import { MAX_HEADER_FONT_SCALE, RADIUS, SIZE } from '@Constants/theme';
 import { createStyles } from '@Hooks/useTheme';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
@@ -19,7 +19,7 @@ export function SegmentedControl<Value extends string>(
   props: SegmentedControlProps<Value>,
 ): ReactElement {
   const { label, options, value, onChange, style } = props;
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, isShort } = useWindowLayout();
   const styles = useStyles();
   return (
     <View
@@ -43,6 +43,8 @@ export function SegmentedControl<Value extends string>(
                 variant="caption"
                 weight="semibold"
                 tone={isSelected ? 'text' : 'secondaryText'}
+                // In landscape the control shares its row, and cannot wrap.
+                maxFontSizeMultiplier={isShort ? MAX_HEADER_FONT_SCALE : MAX_FONT_SCALE}
                 style={styles.label}
               >
                 {option.label}

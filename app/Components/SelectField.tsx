@@ -33,7 +33,7 @@ export function SelectField(props: SelectFieldProps): ReactElement {
       >
         <FieldBox hasError={Boolean(fieldProps.error)}>
           {leading}
-          <AppText tone={isEmpty ? 'secondaryText' : 'text'} numberOfLines={2} style={styles.value}>
+          <AppText tone={isEmpty ? 'secondaryText' : 'text'} numberOfLines={3} style={styles.value}>
             {valueLabel}
           </AppText>
           <Icon size={SIZE.icon} color={colors.secondaryText} />

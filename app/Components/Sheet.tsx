@@ -43,5 +43,5 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.page },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },
-  title: { flex: 1, paddingVertical: 10 },
+  title: { flex: 1, marginVertical: 10 },
 });

@@ -1,4 +1,4 @@
-import { SPACING } from '@Constants/theme';
+import { MAX_HEADER_FONT_SCALE, SPACING } from '@Constants/theme';
 import { createStyles } from '@Hooks/useTheme';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
@@ -25,10 +25,20 @@ export function TabScreen({ title, caption, actions, children }: TabScreenProps)
     <SafeAreaView style={styles.screen}>
       <View style={[styles.header, isWide && styles.wideHeader]}>
         <View style={styles.titles}>
-          <AppText variant="caption" tone="secondaryText" numberOfLines={2}>
+          <AppText
+            variant="caption"
+            tone="secondaryText"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {caption}
           </AppText>
-          <AppText role="heading" variant="title" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {title}
           </AppText>
         </View>

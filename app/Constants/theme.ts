@@ -17,6 +17,9 @@ export const TEXT_VARIANTS = {
 } as const;
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+/** A header does not scroll, so larger text there would leave too little of the screen. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 export const RADIUS = { card: 15, sheet: 20 } as const;
 export const SPACING = { page: 16, gap: 12 } as const;
 export const SIZE = { touchTarget: 44, field: 50, icon: 20, contentMaxWidth: 720 } as const;

@@ -4,7 +4,7 @@ import { flushUpdates, getRouteName, openScreen, renderApp } from '@test/phone/r
 import { buildMembership, buildProject, buildTask, buildUser } from '@test/records';
 import { screen } from '@testing-library/react-native';
 import { createId } from '@Utils/ids';
-import { Linking } from 'react-native';
+import { Dimensions, Linking } from 'react-native';
 
 const EXPIRY = '2028-01-20T12:00:00.000Z';
 const PAID_STATUS = { plan: 'paid', expiresAt: EXPIRY };
@@ -42,6 +42,15 @@ test('a row of the comparison names both plans for a screen reader', async () =>
   expect(
     screen.getByLabelText('Critical path, Free: Not included, Paid: Included'),
   ).toBeOnTheScreen();
+});
+
+test('with large text a row of the comparison lists both plans', async () => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } });
+  await renderApp();
+
+  await openScreen('Plan');
+
+  expect(screen.getByText('Free: 50 Paid: Unlimited')).toBeOnTheScreen();
 });
 
 test('leads a guest to sign in', async () => {

@@ -4,6 +4,7 @@ import { Screen } from '@Components/Screen';
 import { SwitchRow } from '@Components/SwitchRow';
 import { SPACING } from '@Constants/theme';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { useFeatureProjects } from '@Stores/hooks/useFeatureProjects';
 import { useProjectDataList } from '@Stores/hooks/useProjectDataList';
 import { getToday } from '@Utils/dates';
@@ -16,6 +17,7 @@ import { WorkloadContent } from './Components/WorkloadContent';
 export function WorkloadScreen(): ReactElement {
   const { t } = useTranslation();
   const project = useRouteProject();
+  const { isNarrow } = useWindowLayout();
   const allProjects = useFeatureProjects('workload');
   const [isAllProjects, setIsAllProjects] = useState(false);
   const [date, setDate] = useState(getToday);
@@ -42,7 +44,7 @@ export function WorkloadScreen(): ReactElement {
         <View style={styles.scope}>
           <SwitchRow
             title={t('workload.allSites')}
-            subtitle={t('workload.allSitesHint')}
+            subtitle={isNarrow ? undefined : t('workload.allSitesHint')}
             value={isAllProjects}
             onChange={setIsAllProjects}
           />

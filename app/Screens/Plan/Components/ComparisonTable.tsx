@@ -2,6 +2,7 @@ import { AppText } from '@Components/AppText';
 import { RowGroup } from '@Components/RowGroup';
 import { SIZE } from '@Constants/theme';
 import { useTheme } from '@Hooks/useTheme';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { FREE_PROJECT_LIMIT, FREE_ROW_LIMIT, type PlanReason } from '@Stores/access';
 import type { TFunction } from 'i18next';
 import Check from 'lucide-react-native/icons/check';
@@ -12,9 +13,6 @@ import { StyleSheet, View } from 'react-native';
 
 /** A limit, or whether the plan includes the feature. */
 type Allowance = number | boolean;
-
-/** The plan columns are narrow on a small phone. */
-const MAX_CELL_FONT_SCALE = 1.2;
 
 const ROWS = [
   { feature: 'projectLimit', free: FREE_PROJECT_LIMIT, paid: Infinity },
@@ -35,13 +33,7 @@ interface AllowanceCellProps extends CellProps {
 
 function TextCell({ tone, children }: PropsWithChildren<CellProps>): ReactElement {
   return (
-    <AppText
-      variant="caption"
-      weight="semibold"
-      tone={tone}
-      maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
-      style={styles.textCell}
-    >
+    <AppText variant="caption" weight="semibold" tone={tone} style={styles.textCell}>
       {children}
     </AppText>
   );
@@ -51,15 +43,6 @@ function describeAllowance(t: TFunction, allowance: Allowance): string {
   if (allowance === Infinity) return t('plan.comparison.unlimited');
   if (typeof allowance === 'number') return String(allowance);
   return t(allowance ? 'plan.comparison.included' : 'plan.comparison.excluded');
-}
-
-/** A screen reader has no columns, so each row names the plans itself. */
-function describeRow(t: TFunction, { feature, free, paid }: (typeof ROWS)[number]): string {
-  return [
-    t(`plan.features.${feature}`),
-    `${t('account.plan.free')}: ${describeAllowance(t, free)}`,
-    `${t('account.plan.paid')}: ${describeAllowance(t, paid)}`,
-  ].join(', ');
 }
 
 function AllowanceCell({ allowance, tone }: AllowanceCellProps): ReactElement {
@@ -76,30 +59,56 @@ function AllowanceCell({ allowance, tone }: AllowanceCellProps): ReactElement {
   );
 }
 
+interface FeatureRowProps {
+  row: (typeof ROWS)[number];
+  isEmphasized: boolean;
+}
+
+/** With large text, and for a screen reader, the row names the plans instead of using columns. */
+function FeatureRow({ row: { feature, free, paid }, isEmphasized }: FeatureRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { isNarrow } = useWindowLayout();
+  const title = t(`plan.features.${feature}`);
+  const descriptions = [
+    `${t('account.plan.free')}: ${describeAllowance(t, free)}`,
+    `${t('account.plan.paid')}: ${describeAllowance(t, paid)}`,
+  ];
+  return (
+    <View accessible aria-label={[title, ...descriptions].join(', ')} style={styles.row}>
+      <View style={styles.feature}>
+        <AppText
+          weight={isEmphasized ? 'semibold' : 'medium'}
+          tone={isEmphasized ? 'primaryText' : 'text'}
+        >
+          {title}
+        </AppText>
+        {isNarrow && (
+          <AppText variant="caption" tone="secondaryText">
+            {descriptions.join('\n')}
+          </AppText>
+        )}
+      </View>
+      {!isNarrow && <AllowanceCell allowance={free} tone="secondaryText" />}
+      {!isNarrow && <AllowanceCell allowance={paid} tone="primaryText" />}
+    </View>
+  );
+}
+
 /** The row of `reason` is emphasized. */
 export function ComparisonTable({ reason }: { reason?: PlanReason }): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useWindowLayout();
   return (
     <RowGroup>
       <View style={styles.row}>
         <AppText role="heading" variant="heading" style={styles.feature}>
           {t('plan.comparison.title')}
         </AppText>
-        <TextCell tone="secondaryText">{t('account.plan.free')}</TextCell>
-        <TextCell tone="primaryText">{t('account.plan.paid')}</TextCell>
+        {!isNarrow && <TextCell tone="secondaryText">{t('account.plan.free')}</TextCell>}
+        {!isNarrow && <TextCell tone="primaryText">{t('account.plan.paid')}</TextCell>}
       </View>
-      {ROWS.map(({ feature, free, paid }, index) => (
-        <View key={feature} accessible aria-label={describeRow(t, ROWS[index])} style={styles.row}>
-          <AppText
-            weight={feature === reason ? 'semibold' : 'medium'}
-            tone={feature === reason ? 'primaryText' : 'text'}
-            style={styles.feature}
-          >
-            {t(`plan.features.${feature}`)}
-          </AppText>
-          <AllowanceCell allowance={free} tone="secondaryText" />
-          <AllowanceCell allowance={paid} tone="primaryText" />
-        </View>
+      {ROWS.map((row) => (
+        <FeatureRow key={row.feature} row={row} isEmphasized={row.feature === reason} />
       ))}
     </RowGroup>
   );

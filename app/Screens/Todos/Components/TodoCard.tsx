@@ -3,9 +3,10 @@ import { Card } from '@Components/Card';
 import { showToast } from '@Components/Toast';
 import { Touchable } from '@Components/Touchable';
 import { SIZE } from '@Constants/theme';
-import { useDateFormatter } from '@Hooks/useDateFormatter';
+import { useFormatDay } from '@Hooks/useFormatDay';
 import { useRunEdit } from '@Hooks/useRunEdit';
 import { useTheme } from '@Hooks/useTheme';
+import { useWindowLayout } from '@Hooks/useWindowLayout';
 import { setTodoDone } from '@Stores/todos';
 import type { IsoDate } from '@Types/dates';
 import type { Project, Todo } from '@Types/records';
@@ -30,12 +31,12 @@ export function TodoCard(props: TodoCardProps): ReactElement {
   const { todo, project, hasProjectName, today, canEdit, onPress } = props;
   const { id, text, done, dueDate } = todo;
   const { t } = useTranslation();
-  const { formatDate } = useDateFormatter();
+  const formatDay = useFormatDay();
   const { colors, getAccent } = useTheme();
+  const { isNarrow } = useWindowLayout();
   const runEdit = useRunEdit();
   const accent = project && !done ? getAccent(project.color) : undefined;
   const boxColor = accent ?? colors.secondaryText;
-  const isDueThisYear = dueDate?.slice(0, 4) === today.slice(0, 4);
 
   function saveDone(isDone: boolean): Promise<boolean> {
     return runEdit((workspace) => setTodoDone(workspace, id, isDone));
@@ -66,8 +67,8 @@ export function TodoCard(props: TodoCardProps): ReactElement {
           {done && <Check size={16} strokeWidth={3} color={colors.background} />}
         </View>
       </Touchable>
-      <Touchable onPress={onPress} style={styles.content}>
-        <View style={styles.text}>
+      <Touchable onPress={onPress} style={[styles.content, !isNarrow && styles.inlineContent]}>
+        <View style={!isNarrow && styles.inlineText}>
           <AppText
             tone={done ? 'secondaryText' : 'text'}
             numberOfLines={3}
@@ -85,9 +86,9 @@ export function TodoCard(props: TodoCardProps): ReactElement {
           <AppText
             variant="caption"
             tone={getTodoSection(todo, today) === 'overdue' ? 'danger' : 'secondaryText'}
-            style={styles.dueDate}
+            style={!isNarrow && styles.inlineDueDate}
           >
-            {formatDate(dueDate, isDueThisYear ? 'weekdayDayMonth' : 'dayMonthYear')}
+            {formatDay(dueDate)}
           </AppText>
         )}
       </Touchable>
@@ -109,13 +110,12 @@ const styles = StyleSheet.create({
   content: {
     flex: 1,
     minHeight: SIZE.field,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
+    justifyContent: 'center',
     paddingVertical: 10,
     paddingRight: 14,
   },
-  text: { flex: 1 },
+  inlineContent: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  inlineText: { flex: 1 },
   doneText: { textDecorationLine: 'line-through' },
-  dueDate: { maxWidth: '40%', textAlign: 'right' },
+  inlineDueDate: { maxWidth: '40%', textAlign: 'right' },
 });

@@ -40,3 +40,15 @@ test('a sheet in a narrow window returns the focus after Escape @desktop', async
 
   await expect(themeRow).toBeFocused();
 });
+
+test('a field keeps the focus when Enter is refused @desktop', async ({ page }) => {
+  await launchApp(page, { path: '/new-site' });
+  await page.getByRole('button', { name: 'Start date' }).click();
+  const dateField = page.getByLabel('Type a date');
+
+  await dateField.fill('someday');
+  await dateField.press('Enter');
+
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(dateField).toBeFocused();
+});

@@ -27,6 +27,14 @@ export const SubmitContext = createContext<(() => void) | undefined>(undefined);
  */
 const DIALOG_FOCUS_DELAY_MILLIS = 200;
 
+function getSubmitProps(submitForm: () => void): TextInputProps {
+  return {
+    onSubmitEditing: () => submitForm(),
+    // On a PC the field keeps the focus, for correcting a refused value.
+    blurOnSubmit: Platform.OS === 'web' ? false : undefined,
+  };
+}
+
 /** An unframed input. Its font never changes, since that would interrupt an IME composition. */
 export function AppTextInput(props: AppTextInputProps): ReactElement {
   const { ref, autoFocus, style, ...inputProps } = props;
@@ -53,7 +61,7 @@ export function AppTextInput(props: AppTextInputProps): ReactElement {
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.primaryText}
-      onSubmitEditing={submitForm && !inputProps.multiline ? () => submitForm() : undefined}
+      {...(submitForm && !inputProps.multiline && getSubmitProps(submitForm))}
       {...inputProps}
       style={[styles.input, style]}
     />

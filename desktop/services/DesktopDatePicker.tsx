@@ -51,7 +51,6 @@ export function DesktopDatePicker(props: DatePickerProps): ReactElement {
       <TextField
         autoFocus
         selectTextOnFocus
-        blurOnSubmit={false}
         label={t('desktop.datePicker.label')}
         value={text}
         error={error}

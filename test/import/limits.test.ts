@@ -41,7 +41,7 @@ test('rows that are only formatted do not count towards the limit', () => {
 
 describe('a cell in the last column of each row', () => {
   function buildWideWorkbook(lastCell) {
-    const rows = Array.from({ length: 200 }, (_, index) =>
+    const rows = Array.from({ length: 400 }, (_, index) =>
       buildRowMarkup(index + 2, [' t="str"><v>Formwork</v></c>']).replace(
         '</row>',
         `<c r="XFD${index + 2}"${lastCell}</row>`,
@@ -55,7 +55,7 @@ describe('a cell in the last column of each row', () => {
     ['a formula with an empty result', ' t="str"><f>IF(B1,"x","")</f><v></v></c>'],
   ])('does not count when it is %s', (_, lastCell) => {
     const bytes = buildWideWorkbook(lastCell);
-    expect(parseScheduleFile({ fileName: 'plan.xlsx', bytes }).tasks).toHaveLength(200);
+    expect(parseScheduleFile({ fileName: 'plan.xlsx', bytes }).tasks).toHaveLength(400);
   });
 
   test('is refused when it has a value', () => {
@@ -72,8 +72,8 @@ test('an XLS workbook with more than 300,000 filled cells is refused', () => {
   expect(getFailureCode('plan.xls', buildXlsWithNumbers(300_000))).toBe('cellLimit');
 });
 
-test('a CSV file of more than 3,000,000 cells is refused', () => {
-  const lines = buildLines('name,memo', 3_000, () => `A${','.repeat(1_000)}`);
+test('a CSV file of more than 6,000,000 cells is refused', () => {
+  const lines = buildLines('name,memo', 6_000, () => `A${','.repeat(1_000)}`);
   expect(getFailure(() => parseLines(lines)).code).toBe('cellLimit');
 });
 

@@ -5,6 +5,7 @@ import { enterText, moveSlider, pressControl } from '@test/phone/actions';
 import { flushUpdates, openScreen, renderApp } from '@test/phone/renderApp';
 import { buildMembership, buildProject, buildTask, buildUser, MONDAY, TODAY } from '@test/records';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { deriveCalendarExceptionId } from '@Utils/ids';
 import { Platform } from 'react-native';
 
 const project = buildProject();
@@ -161,6 +162,19 @@ describe('the report editor', () => {
     );
 
     expect(screen.getByText('Written by Ken Mori')).toBeOnTheScreen();
+  });
+
+  test('a viewer sees why a day without a report is closed', async () => {
+    const site = buildProject({ ownerId: buildUser().id });
+    const closure = {
+      type: 'calendarException',
+      id: deriveCalendarExceptionId(site.id, TODAY),
+      fields: { projectId: site.id, date: TODAY, reason: 'Rain' },
+    };
+
+    await openEditor([site, closure], buildUser());
+
+    expect(screen.getByText('Site closed: Rain')).toBeOnTheScreen();
   });
 
   test('a viewer reads the report without edit controls', async () => {

@@ -1,6 +1,6 @@
 import { IconButton } from '@Components/IconButton';
+import { SearchButton } from '@Components/ListSearch';
 import { QueryView } from '@Components/QueryView';
-import { SearchButton } from '@Components/SearchButton';
 import { TabScreen } from '@Components/TabScreen';
 import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useTheme } from '@Hooks/useTheme';

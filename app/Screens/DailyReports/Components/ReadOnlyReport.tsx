@@ -17,6 +17,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatReportNumbers } from '../formatReportNumbers';
 import { useReportActions } from '../hooks/useReportActions';
 import type { ReportProps } from '../types';
+import { ClosedDayBanner } from './ClosedDayBanner';
 import { DeleteReportRow } from './DeleteReportRow';
 import { ReportAuthor } from './ReportAuthor';
 import { ReportFrame } from './ReportFrame';
@@ -41,6 +42,7 @@ export function ReadOnlyReport({
             <View style={styles.header}>
               <ReadOnlyBanner access={access} />
               <ConditionsCard report={report} />
+              <ClosedDayBanner source={source} />
             </View>
           }
           footer={
@@ -59,6 +61,7 @@ export function ReadOnlyReport({
       ) : (
         <FormScrollView contentContainerStyle={styles.empty}>
           <ReadOnlyBanner access={access} />
+          <ClosedDayBanner source={source} />
           <EmptyState
             icon={ClipboardList}
             title={t('dailyReports.missing.title')}

@@ -19,10 +19,11 @@ import { useReportActions } from '../hooks/useReportActions';
 import { useReportDraft } from '../hooks/useReportDraft';
 import type { TaskListItem } from '../taskListItems';
 import type { ReportProps } from '../types';
+import { ClosedDayBanner } from './ClosedDayBanner';
 import { ConditionFields } from './ConditionFields';
 import { DeleteReportRow } from './DeleteReportRow';
 import { NotesField } from './NotesField';
-import { RainDayEntry } from './RainDayEntry';
+import { RainDayOffer } from './RainDayOffer';
 import { ReportAuthor } from './ReportAuthor';
 import { ReportFrame } from './ReportFrame';
 import { ReportTaskList } from './ReportTaskList';
@@ -89,7 +90,8 @@ export function ReportForm({
       )}
       {source.report && <ReportAuthor report={source.report} />}
       <ConditionFields form={form} previousReport={source.previousReport} />
-      <RainDayEntry source={source} control={form.control} placement="header" />
+      <RainDayOffer source={source} control={form.control} placement="header" />
+      <ClosedDayBanner source={source} />
     </View>
   );
   const footer = (
@@ -105,7 +107,7 @@ export function ReportForm({
           {t('dailyReports.requiredLegend')}
         </AppText>
       )}
-      <RainDayEntry source={source} control={form.control} placement="footer" />
+      <RainDayOffer source={source} control={form.control} placement="footer" />
       {!isDraftEmpty(draft) && (
         <ListRow
           icon={RotateCcw}

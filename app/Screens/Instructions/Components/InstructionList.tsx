@@ -1,11 +1,10 @@
 import { Button } from '@Components/Button';
 import { Chip, ChipRow } from '@Components/Chip';
 import { EmptyState } from '@Components/EmptyState';
+import { ListSearchField, SearchButton } from '@Components/ListSearch';
 import { QueryView } from '@Components/QueryView';
 import { ReadOnlyBanner } from '@Components/ReadOnlyBanner';
 import { Screen } from '@Components/Screen';
-import { SearchButton } from '@Components/SearchButton';
-import { SearchField } from '@Components/SearchField';
 import { SPACING } from '@Constants/theme';
 import { useRouteProject } from '@Contexts/RouteProjectContext';
 import { useNavigation } from '@react-navigation/native';
@@ -16,7 +15,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { InstructionListState } from '../hooks/useInstructionList';
 import { InstructionCard } from './InstructionCard';
@@ -48,16 +47,11 @@ export function InstructionList({ list, selectedId, onOpen }: InstructionListPro
   function renderList(): ReactElement {
     return (
       <>
-        {searchText !== null && (
-          <View style={styles.search}>
-            <SearchField
-              autoFocus
-              label={t('instructions.search')}
-              value={searchText}
-              onChange={setSearchText}
-            />
-          </View>
-        )}
+        <ListSearchField
+          label={t('instructions.search')}
+          searchText={searchText}
+          onChange={setSearchText}
+        />
         {hasInstructions && (
           <ChipRow>
             {filters.map((name) => (
@@ -112,7 +106,6 @@ export function InstructionList({ list, selectedId, onOpen }: InstructionListPro
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.page, paddingBottom: 4 },
   content: { flexGrow: 1, paddingHorizontal: SPACING.page, paddingTop: 6 },
   banner: { paddingBottom: SPACING.gap },
 });

@@ -1,13 +1,13 @@
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { FormScrollView } from '@Components/FormScrollView';
+import { PrimaryTile } from '@Components/PrimaryTile';
 import { Screen } from '@Components/Screen';
-import { RADIUS } from '@Constants/theme';
-import { createStyles, useTheme } from '@Hooks/useTheme';
+import { useTheme } from '@Hooks/useTheme';
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 interface StepLayoutProps extends PropsWithChildren {
   icon: LucideIcon;
@@ -22,7 +22,6 @@ export function StepLayout(props: StepLayoutProps): ReactElement {
   const { icon: Icon, title, message, submitLabel, isBusy, onSubmit, children } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const styles = useStyles();
   return (
     <Screen
       card="form"
@@ -31,10 +30,10 @@ export function StepLayout(props: StepLayoutProps): ReactElement {
     >
       <FormScrollView>
         <View style={styles.introduction}>
-          <View style={styles.tile}>
-            <Icon size={26} color={colors.onPrimary} />
-          </View>
-          <AppText role="heading" variant="title">
+          <PrimaryTile>
+            <Icon size={24} color={colors.onPrimary} />
+          </PrimaryTile>
+          <AppText role="heading" variant="title" style={styles.title}>
             {title}
           </AppText>
           <AppText tone="secondaryText">{message}</AppText>
@@ -45,13 +44,7 @@ export function StepLayout(props: StepLayoutProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   introduction: { gap: 6, marginTop: 12 },
-  tile: {
-    alignSelf: 'flex-start',
-    marginBottom: 8,
-    padding: 14,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.primary,
-  },
-}));
+  title: { marginTop: 8 },
+});

@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   captions: { minHeight: 28, marginTop: 2, justifyContent: 'center' },
   status: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
-  overlaidStatus: { position: 'absolute', right: 14, bottom: -8, maxWidth: '43%', paddingLeft: 6 },
+  overlaidStatus: { position: 'absolute', right: 14, bottom: -8, maxWidth: '55%', paddingLeft: 6 },
   stackedStatus: { alignSelf: 'flex-start', paddingHorizontal: 14 },
 });

@@ -1,9 +1,9 @@
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
+import { ListSearchField } from '@Components/ListSearch';
 import { ProjectMenu } from '@Components/ProjectMenu/ProjectMenu';
-import { SearchField } from '@Components/SearchField';
 import { TAB_BAR_CLEARANCE } from '@Components/TabScreen';
-import { SIZE, SPACING } from '@Constants/theme';
+import { SPACING } from '@Constants/theme';
 import { useLanguage } from '@Hooks/useLanguage';
 import { usePlanGate } from '@Hooks/usePlanGate';
 import { useTabListProps } from '@Hooks/useTabListProps';
@@ -73,16 +73,11 @@ export function SiteList({
 
   return (
     <>
-      {searchText !== null && (
-        <View style={styles.search}>
-          <SearchField
-            autoFocus
-            label={t('sites.search.label')}
-            value={searchText}
-            onChange={onSearchTextChange}
-          />
-        </View>
-      )}
+      <ListSearchField
+        label={t('sites.search.label')}
+        searchText={searchText}
+        onChange={onSearchTextChange}
+      />
       {hasControls && (
         <SiteListControls
           sites={foundSites}
@@ -93,6 +88,8 @@ export function SiteList({
         />
       )}
       <FlashList
+        // A new order starts at the top, with its cards in that order for the Tab key.
+        key={`${filter}:${sortKey}`}
         {...listProps}
         data={listedSites}
         numColumns={cardColumnCount}
@@ -126,7 +123,6 @@ export function SiteList({
 }
 
 const styles = StyleSheet.create({
-  search: { maxWidth: SIZE.contentMaxWidth, paddingHorizontal: SPACING.page, paddingVertical: 4 },
   list: { paddingHorizontal: SPACING.page - SPACING.gap / 2, paddingBottom: TAB_BAR_CLEARANCE },
   cell: { flexGrow: 1, padding: SPACING.gap / 2 },
 });

@@ -21,6 +21,8 @@ export function DayTaskRow({ site, task }: { site: SiteDay; task: DayTask }): Re
   const { getAccent } = useTheme();
   const { isNarrow } = useWindowLayout();
   const isOverdue = end < date;
+  // The summary's name alone does not get a second line.
+  const captionLineCount = isNarrow || (!isOverdue && assigneeNames.length > 0) ? 2 : 1;
 
   function describeDelay(): string {
     const count = calendar.countWorkingDays({ start: addDays(end, 1), end: date });
@@ -40,7 +42,7 @@ export function DayTaskRow({ site, task }: { site: SiteDay; task: DayTask }): Re
     >
       <View style={styles.titles}>
         <AppText numberOfLines={2}>{name || t('common.untitledTask')}</AppText>
-        <AppText variant="caption" tone="secondaryText" numberOfLines={2}>
+        <AppText variant="caption" tone="secondaryText" numberOfLines={captionLineCount}>
           {isOverdue ? (
             <AppText variant="caption" tone="danger">
               {describeDelay()}

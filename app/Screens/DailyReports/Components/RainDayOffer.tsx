@@ -5,14 +5,13 @@ import { getWorkingCalendar } from '@Scheduling/index';
 import type { ReportSource } from '@Stores/dailyReports/source';
 import type { ReportFormValues } from '@Types/dailyReports';
 import type { Weather } from '@Types/records';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Umbrella from 'lucide-react-native/icons/umbrella';
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-interface RainDayEntryProps {
+interface RainDayOfferProps {
   source: ReportSource;
   control: Control<ReportFormValues>;
   /** The offer is in the `header` in bad weather, and otherwise in the `footer`. */
@@ -21,40 +20,32 @@ interface RainDayEntryProps {
 
 const BAD_WEATHER: readonly Weather[] = ['rain', 'snow', 'wind'];
 
-/** Offers to close the report's day, or says why it is closed. */
-export function RainDayEntry({
+/** Offers to close the report's day, if that is a working day. */
+export function RainDayOffer({
   source: { data, date },
   control,
   placement,
-}: RainDayEntryProps): ReactElement | null {
+}: RainDayOfferProps): ReactElement | null {
   const { t } = useTranslation();
   const openRainDay = useOpenRainDay();
   const weather = useWatch({ control, name: 'weather' });
   const badWeather = BAD_WEATHER.find((type) => type === weather);
-  const isWorkingDay = getWorkingCalendar(data.calendar).isWorkingDay(date);
+  if (!getWorkingCalendar(data.calendar).isWorkingDay(date)) return null;
+  if (placement !== (badWeather ? 'header' : 'footer')) return null;
 
   function handlePress(): void {
     Keyboard.dismiss();
     openRainDay({ date, weather: badWeather ?? 'rain' });
   }
 
-  if (placement === 'footer') {
-    return isWorkingDay && !badWeather ? (
-      <ListRow icon={Umbrella} title={t('status.rainDay.offer')} onPress={handlePress} />
-    ) : null;
-  }
-  if (isWorkingDay) {
-    return badWeather ? (
-      <Banner
-        icon={Umbrella}
-        tone="primaryText"
-        message={t('status.rainDay.offer')}
-        onPress={handlePress}
-      />
-    ) : null;
-  }
-  const reason = data.calendarExceptions.find((exception) => exception.date === date)?.reason;
-  return reason ? (
-    <Banner icon={CalendarOff} message={t('status.rainDay.closedFor', { reason })} />
-  ) : null;
+  return badWeather ? (
+    <Banner
+      icon={Umbrella}
+      tone="primaryText"
+      message={t('status.rainDay.offer')}
+      onPress={handlePress}
+    />
+  ) : (
+    <ListRow icon={Umbrella} title={t('status.rainDay.offer')} onPress={handlePress} />
+  );
 }

@@ -40,6 +40,8 @@ export class Database {
       await sql.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
       // In a browser, temporary files would take handles from expo-sqlite's fixed pool.
       await sql.execAsync('PRAGMA temp_store = MEMORY;');
+      // Up to 32 MB, which holds the pages of the largest site. The default is 2 MB.
+      await sql.execAsync('PRAGMA cache_size = -32000;');
       await migrateDatabase(sql);
     } catch (error) {
       await sql.closeAsync();

@@ -85,6 +85,17 @@ describe('a date that fits two years', () => {
 });
 
 test.each([
+  [['4/15,4/16', '12/20,12/21'], '2026-12-20', '2027-12-20'],
+  [['1/15,1/18', '12/20,12/21'], '2026-12-20', '2027-12-20'],
+  [['9/14,9/15', '3/31,3/31'], '2026-03-31', '2027-03-31'],
+])('after a long gap in %j, the year is asked for', (dateLines, earlierDate, laterDate) => {
+  expect(getFailure(() => parseDates(dateLines)).readings).toEqual([
+    { yearRule: 'withinSchedule', date: earlierDate },
+    { yearRule: 'afterPreviousRow', date: laterDate },
+  ]);
+});
+
+test.each([
   ['Programme 2028', 2028],
   ['令和9年度 工程表', 2028],
   ['作成日 2027/12/20', 2028],

@@ -1,3 +1,4 @@
+import { isDateCell } from './dateText';
 import {
   getCell,
   hasColumn,
@@ -5,6 +6,7 @@ import {
   isLeftOfName,
   replaceCell,
   SCHEDULE_FIELDS,
+  type SheetRow,
   type Table,
 } from './sheet';
 
@@ -13,13 +15,25 @@ const DITTO_MARK = /^(〃|″|同上|상동|[ií]dem|ditto)$/i;
 
 type RepeatedField = (typeof REPEATED_FIELDS)[number];
 
+/** A row without a name has no value to repeat, except a date that heads the names below it. */
+function isSpacing(table: Table, row: SheetRow, field: RepeatedField): boolean {
+  if (getCell(table, row, 'name') !== '') return false;
+  return !(
+    field === 'start' &&
+    isLeftOfName(table, field) &&
+    isDateCell(getCell(table, row, field))
+  );
+}
+
 /** True for a value that is written once for each block of rows, as CSV saves merged cells. */
 function isWrittenOncePerBlock(table: Table, field: RepeatedField, columnIndex: number): boolean {
   if (field === 'assignees' || !isLeftOfName(table, field)) return false;
   // Beside other schedule columns, an empty start is an undated task.
   const scheduleColumnCount = SCHEDULE_FIELDS.filter((other) => hasColumn(table, other)).length;
   if (field === 'start' && scheduleColumnCount > 1) return false;
-  const values = table.rows.map((row) => getCell(table, row, field));
+  const values = table.rows
+    .filter((row) => !isSpacing(table, row, field))
+    .map((row) => getCell(table, row, field));
   return (
     values[0] !== '' &&
     values.every((value, index) => value === '' || value !== values[index - 1]) &&
@@ -33,6 +47,7 @@ function fillColumn(table: Table, field: RepeatedField): Table {
   const fillsEmptyCells = isWrittenOncePerBlock(table, field, columnIndex);
   let previousValue = '';
   const rows = table.rows.map((row) => {
+    if (isSpacing(table, row, field)) return row;
     const cell = row.cells[columnIndex] ?? '';
     const value = hasContent(cell) ? cell : (row.mergedCells?.[columnIndex] ?? '');
     const isRepeat = value === '' ? fillsEmptyCells : DITTO_MARK.test(value.trim());

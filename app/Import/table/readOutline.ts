@@ -73,7 +73,7 @@ function readLevels(
 }
 
 /** Measures in spaces; a tab, a full-width space and a step of the cell's indent are two each. */
-function measureIndentation(table: Table, row: SheetRow): number {
+export function measureIndentation(table: Table, row: SheetRow): number {
   const cell = getRawCell(table, row, 'name');
   const whitespace = cell.slice(0, cell.length - cell.trimStart().length);
   const cellIndent = row.indents?.[table.mapping.name ?? 0] ?? 0;
@@ -106,10 +106,10 @@ function isStoreyColumn(
   });
 }
 
-/** False when a first child starts after its parent's end, which makes that parent a task. */
+/** False when a child starts after its parent's end, which makes that parent a task. */
 function startsWithinParents(tasks: readonly DraftTask[], parentIndexes: ParentIndexes): boolean {
   return parentIndexes.every((parentIndex, index) => {
-    if (parentIndex !== index - 1) return true;
+    if (parentIndex === null) return true;
     const { start } = tasks[index];
     const { end: parentEnd } = tasks[parentIndex];
     return !start || !parentEnd || start <= parentEnd;

@@ -8,22 +8,19 @@ import { COLUMN_FIELDS, type ImportWarning, type RowReference } from '../types';
 import { completeNames } from './completeNames';
 import { isDateCell } from './dateText';
 import { fillRepeatedValues } from './fillRepeatedValues';
+import { measureIndentation } from './readOutline';
 import {
   getCell,
-  getValueCell,
-  hasColumn,
   hasContent,
+  hasScheduleValues,
   locateCell,
   SCHEDULE_FIELDS,
   type SheetRow,
   type Table,
 } from './sheet';
+import { createTotalRowTest } from './totalRows';
 
-const SUBTOTAL_LABEL = /^sub[- ]?total\b|\bsub[- ]?total$|(小\s*[計计]|소\s*계)$/i;
-/** "設計" and "설계" (design) also end in the character for a total. */
-const TOTAL_LABEL = /^(grand )?total(s|es)?\b|\btotals?$|(^|\s|[合総总합총]\s*)[計计계]$/i;
-const DECORATION = /^[(（【[<〈*■\s]+|[)）】\]>〉:：\s]{1,3}$/g;
-const NOTE_LABEL = /^(※|(notes?|notas?|注記?|備考|备注|说明|주|비고)\s*\d?[:：)）])/i;
+const NUMBER_FIELDS = ['id', 'wbs', 'level'] as const;
 const TASK_FIELDS = [...SCHEDULE_FIELDS, 'progress', 'assignees'] as const;
 
 function getRowReference(table: Table, row: SheetRow): RowReference {
@@ -36,17 +33,6 @@ function isRepeatedHeader({ headers, mapping }: Table, { cells }: SheetRow): boo
   if (!isRepeat(cells[mapping.name ?? 0], mapping.name ?? 0)) return false;
   const repeatCount = cells.filter((cell, index) => cell && isRepeat(cell, index)).length;
   return repeatCount > 1 || cells.filter(hasContent).length === 1;
-}
-
-/** A task may be called "Total station survey", but then it has an id or a start. */
-function isTotalOrNote(table: Table, row: SheetRow, name: string): boolean {
-  const hasId = getCell(table, row, 'id') !== '' || getCell(table, row, 'wbs') !== '';
-  const hasStart = getValueCell(table, row, 'start') !== '';
-  if (hasId && hasStart) return false;
-  const label = name.replace(DECORATION, '');
-  if (SUBTOTAL_LABEL.test(label) || TOTAL_LABEL.exec(label)?.[0] === label) return true;
-  if (hasId || hasStart) return false;
-  return NOTE_LABEL.test(name) || (hasColumn(table, 'start') && TOTAL_LABEL.test(label));
 }
 
 function assertCellLengths(table: Table, row: SheetRow): void {
@@ -64,19 +50,26 @@ function findExtraCells({ sheetName, headers, mapping }: Table, { cells }: Sheet
     .filter(hasContent);
 }
 
+/** True for a row with a task's values, or whose number or indentation gives it its level. */
+function isEvidentTask(table: Table, row: SheetRow, nextRow = row): boolean {
+  return (
+    TASK_FIELDS.some((field) => getCell(table, row, field) !== '') ||
+    NUMBER_FIELDS.some((field) => getCell(table, row, field) && getCell(table, nextRow, field)) ||
+    measureIndentation(table, row) > 1
+  );
+}
+
 /**
  * A row with only a name is a heading when the table starts with one and has several, each above
  * tasks. Otherwise it is an undated task, or spacing when its text is outside the name column.
  */
 function markHeadings(table: Table, rows: readonly SheetRow[]): SheetRow[] {
-  const hasValues = rows.map((row) =>
-    TASK_FIELDS.some((field) => getCell(table, row, field) !== ''),
-  );
-  const sectionCount = hasValues.filter((value, index) => !value && hasValues[index + 1]).length;
-  const endIndex = !hasValues[0] && sectionCount > 1 ? hasValues.lastIndexOf(true) : 0;
+  const isTask = rows.map((row, index) => isEvidentTask(table, row, rows[index + 1]));
+  const sectionCount = isTask.filter((value, index) => !value && isTask[index + 1]).length;
+  const endIndex = !isTask[0] && sectionCount > 1 ? isTask.lastIndexOf(true) : 0;
   return rows
     .map((row, index): SheetRow =>
-      index < endIndex && !hasValues[index] ? { ...row, role: 'heading' } : row,
+      index < endIndex && !isTask[index] ? { ...row, role: 'heading' } : row,
     )
     .filter(({ role }) => role !== 'label');
 }
@@ -88,13 +81,14 @@ export function* selectTaskRows(table: Table, warnings: ImportWarning[]): Steps<
     warnings.push(createWarning(getRowReference(table, row), { code: 'nonTaskRow' }));
   }
   const taskRows: SheetRow[] = [];
+  const isTotalOrNote = createTotalRowTest(table);
   const { rows } = fillRepeatedValues({ ...table, rows: completeNames(table) });
   yield* iterateInSteps(rows, (row) => {
     const reference = getRowReference(table, row);
     if (reference.name === '') {
-      const hasValues = SCHEDULE_FIELDS.some((field) => getValueCell(table, row, field) !== '');
-      if (hasValues) warnings.push(createWarning(reference, { code: 'unnamedRow' }));
-    } else if (isRepeatedHeader(table, row) || isTotalOrNote(table, row, reference.name)) {
+      if (!hasScheduleValues(table, row)) return;
+      warnings.push(createWarning(reference, { code: 'unnamedRow' }));
+    } else if (isRepeatedHeader(table, row) || isTotalOrNote(row)) {
       warnings.push(createWarning(reference, { code: 'nonTaskRow' }));
     } else {
       assertCellLengths(table, row);

@@ -92,3 +92,7 @@ export function locateCell(table: Table, row: SheetRow, field: ColumnField): Imp
     value: getCell(table, row, field),
   };
 }
+
+export function hasScheduleValues(table: Table, row: SheetRow): boolean {
+  return SCHEDULE_FIELDS.some((field) => getValueCell(table, row, field) !== '');
+}

@@ -27,9 +27,15 @@ function countDaysOutside(date: IsoDate, { start, end }: DateRange): number {
   return Math.max(toDayNumber(start) - dayNumber, dayNumber - toDayNumber(end), 0);
 }
 
+/** True for a `date` too far before the rows above to be taken for an early task without asking. */
+function isFarBefore(date: IsoDate, span: DateRange): boolean {
+  if (date >= span.start) return false;
+  return getYear(date) < getYear(span.start) || countDaysOutside(date, span) > MAX_GAP_DAYS;
+}
+
 /**
- * Returns the occurrence of `date` that is nearest to `previous`, and the nearest one that the rows
- * above already span. They differ where a schedule passes twelve months, or starts its next trade.
+ * Returns the occurrence of `date` under each rule. They differ where a schedule passes twelve
+ * months or starts its next trade, and after a gap of more than half a year.
  */
 function findOccurrences(
   date: IsoDate,
@@ -39,20 +45,25 @@ function findOccurrences(
   const dates = [0, 1, -1]
     .flatMap((offset) => replaceYear(date, getYear(previous.start) + offset) ?? [])
     .sort((left, right) => countDaysOutside(left, previous) - countDaysOutside(right, previous));
+  const nearestDate = dates.at(0);
+  if (!nearestDate) return {};
   // The first row is not always the earliest task, so all of its month counts.
   const spannedDate = dates.find((other) => other >= span.start.slice(0, 7) && other <= span.end);
-  return { afterPreviousRow: dates.at(0), withinSchedule: spannedDate };
+  if (spannedDate) {
+    const isNear = countDaysOutside(nearestDate, previous) <= MAX_GAP_DAYS;
+    return { afterPreviousRow: isNear ? nearestDate : spannedDate, withinSchedule: spannedDate };
+  }
+  const laterDate = isFarBefore(nearestDate, span) && dates.find((other) => other > span.end);
+  return { afterPreviousRow: laterDate || nearestDate, withinSchedule: nearestDate };
 }
 
 function chooseOccurrence(
   { afterPreviousRow, withinSchedule }: Partial<Record<YearRule, IsoDate>>,
-  previous: DateRange,
   yearRule: YearRule | undefined,
   getDetails: () => ImportErrorDetails,
 ): IsoDate {
-  if (!afterPreviousRow) throw new ImportError('invalidDate', getDetails());
-  if (!withinSchedule || withinSchedule === afterPreviousRow) return afterPreviousRow;
-  if (countDaysOutside(afterPreviousRow, previous) > MAX_GAP_DAYS) return withinSchedule;
+  if (!afterPreviousRow || !withinSchedule) throw new ImportError('invalidDate', getDetails());
+  if (withinSchedule === afterPreviousRow) return afterPreviousRow;
   if (yearRule) return yearRule === 'withinSchedule' ? withinSchedule : afterPreviousRow;
   throw new ImportError('ambiguousYear', {
     ...getDetails(),
@@ -94,12 +105,7 @@ export function createYearResolver(
       const getDetails = (): ImportErrorDetails => locateCell(row.start ? 'start' : 'end');
       const date =
         previous && span
-          ? chooseOccurrence(
-              findOccurrences(start.date, previous, span),
-              previous,
-              yearRule,
-              getDetails,
-            )
+          ? chooseOccurrence(findOccurrences(start.date, previous, span), yearRule, getDetails)
           : start.date;
       start = { date, hasYear: true };
     }

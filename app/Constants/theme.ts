@@ -53,6 +53,8 @@ const LIGHT_COLORS = {
   warning: '#9A5B00',
   success: '#14753C',
   dayOff: '#E9EAE9',
+  /** Translucent, so that it does not cut the today line. */
+  rowLine: '#5F64661C',
   switchTrack: '#858A8C',
   tabBar: '#3B3B3B',
   tabBarText: '#FFFFFF',
@@ -73,6 +75,7 @@ const DARK_COLORS: ThemeColors = {
   warning: '#FFC566',
   success: '#6FDB9A',
   dayOff: '#262829',
+  rowLine: '#BFC3C518',
   switchTrack: '#8C9193',
   tabBar: '#232526',
 };

@@ -17,18 +17,11 @@ import { DeleteProjectDialog } from './DeleteProjectDialog';
 
 interface ProjectMenuProps extends PropsWithChildren {
   project: Project;
-  /** Actions of the current screen, which precede the project's own. */
-  screenActions?: readonly ProjectAction[];
   onClose: () => void;
 }
 
 /** The menu of a site card and the Gantt, open while it is mounted. `children` follow its tiles. */
-export function ProjectMenu({
-  project,
-  screenActions = [],
-  onClose,
-  children,
-}: ProjectMenuProps): ReactElement {
+export function ProjectMenu({ project, onClose, children }: ProjectMenuProps): ReactElement {
   const { t } = useTranslation();
   const { colors, getAccent } = useTheme();
   const { isShort } = useWindowLayout();
@@ -52,7 +45,7 @@ export function ProjectMenu({
     };
   }
 
-  const screenItems = [...screenActions, ...shortcuts, ...screens].map((action) =>
+  const screenItems = [...shortcuts, ...screens].map((action) =>
     toMenuItem(action, getAccent(project.color)),
   );
   const managementItems = management.map((action) => toMenuItem(action, colors.secondaryText));

@@ -93,8 +93,8 @@ export const NameRow = memo(function NameRow({ row, position }: MountedRow): Rea
   );
 });
 
-const useStyles = createStyles(({ colors, getTint }) => ({
-  row: { borderBottomWidth: 1, borderColor: getTint(colors.line, 0.6) },
+const useStyles = createStyles(({ colors }) => ({
+  row: { borderBottomWidth: 1, borderColor: colors.rowLine },
   // The negative margin extends the touch target over the row's border.
   cell: { flex: 1, flexDirection: 'row', marginBottom: -1 },
   target: {

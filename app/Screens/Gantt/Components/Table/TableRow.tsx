@@ -126,7 +126,7 @@ const cellStyles = StyleSheet.create({
   predecessors: { width: COLUMN_WIDTHS.predecessors, paddingLeft: CELL_PADDING },
 });
 
-const useStyles = createStyles(({ colors, getTint }) => ({
+const useStyles = createStyles(({ colors }) => ({
   row: {
     position: 'absolute',
     left: 0,
@@ -134,7 +134,7 @@ const useStyles = createStyles(({ colors, getTint }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     borderBottomWidth: 1,
-    borderColor: getTint(colors.line, 0.6),
+    borderColor: colors.rowLine,
   },
   assignees: { lineHeight: TEXT_VARIANTS.caption.lineHeight },
   toggle: {

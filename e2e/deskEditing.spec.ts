@@ -184,7 +184,7 @@ test('a cell is copied to another cell, and a row to a spreadsheet', TAG, async 
 
   await pressKeys(page, 'Shift+Space', 'Control+C');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
-    'Rebar\t2027-01-25\t2027-01-27\t3\t0%\t1',
+    'Rebar\t2027-01-25\t2027-01-27\t3\t0%\t1\t',
   );
 });
 

@@ -26,3 +26,10 @@ export function parseTypedDate(
   const date = dates && (dates[dateOrder] ?? dates.monthFirst ?? dates.dayFirst);
   return date && isSupportedDate(date) ? date : null;
 }
+
+/** Returns one order for all `texts`: `preferredOrder`, unless only another fits all their dates. */
+export function chooseDateOrder(texts: readonly string[], preferredOrder: DateOrder): DateOrder {
+  const dateTexts = texts.flatMap((text) => parseDateText(text) ?? []);
+  const orders: DateOrder[] = [preferredOrder, 'monthFirst', 'dayFirst'];
+  return orders.find((order) => dateTexts.every(({ dates }) => dates[order])) ?? preferredOrder;
+}

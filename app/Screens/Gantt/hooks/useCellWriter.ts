@@ -3,7 +3,7 @@ import { useDateFormatter } from '@Hooks/useDateFormatter';
 import { useLanguage } from '@Hooks/useLanguage';
 import { type RunEdit, useRunEdit } from '@Hooks/useRunEdit';
 import { useUndoToast } from '@Hooks/useUndoToast';
-import { DATE_ORDERS_BY_LANGUAGE } from '@Import/parseTypedDate';
+import { chooseDateOrder, DATE_ORDERS_BY_LANGUAGE } from '@Import/parseTypedDate';
 import { getLaterStartCause, type ScheduleRow } from '@Scheduling/index';
 import { addRow, editRows } from '@Stores/ganttEdits';
 import { useActiveMembers } from '@Stores/hooks/useWorkspaceState';
@@ -68,11 +68,13 @@ export function useCellWriter({ data, schedule, filterGroup }: ChartModel): Cell
     cells: readonly ColumnCell[],
   ): Promise<void> {
     const today = getToday();
+    const texts = cells.map(({ text }) => text);
+    const context = { data, members, dateOrder: chooseDateOrder(texts, dateOrder) };
     const edits = cells.flatMap(({ row, text }) => {
       if (text === '' && (!row || !isClearableField(field))) return [];
       if (!row) throw new CellError('missingRow', text);
       if (isCalculatedCell(row, field)) return [];
-      const edit = parseCell(field, text, { data, row, members, dateOrder });
+      const edit = parseCell(field, text, { ...context, row });
       return { ...edit, taskId: row.taskId, today, expectedStart: edit.fields.start ?? row.start };
     });
     const savedRows = await editRows(workspace, projectId, edits);

@@ -47,7 +47,7 @@ export function pasteText(table: TaskTable, text: string, scope: KeyScope): bool
   const hasSeveralValues = /[\t\n]/.test(text.trim());
   const rowCount = cursor.listRows().length;
   const isColumn = field !== 'name' && rowCount > 0 && !text.includes('\t');
-  if (isColumn && (hasSeveralValues || rowCount > 1)) {
+  if (isColumn && (text.trimEnd().includes('\n') || rowCount > 1)) {
     queue.enqueueCommand(() => cursor.getRow() && pasteColumn(table, field, text));
     return true;
   }

@@ -94,7 +94,7 @@ function CollapseToggle({ row }: { row: ScheduleRow }): ReactElement {
       })}
       tabIndex={hasMouse ? -1 : undefined}
       onPress={() => rowActions.toggleCollapsed(row)}
-      style={[styles.toggle, { width, left: columns[1].left + getNameIndent(row.depth) - width }]}
+      style={[styles.toggle, { width, left: COLUMN_WIDTHS.wbs + getNameIndent(row.depth) - width }]}
     >
       <Icon size={TOGGLE_ICON_SIZE} color={colors.secondaryText} />
     </Touchable>
@@ -129,7 +129,6 @@ const cellStyles = StyleSheet.create({
 const useStyles = createStyles(({ colors }) => ({
   row: {
     position: 'absolute',
-    left: 0,
     right: 0,
     flexDirection: 'row',
     alignItems: 'center',

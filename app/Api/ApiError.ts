@@ -9,7 +9,8 @@ type ClientErrorCode =
   | 'cancelled'
   | 'server_not_configured'
   | 'sign_in_required'
-  | 'account_limit';
+  | 'account_limit'
+  | 'unsent_changes';
 
 type ApiErrorCode = Schemas['ErrorCode'] | ClientErrorCode;
 

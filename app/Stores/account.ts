@@ -87,6 +87,15 @@ export async function signOutAccount(services: SessionServices, account: Account
   await (hasUnsentWork ? closeAccount(account) : eraseAccount(services, account));
 }
 
+/** Returns true when the queue holds an edit of a project that another user owns. */
+export async function hasPendingChangesForOthers({ userId, workspace }: Account): Promise<boolean> {
+  const countsByProjectId = await workspace.database.read(selectChangeCounts);
+  // A project has no `ownerId` until its first upload.
+  return [...workspace.store.getState().projects.values()]
+    .filter(({ ownerId }) => ownerId !== null && ownerId !== userId)
+    .some(({ id }) => (countsByProjectId.get(id)?.pendingCount ?? 0) > 0);
+}
+
 export async function eraseAccount(services: SessionServices, account: Account): Promise<void> {
   const { preferenceStorage, tokenStorage } = services;
   await closeAccount(account);

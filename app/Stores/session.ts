@@ -10,6 +10,7 @@ import {
   type Account,
   closeAccount,
   eraseAccount,
+  hasPendingChangesForOthers,
   openAccount,
   type SessionServices,
   signOutAccount,
@@ -127,10 +128,13 @@ export function createSession(services: SessionServices, getTime?: () => number)
     },
     signOut: () => runSerially(() => switchToGuest(signOutAccount)),
     deleteAccount: async () => {
-      const { api, sync } = requireAccount();
+      const account = requireAccount();
       // Edits of other people's projects outlive the account, so they are sent first.
-      await sync.syncNow();
-      await api.deleteAccount();
+      await account.sync.syncNow();
+      if (await hasPendingChangesForOthers(account)) {
+        throw new ApiError('unsent_changes', "The queue holds edits of other users' projects.");
+      }
+      await account.api.deleteAccount();
       await runSerially(() => switchToGuest(eraseAccount));
     },
     updateProfile: async (profile) => {

@@ -231,6 +231,32 @@ test('deleting the account erases its file, drafts included', async () => {
   expect(await device.readRecords('task')).toEqual([]);
 });
 
+describe('deleting the account while pushes fail', () => {
+  async function launchWithUnsentEdit(ownerId) {
+    const { server, device, project, task } = await launchSyncedDevice();
+    server.failures.set('/sync/push', { status: 503, code: 'service_unavailable' });
+    await device.editRecord(task, { name: 'Rebar' });
+    await device.editRecord(project, { ownerId: ownerId ?? server.user.id });
+    return { server, device };
+  }
+
+  test("stops when an edit of another user's project is pending", async () => {
+    const { server, device } = await launchWithUnsentEdit(createId());
+
+    await expect(device.session.deleteAccount()).rejects.toMatchObject({ code: 'unsent_changes' });
+
+    expect(device.user).toEqual(server.user);
+  });
+
+  test("proceeds when the pending edits are of the user's own projects", async () => {
+    const { device } = await launchWithUnsentEdit();
+
+    await device.session.deleteAccount();
+
+    expect(device.user).toBeNull();
+  });
+});
+
 describe('a report draft', () => {
   test.each([
     ['accessLost', (projectId) => ({ lostProjectIds: [projectId] })],

@@ -1,13 +1,13 @@
 import { enterText, pressControl } from '@test/phone/actions';
 import { openScreen, renderApp } from '@test/phone/renderApp';
-import { buildLateSite, TODAY } from '@test/records';
+import { buildLateSite, buildTask, TODAY } from '@test/records';
 import { screen } from '@testing-library/react-native';
 
 const { project, records: lateRecords } = buildLateSite();
 
 describe('a rain day from the daily report', () => {
-  async function openRainDay() {
-    const app = await renderApp({ records: lateRecords });
+  async function openRainDay(records = lateRecords) {
+    const app = await renderApp({ records });
     await openScreen('DailyReportEditor', { projectId: project.id, date: TODAY });
     await enterText('Notes', 'Pump delayed');
     await pressControl('Snow', 'radio');
@@ -31,6 +31,14 @@ describe('a rain day from the daily report', () => {
     await pressControl('1 Rebar', 'switch');
 
     expect(screen.getByText('No task moves')).toBeOnTheScreen();
+  });
+
+  test('lists a finished one-day task, which cannot stay on a day off', async () => {
+    const fields = { name: 'Survey', start: TODAY, durationDays: 1, progress: 100 };
+
+    await openRainDay([project, buildTask(project, fields)]);
+
+    expect(screen.getByText('1 Survey')).toBeOnTheScreen();
   });
 
   test('asks before it discards a typed reason', async () => {

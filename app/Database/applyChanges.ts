@@ -6,6 +6,7 @@ import { EMPTY_TIMESTAMP, type Timestamp } from '@Utils/timestamps';
 
 import { issueTimestamp } from './clock';
 import type { Transaction } from './Database';
+import { deleteFormDrafts } from './formDrafts';
 import { type FieldValues, normalizeChanges } from './normalizeChanges';
 import { getPackedTimestamp, type PackedTimestamps } from './packedTimestamps';
 import { enqueueEntries, type QueueEntry } from './pendingQueue';
@@ -61,6 +62,8 @@ export async function applyChanges(
     }
   }
   await enqueueEntries(transaction, queueEntries);
+  const deletedIds = allEdits.filter(({ values }) => values.deleted).map(({ id }) => id);
+  await deleteFormDrafts(transaction.sql, deletedIds);
   return allEdits.map((edit) => describeEdit(edit, timestamp));
 }
 

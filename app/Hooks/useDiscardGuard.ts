@@ -1,8 +1,7 @@
-import { useConfirm } from '@Contexts/ConfirmProvider';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useConfirmDiscard } from './useConfirmDiscard';
 import { useUnloadGuard } from './useUnloadGuard';
 
 export interface DiscardGuard {
@@ -13,21 +12,16 @@ export interface DiscardGuard {
 }
 
 /** Asks before the screen closes while `isDirty`, whichever button or gesture closes it. */
-export function useDiscardGuard(isDirty: boolean): DiscardGuard {
-  const { t } = useTranslation();
+export function useDiscardGuard(isDirty: boolean, onDiscard?: () => Promise<void>): DiscardGuard {
   const navigation = useNavigation();
-  const requestConfirmation = useConfirm();
+  const requestConfirmation = useConfirmDiscard();
   const isDisabledRef = useRef(false);
 
   async function confirmDiscard(): Promise<boolean> {
     if (!isDirty || isDisabledRef.current) return true;
-    return requestConfirmation({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      isDestructive: true,
-    });
+    const isConfirmed = await requestConfirmation();
+    if (isConfirmed) await onDiscard?.();
+    return isConfirmed;
   }
 
   useUnloadGuard(isDirty);

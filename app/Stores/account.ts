@@ -2,6 +2,7 @@
 import { Api } from '@Api/Api';
 import { ApiError } from '@Api/ApiError';
 import { createMemoryTokenStorage } from '@Api/TokenStorage';
+import { hasFormDrafts } from '@Database/formDrafts';
 import { selectChangeCounts } from '@Database/rejectedChanges';
 import { hasReportDrafts } from '@Database/reportDrafts';
 import type { AccountServices } from '@Services/AccountServices';
@@ -82,7 +83,10 @@ export async function signOutAccount(services: SessionServices, account: Account
   await account.sync.stop();
   await revokeTokens(services, account.userId);
   const hasUnsentWork = await account.workspace.database.read(
-    async (sql) => (await selectChangeCounts(sql)).size > 0 || hasReportDrafts(sql),
+    async (sql) =>
+      (await selectChangeCounts(sql)).size > 0 ||
+      (await hasReportDrafts(sql)) ||
+      hasFormDrafts(sql),
   );
   await (hasUnsentWork ? closeAccount(account) : eraseAccount(services, account));
 }

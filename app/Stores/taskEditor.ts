@@ -32,7 +32,7 @@ export function previewTaskEdit(data: ProjectData, edit: TaskEdit): TaskPreview 
   }
 }
 
-/** `initialMemo` is the memo as the form loaded it. */
+/** `initialMemo` is the memo from which the user started. */
 export async function commitTaskEdit(
   workspace: Workspace,
   projectId: string,

@@ -37,11 +37,15 @@ function buildUpdate({ type, record }: TodoItem, values: TodoValues): Change {
   return { type, id, fields: { text, dueDate } };
 }
 
-/** Writes the `values` that differ from `item`, which is the record as the form loaded it. */
+/**
+ * Writes the `values` that differ from `item`, which is the record as the form loaded it.
+ * `initialText` is the text from which the user started, which for a restored draft can be older.
+ */
 export function updateTodoItem(
   workspace: Workspace,
   item: TodoItem,
   values: TodoValues,
+  initialText: string = item.record.text,
 ): Promise<void> {
   return workspace.database.write(async (transaction) => {
     if (!(await selectTodoItem(transaction.sql, item.type, item.record.id))) {
@@ -49,7 +53,7 @@ export function updateTodoItem(
     }
     const change = buildUpdate(item, values);
     if (change.type === 'memo' && change.fields.text !== undefined) {
-      await preserveUnseenText(transaction, change, item.record.text);
+      await preserveUnseenText(transaction, change, initialText);
     }
     await applyEdit(workspace, transaction, [change]);
   });

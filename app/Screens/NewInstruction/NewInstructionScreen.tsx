@@ -1,5 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
+import { DiscardDraftRow } from '@Components/Draft/DiscardDraftRow';
+import { DraftBanner } from '@Components/Draft/DraftBanner';
 import { FormScrollView } from '@Components/FormScrollView';
 import { FormTextField } from '@Components/FormTextField';
 import { ReadOnlyBanner } from '@Components/ReadOnlyBanner';
@@ -22,7 +24,7 @@ export function NewInstructionScreen(): ReactElement {
   const project = useRouteProject();
   const access = useProjectAccess(project);
   const form = useInstructionForm(project.id);
-  const { control, recipient } = form;
+  const { control, draft, recipient } = form;
   return (
     <Screen
       card="form"
@@ -40,6 +42,7 @@ export function NewInstructionScreen(): ReactElement {
     >
       <FormScrollView>
         <ReadOnlyBanner access={access} />
+        {draft.isRestored && <DraftBanner />}
         {form.isSenderNameMissing && (
           <FormTextField
             control={control}
@@ -90,6 +93,7 @@ export function NewInstructionScreen(): ReactElement {
         <AppText variant="caption" tone="secondaryText">
           {t('instructions.form.notice')}
         </AppText>
+        {draft.isRestored && <DiscardDraftRow onDiscard={draft.discardDraft} />}
       </FormScrollView>
     </Screen>
   );

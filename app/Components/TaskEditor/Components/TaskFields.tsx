@@ -1,3 +1,5 @@
+import { DiscardDraftRow } from '@Components/Draft/DiscardDraftRow';
+import { DraftBanner } from '@Components/Draft/DraftBanner';
 import { FormTextField } from '@Components/FormTextField';
 import { TextConflictNotice } from '@Components/TextConflictNotice';
 import type { ReactElement } from 'react';
@@ -28,13 +30,14 @@ const NAME_RULES = { isRequired: true };
 
 export function TaskFields({ task, form, onOpenPicker }: TaskFieldsProps): ReactElement {
   const { data, row } = task;
-  const { control } = form;
+  const { control, draft } = form;
   const { t } = useTranslation();
   const styles = useFieldStyles();
   const preview = useTaskPreview(form);
   return (
     <PanelBody>
       <RestrictionBanner task={task} />
+      {draft.isRestored && <DraftBanner />}
       <FormTextField
         control={control}
         name="name"
@@ -69,6 +72,7 @@ export function TaskFields({ task, form, onOpenPicker }: TaskFieldsProps): React
         name="memo"
         onUseText={(text) => form.setValue('memo', text, { shouldDirty: true })}
       />
+      {draft.isRestored && <DiscardDraftRow onDiscard={draft.discardDraft} />}
     </PanelBody>
   );
 }

@@ -24,15 +24,23 @@ export function TaskForm({ ref, task, onClose }: TaskFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useTaskForm(task);
   const { isDirty, isSubmitting } = form.formState;
-  const { confirmDiscard } = useDiscardGuard(isDirty);
+  const { removeDraft } = form.draft;
+  const { confirmDiscard } = useDiscardGuard(isDirty, removeDraft);
   const [pickerType, setPickerType] = useState<PickerType | null>(null);
   const pickerProps = { task, form, onClose: () => setPickerType(null) };
   const isDeleted = task.restriction === 'deleted';
   useImperativeHandle(ref, () => ({ taskId: task.row.taskId, confirmDiscard }));
 
   const submitForm = form.handleSubmit(async (values) => {
-    if (await form.saveValues(values)) onClose();
+    if (!(await form.saveValues(values))) return;
+    await removeDraft();
+    onClose();
   });
+
+  function closeWithoutDraft(): void {
+    void removeDraft();
+    onClose();
+  }
 
   function requestClose(): void {
     Keyboard.dismiss();
@@ -49,7 +57,7 @@ export function TaskForm({ ref, task, onClose }: TaskFormProps): ReactElement {
   return (
     <TaskPanel onRequestClose={requestClose}>
       <CoverableView isCovered={pickerType !== null}>
-        <TaskHeader task={task} onRequestClose={requestClose} onClose={onClose}>
+        <TaskHeader task={task} onRequestClose={requestClose} onClose={closeWithoutDraft}>
           {(task.restriction === null || isDeleted) && (
             <Button
               isCompact

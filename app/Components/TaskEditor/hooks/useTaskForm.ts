@@ -1,3 +1,4 @@
+import { type FormDraftState, useFormDraft } from '@Hooks/useFormDraft';
 import { useRunEdit } from '@Hooks/useRunEdit';
 import { useToday } from '@Hooks/useToday';
 import {
@@ -15,12 +16,14 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 
+import { getTaskDraftFields } from '../taskDraftFields';
 import { buildTaskEdit, type TaskFormValues, toTaskFields } from '../taskFormValues';
 import type { OpenTask } from '../types';
 
 export interface TaskFormState extends UseFormReturn<TaskFormValues> {
   assignments: UseFieldArrayReturn<TaskFormValues, 'assignments'>;
   predecessors: UseFieldArrayReturn<TaskFormValues, 'predecessors'>;
+  draft: FormDraftState<TaskFormValues>;
   /** Returns what saving `values` would do. A field that it omits counts as unchanged. */
   previewValues: (values: Partial<TaskFormValues>) => TaskPreview;
   /** Resolves to true when `values` were saved. Otherwise the user has been told why not. */
@@ -34,12 +37,8 @@ export interface FormPickerProps {
   onClose: () => void;
 }
 
-export function useTaskForm({
-  data,
-  row,
-  values: storedValues,
-  restriction,
-}: OpenTask): TaskFormState {
+export function useTaskForm(task: OpenTask): TaskFormState {
+  const { data, row, values: storedValues, restriction } = task;
   const { taskId } = row;
   const today = useToday();
   const runEdit = useRunEdit();
@@ -48,6 +47,12 @@ export function useTaskForm({
   const assignments = useFieldArray({ control, name: 'assignments' });
   const predecessors = useFieldArray({ control, name: 'predecessors' });
   const initialValues = form.formState.defaultValues as TaskFormValues;
+  const draft = useFormDraft(form, {
+    formName: 'task',
+    recordId: taskId,
+    fields: getTaskDraftFields(task),
+    savedValues: storedValues,
+  });
 
   // A field that the user has not changed follows what sync writes while the form is open.
   const updateUnchangedFields = useEffectEvent((values: TaskFormValues) => {
@@ -74,9 +79,9 @@ export function useTaskForm({
     return runEdit((workspace) =>
       restriction === 'deleted'
         ? commitAsNewTask(workspace, data.project.id, { ...edit, fields: toTaskFields(values) })
-        : commitTaskEdit(workspace, data.project.id, edit, initialValues.memo),
+        : commitTaskEdit(workspace, data.project.id, edit, draft.getBaseValue('memo')),
     );
   }
 
-  return { ...form, assignments, predecessors, previewValues, saveValues };
+  return { ...form, assignments, predecessors, draft, previewValues, saveValues };
 }

@@ -1,15 +1,13 @@
 import { AppText } from '@Components/AppText';
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
-import { ListRow } from '@Components/ListRow';
-import { useConfirm } from '@Contexts/ConfirmProvider';
+import { DiscardDraftRow } from '@Components/Draft/DiscardDraftRow';
+import { DraftBanner } from '@Components/Draft/DraftBanner';
 import type { FlashListRef } from '@shopify/flash-list';
 import { findUnseenNotes, isDraftEmpty } from '@Stores/dailyReports/drafts';
 import { useUnmergedConflicts } from '@Stores/hooks/useUnfinishedReports';
 import type { ReportFormValues } from '@Types/dailyReports';
 import History from 'lucide-react-native/icons/history';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactElement, useRef, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +32,6 @@ export function ReportForm({
 }: ReportProps & { onFinish: () => void }): ReactElement {
   const { source, today } = props;
   const { t } = useTranslation();
-  const requestConfirmation = useConfirm();
   const { form, draft, setProgress, addTask, markNotesSeen, discardDraft, stopStoring } =
     useReportDraft(source);
   const { saveReport, confirmDelete } = useReportActions(source, () => {
@@ -63,23 +60,14 @@ export function ReportForm({
     else await form.handleSubmit(() => saveReport(draft), scrollToError)();
   }
 
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  function handleDiscard(): void {
     discardDraft();
     setIsDraftRestored(false);
   }
 
   const header = (
     <View style={styles.group}>
-      {isDraftRestored && (
-        <Banner icon={PencilLine} tone="warning" message={t('dailyReports.draft.restored')} />
-      )}
+      {isDraftRestored && <DraftBanner />}
       {hasOverwrittenNotes && (
         <Banner
           icon={History}
@@ -108,15 +96,7 @@ export function ReportForm({
         </AppText>
       )}
       <RainDayOffer source={source} control={form.control} placement="footer" />
-      {!isDraftEmpty(draft) && (
-        <ListRow
-          icon={RotateCcw}
-          tone="secondaryText"
-          title={t('dailyReports.draft.discard')}
-          trailing={null}
-          onPress={confirmDiscard}
-        />
-      )}
+      {!isDraftEmpty(draft) && <DiscardDraftRow onDiscard={handleDiscard} />}
       {source.report && <DeleteReportRow onPress={confirmDelete} />}
     </View>
   );

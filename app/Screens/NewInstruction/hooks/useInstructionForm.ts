@@ -1,5 +1,6 @@
 import { showToast } from '@Components/Toast';
 import { useDiscardGuard } from '@Hooks/useDiscardGuard';
+import { type FormDraftState, isString, useFormDraft } from '@Hooks/useFormDraft';
 import { useRunEdit } from '@Hooks/useRunEdit';
 import { useShareInstruction } from '@Hooks/useShareInstruction';
 import { useNavigation } from '@react-navigation/native';
@@ -22,6 +23,7 @@ interface InstructionValues {
 
 interface InstructionForm {
   control: Control<InstructionValues>;
+  draft: FormDraftState<InstructionValues>;
   isSenderNameMissing: boolean;
   isSubmitting: boolean;
   recipients: Recipient[];
@@ -41,10 +43,22 @@ export function useInstructionForm(projectId: string): InstructionForm {
   const isGuest = useUser() === null;
   const userName = useUserName();
   const [, setGuestName] = usePreference('guestName');
-  const { control, handleSubmit, setValue, setFocus, formState } = useForm<InstructionValues>({
+  const form = useForm<InstructionValues>({
     defaultValues: { fromName: userName, toName: '', subject: '', body: '' },
   });
-  const { disableGuard } = useDiscardGuard(formState.isDirty);
+  const { control, handleSubmit, setValue, setFocus, formState } = form;
+  const isSenderNameMissing = formState.defaultValues?.fromName === '';
+  const draft = useFormDraft(form, {
+    formName: 'newInstruction',
+    recordId: projectId,
+    fields: {
+      ...(isSenderNameMissing && { fromName: isString }),
+      toName: isString,
+      subject: isString,
+      body: isString,
+    },
+  });
+  const { disableGuard } = useDiscardGuard(formState.isDirty, draft.removeDraft);
   const recipients = useRecipients(projectId);
   const [pickedUserId, setPickedUserId] = useState<string | null>(null);
   const toName = useWatch({ control, name: 'toName' }).trim();
@@ -65,6 +79,7 @@ export function useInstructionForm(projectId: string): InstructionForm {
       body: values.body.trim(),
     };
     if (!(await runEdit((workspace) => issueInstruction(workspace, instruction)))) return;
+    await draft.removeDraft();
     if (isGuest) setGuestName(instruction.fromName);
     const shareAction = {
       label: t('instructions.share.action'),
@@ -80,7 +95,8 @@ export function useInstructionForm(projectId: string): InstructionForm {
 
   return {
     control,
-    isSenderNameMissing: formState.defaultValues?.fromName === '',
+    draft,
+    isSenderNameMissing,
     isSubmitting: formState.isSubmitting,
     recipients,
     recipient,

@@ -1,4 +1,6 @@
 import { Button } from '@Components/Button';
+import { DiscardDraftRow } from '@Components/Draft/DiscardDraftRow';
+import { DraftBanner } from '@Components/Draft/DraftBanner';
 import { FormScrollView } from '@Components/FormScrollView';
 import { FormTextField } from '@Components/FormTextField';
 import { IconButton } from '@Components/IconButton';
@@ -31,7 +33,10 @@ interface TodoFormProps {
 export function TodoForm({ initialValues, item }: TodoFormProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { control, isBusy, replaceText, saveItem, deleteItem } = useTodoForm(initialValues, item);
+  const { control, draft, isBusy, replaceText, saveItem, deleteItem } = useTodoForm(
+    initialValues,
+    item,
+  );
   const { value: type, onChange: setType } = useController({ control, name: 'type' }).field;
   const { field: projectField } = useController({ control, name: 'projectId' });
   const { field: dueDateField } = useController({ control, name: 'dueDate' });
@@ -59,6 +64,7 @@ export function TodoForm({ initialValues, item }: TodoFormProps): ReactElement {
     >
       <FormScrollView>
         {access && <ReadOnlyBanner access={access} />}
+        {draft.isRestored && <DraftBanner />}
         {!item && (
           <SegmentedControl
             label={t('todos.type')}
@@ -89,6 +95,7 @@ export function TodoForm({ initialValues, item }: TodoFormProps): ReactElement {
           <DueDateField value={dueDateField.value} onChange={dueDateField.onChange} />
         )}
         {!item && <ProjectField project={project} onChange={projectField.onChange} />}
+        {draft.isRestored && <DiscardDraftRow onDiscard={draft.discardDraft} />}
       </FormScrollView>
     </Screen>
   );

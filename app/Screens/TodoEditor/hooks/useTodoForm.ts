@@ -1,5 +1,6 @@
 import { showToast } from '@Components/Toast';
 import { useDiscardGuard } from '@Hooks/useDiscardGuard';
+import type { FormDraftState } from '@Hooks/useFormDraft';
 import { useRunEdit } from '@Hooks/useRunEdit';
 import { useNavigation } from '@react-navigation/native';
 import {
@@ -14,8 +15,11 @@ import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useTodoDraft } from './useTodoDraft';
+
 interface TodoFormState {
   control: Control<TodoValues>;
+  draft: FormDraftState<TodoValues>;
   /** Stays true while the screen closes, so that a second tap repeats nothing. */
   isBusy: boolean;
   replaceText: (text: string) => void;
@@ -29,15 +33,21 @@ export function useTodoForm(initialValues: TodoValues, item?: TodoItem): TodoFor
   const navigation = useNavigation();
   const runEdit = useRunEdit();
   const [isClosing, setIsClosing] = useState(false);
-  const { control, formState, handleSubmit, setValue } = useForm({ defaultValues: initialValues });
+  const form = useForm({ defaultValues: initialValues });
+  const draft = useTodoDraft(form, initialValues, item);
+  const { control, formState, handleSubmit, setValue } = form;
   const { dirtyFields, isDirty, isSubmitting } = formState;
-  const { disableGuard } = useDiscardGuard(item ? isDirty : Boolean(dirtyFields.text));
+  const { disableGuard } = useDiscardGuard(
+    item ? isDirty : Boolean(dirtyFields.text),
+    draft.removeDraft,
+  );
 
   async function commitAndClose(edit: (workspace: Workspace) => Promise<void>): Promise<boolean> {
     setIsClosing(true);
     const isSaved = await runEdit(edit);
     setIsClosing(isSaved);
     if (isSaved) {
+      await draft.removeDraft();
       disableGuard();
       navigation.goBack();
     }
@@ -46,7 +56,9 @@ export function useTodoForm(initialValues: TodoValues, item?: TodoItem): TodoFor
 
   const saveItem = handleSubmit(async (values) => {
     const isSaved = await commitAndClose((workspace) =>
-      item ? updateTodoItem(workspace, item, values) : createTodoItem(workspace, values),
+      item
+        ? updateTodoItem(workspace, item, values, draft.getBaseValue('text'))
+        : createTodoItem(workspace, values),
     );
     // The screen below may not list the new item.
     if (isSaved && !item) showToast({ message: t(`todos.${values.type}.added`) });
@@ -68,6 +80,7 @@ export function useTodoForm(initialValues: TodoValues, item?: TodoItem): TodoFor
 
   return {
     control,
+    draft,
     isBusy: isSubmitting || isClosing,
     replaceText: (text) => setValue('text', text, { shouldDirty: true }),
     saveItem,

@@ -83,7 +83,7 @@ function CollapseToggle({ row }: { row: ScheduleRow }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { model, bounds, columns, rowActions, hasMouse } = useChart();
+  const { model, bounds, rowActions, hasMouse } = useChart();
   const isCollapsed = model.collapsedTaskIds.has(row.taskId);
   const Icon = isCollapsed ? ChevronRight : ChevronDown;
   const width = bounds.rowHeight;

@@ -6,7 +6,6 @@ import { useChart } from './ChartContext';
 import { useChartRange } from './hooks/useChartRange';
 import { TILE_ROW_COUNT, TILE_WIDTH } from './model/metrics';
 import type { TimeScale } from './model/timeScale';
-import { clampToLimits } from './model/viewport';
 
 export interface MountedRow {
   row: ScheduleRow;
@@ -24,12 +23,18 @@ const [RowsContext, useMountedRows] = createRequiredContext<MountedRow[]>('RowsC
 export { useMountedBands, useMountedColumns, useMountedRows, useTimeScale };
 
 /**
- * Lists the tile indexes from `first` to `last`, and one more at each end. React renders those two
- * in the background, so that they delay neither the first paint nor a frame of a scroll.
+ * Lists the tiles to mount along one axis: those in view at once, and those around them in the
+ * background, where they delay neither the first paint nor a frame of a scroll. Both ends then move
+ * in the same render.
  */
-function useOverscan(first: number, last: number): number[] {
-  const start = clampToLimits(useDeferredValue(first - 1, first), [first - 2, first]);
-  const end = clampToLimits(useDeferredValue(last + 1, last), [last, last + 2]);
+function useOverscan(axis: 'columns' | 'bands'): number[] {
+  const first = useChartRange((range) => range[axis].first);
+  const deferredFirst = useDeferredValue<number | null>(first, null);
+  const hasOverscan = deferredFirst !== null && Math.abs(deferredFirst - first) <= 1;
+  const start = hasOverscan ? deferredFirst - 1 : first;
+  const end = useChartRange((range) =>
+    hasOverscan ? deferredFirst + range[axis].maxCount : range[axis].last,
+  );
   return useMemo(
     () => Array.from({ length: end - start + 1 }, (_, offset) => start + offset),
     [start, end],
@@ -39,14 +44,8 @@ function useOverscan(first: number, last: number): number[] {
 /** Provides the scale of the chart, and the tiles and rows to mount. */
 export function MountedRangeProvider({ children }: PropsWithChildren): ReactElement {
   const { model, bounds } = useChart();
-  const columns = useOverscan(
-    useChartRange((range) => range.firstColumn),
-    useChartRange((range) => range.lastColumn),
-  );
-  const bands = useOverscan(
-    useChartRange((range) => range.firstBand),
-    useChartRange((range) => range.lastBand),
-  );
+  const columns = useOverscan('columns');
+  const bands = useOverscan('bands');
   const dayWidth = useChartRange((range) => range.dayWidth);
   const minX = bounds.startDay * dayWidth - bounds.timelineWidth;
   const originX = Math.floor(minX / ORIGIN_STEP) * ORIGIN_STEP;

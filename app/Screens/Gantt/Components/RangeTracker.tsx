@@ -22,8 +22,7 @@ export function RangeTracker(): null {
       return getChartRange(values, bounds);
     },
     (next, previous) => {
-      const keys = Object.keys(next) as (keyof ChartRange)[];
-      if (keys.some((key) => next[key] !== previous?.[key])) scheduleOnRN(setRange, next);
+      if (JSON.stringify(next) !== JSON.stringify(previous)) scheduleOnRN(setRange, next);
     },
   );
   return null;

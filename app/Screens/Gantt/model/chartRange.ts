@@ -3,16 +3,21 @@ import type { Point } from '@Utils/dependencyPath';
 import { TILE_ROW_COUNT, TILE_WIDTH } from './metrics';
 import type { ChartBounds } from './viewport';
 
+/** The tiles in view along one axis. */
+interface TileRange {
+  first: number;
+  last: number;
+  /** The most that are in view at any scroll offset. */
+  maxCount: number;
+}
+
 /** What React knows of the viewport. Each last value is included. */
 export interface ChartRange {
   /** The day width that is laid out. */
   dayWidth: number;
-  /** The tile columns that are in view. */
-  firstColumn: number;
-  lastColumn: number;
-  /** The bands of `TILE_ROW_COUNT` rows that can be in view. Both change in the same frame. */
-  firstBand: number;
-  lastBand: number;
+  columns: TileRange;
+  /** A band is `TILE_ROW_COUNT` rows. */
+  bands: TileRange;
   /** The days that are in view, wholly or in part. */
   firstDay: number;
   lastDay: number;
@@ -24,19 +29,24 @@ interface ViewportValues extends Point {
   layoutDayWidth: number;
 }
 
+function getTileRange(offset: number, length: number, tileSize: number): TileRange {
+  'worklet';
+  return {
+    first: Math.floor(offset / tileSize),
+    last: Math.floor((offset + length) / tileSize),
+    maxCount: Math.ceil(length / tileSize) + 1,
+  };
+}
+
 export function getChartRange(values: ViewportValues, bounds: ChartBounds): ChartRange {
   'worklet';
   const { x, y, dayWidth, layoutDayWidth } = values;
   const { timelineWidth, safeTimelineWidth, bodyHeight, rowHeight } = bounds;
   const columnWidth = (TILE_WIDTH * dayWidth) / layoutDayWidth;
-  const bandHeight = TILE_ROW_COUNT * rowHeight;
-  const firstBand = Math.floor(y / bandHeight);
   return {
     dayWidth: layoutDayWidth,
-    firstColumn: Math.floor(x / columnWidth),
-    lastColumn: Math.floor((x + timelineWidth) / columnWidth),
-    firstBand,
-    lastBand: firstBand + Math.ceil(bodyHeight / bandHeight),
+    columns: getTileRange(x, timelineWidth, columnWidth),
+    bands: getTileRange(y, bodyHeight, TILE_ROW_COUNT * rowHeight),
     firstDay: Math.floor(x / dayWidth),
     lastDay: Math.ceil((x + safeTimelineWidth) / dayWidth) - 1,
   };

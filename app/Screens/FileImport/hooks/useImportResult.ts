@@ -1,10 +1,10 @@
 import { useServices } from '@Contexts/RuntimeContext';
 import type { ImportError } from '@Import/ImportError';
+import { toImportError } from '@Import/toImportError';
 import type { ImportedSchedule, ImportOptions } from '@Import/types';
 import { useEffect, useState } from 'react';
 
 import { runInSlices } from '../runInSlices';
-import { toImportError } from '../toImportError';
 import type { ImportSource } from './useImportSource';
 
 interface Outcome {

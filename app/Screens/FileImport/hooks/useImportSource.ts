@@ -2,6 +2,7 @@ import { useServices } from '@Contexts/RuntimeContext';
 import { ImportError } from '@Import/ImportError';
 import { assertFileSize } from '@Import/limits';
 import type { Steps } from '@Import/steps';
+import { toImportError } from '@Import/toImportError';
 import type { ImportedSchedule, ImportOptions, TableLayout } from '@Import/types';
 import { useIsFocused } from '@react-navigation/native';
 import type { PickedFile } from '@Services/DeviceServices';
@@ -9,7 +10,6 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { runInSlices } from '../runInSlices';
-import { toImportError } from '../toImportError';
 
 /** A file that has been read, and can be interpreted again with other options. */
 export interface ImportSource {

@@ -1,4 +1,4 @@
-import { ImportError } from '@Import/ImportError';
+import { ImportError } from './ImportError';
 
 /** Returns what to show for `error`. An error that names no cause in the file is reported. */
 export function toImportError(error: unknown, reportError: (error: unknown) => void): ImportError {

@@ -91,6 +91,11 @@ describe('undated tasks are no headings', () => {
     ]);
   });
 
+  test('when the next row depends on them', () => {
+    const namedLines = ['Task,Predecessors', 'Permit', 'Pour,Permit', 'Order', 'Rebar,Order'];
+    expect(listOutline(namedLines)).toEqual(['1 Permit', '2 Pour', '3 Order', '4 Rebar']);
+  });
+
   test('when they are indented like the others', () => {
     const indentedLines = ['Task,Days', 'Permit', 'Frame,5', '  Order steel', '  Erection,5'];
     expect(listOutline(indentedLines)).toEqual([
@@ -110,4 +115,13 @@ test('a first id in another style makes no summary of a task that later ones out
     'C2,Pour,2027-03-08,2027-03-12',
   ];
   expect(listOutline(lines)).toEqual(['1 Induction', '2 Excavation', '3 Pour']);
+});
+
+test('a first word of one letter is no section number', () => {
+  expect(listOutline(['Task', 'I beams', 'A block'])).toEqual(['1 I beams', '2 A block']);
+});
+
+test('an empty cell under "Start" does not repeat the date above', () => {
+  const { warnings } = parseLines(['Start,Task', '2027-03-01,A', ',B']);
+  expect(warnings).toMatchObject([{ code: 'undatedTask', name: 'B' }]);
 });

@@ -1,4 +1,5 @@
 import { isDateCell } from './dateText';
+import { isPlainDateHeader } from './headers';
 import {
   getCell,
   hasColumn,
@@ -28,9 +29,11 @@ function isSpacing(table: Table, row: SheetRow, field: RepeatedField): boolean {
 /** True for a value that is written once for each block of rows, as CSV saves merged cells. */
 function isWrittenOncePerBlock(table: Table, field: RepeatedField, columnIndex: number): boolean {
   if (field === 'assignees' || !isLeftOfName(table, field)) return false;
-  // Beside other schedule columns, an empty start is an undated task.
+  // Under "Start" or beside other schedule columns, an empty start is an undated task.
   const scheduleColumnCount = SCHEDULE_FIELDS.filter((other) => hasColumn(table, other)).length;
-  if (field === 'start' && scheduleColumnCount > 1) return false;
+  const isDayList =
+    scheduleColumnCount === 1 && isPlainDateHeader(table.headers[columnIndex] ?? '');
+  if (field === 'start' && !isDayList) return false;
   const values = table.rows
     .filter((row) => !isSpacing(table, row, field))
     .map((row) => getCell(table, row, field));

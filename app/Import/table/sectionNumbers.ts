@@ -4,12 +4,15 @@ const SECTION_NUMBER = new RegExp(
   `^[(第]?(?:${NUMERAL}|\\d+)(?:[.-]?\\d+)?(?:[.-]\\d+)*(?:\\)|章|节|節|部分|阶段)?$`,
 );
 const NAME_PREFIX = /^(?:[①-⑳]|[(（]\S{1,3}?[)）]|\d+(?:\.\d+)+|\S{1,5}?(?=[、.．\s]))/;
+/** As in "I beam" or "A block". */
+const ONE_LETTER_WORD = /^[A-Za-z] /;
 const CIRCLED_NUMBER = /^[①-⑳]$/;
 /** The styles of WBS numbers, which nest by their value instead. */
 const WBS_STYLE = /^1([.-]1)*$/;
 
 /** Returns the number that starts a name such as "一、基础工程" or "1.2 Rebar"; empty without one. */
 export function getNamePrefix(name: string): string {
+  if (ONE_LETTER_WORD.test(name)) return '';
   const prefix = NAME_PREFIX.exec(name)?.[0] ?? '';
   return SECTION_NUMBER.test(prefix.normalize('NFKC')) ? prefix : '';
 }

@@ -50,11 +50,12 @@ function findExtraCells({ sheetName, headers, mapping }: Table, { cells }: Sheet
     .filter(hasContent);
 }
 
-/** True for a row with a task's values, or whose number or indentation gives it its level. */
+/** True for a row with values or a successor, or whose number or indentation gives its level. */
 function isEvidentTask(table: Table, row: SheetRow, nextRow = row): boolean {
   return (
     TASK_FIELDS.some((field) => getCell(table, row, field) !== '') ||
     NUMBER_FIELDS.some((field) => getCell(table, row, field) && getCell(table, nextRow, field)) ||
+    getCell(table, nextRow, 'predecessors').includes(getCell(table, row, 'name')) ||
     measureIndentation(table, row) > 1
   );
 }

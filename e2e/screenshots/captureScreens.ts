@@ -10,7 +10,7 @@ import { launchApp, test as guestTest } from '../support/fixtures';
 import { buyPlan } from '../support/plan';
 import { createEmail, signIn, test } from '../support/serverFixtures';
 import { inviteMember, runMemberAction } from '../support/team';
-import { capturePage, captureStates } from './captureStates';
+import { addPageStyles, capturePage, captureStates } from './captureStates';
 import { buildLargeSite, buildLockedSites, buildLongNameSites } from './scenarioRecords';
 import {
   ACCOUNT_STATES,
@@ -149,6 +149,8 @@ test('editor', async ({ page, secondPage, server }) => {
   await page.getByText('No deliveries').click();
   await expect(page.getByText('Use this text')).toBeVisible();
   await expect(page.getByRole('alert')).toBeHidden();
+  await page.mouse.move(0, 0);
+  await addPageStyles(page);
   await capturePage(page, 'editor-overwritten-text');
 
   await secondPage.context().setOffline(true);
@@ -158,7 +160,8 @@ test('editor', async ({ page, secondPage, server }) => {
   await expect(page.getByText('is now a viewer')).toBeVisible();
   await secondPage.context().setOffline(false);
   await secondPage.getByRole('button', { name: 'Review' }).click();
-  await expect(secondPage.getByText('Refused', { exact: true })).toBeVisible();
+  await expect(secondPage.getByText('What you entered is kept below')).toBeVisible();
+  await addPageStyles(secondPage);
   await capturePage(secondPage, 'editor-sync-refused');
 });
 

@@ -10,8 +10,8 @@ export interface ScreenState {
   steps?: Step[];
   /** These show a toast or a validation message, which keeps its language. They run in each. */
   messageSteps?: Step[];
-  /** Like `messageSteps`, for a confirmation. Escape closes it again. */
-  confirmationSteps?: Step[];
+  /** Like `messageSteps`, for a dialog. Escape closes it again. */
+  dialogSteps?: Step[];
   /** Limits the state to the window widths that have it. */
   widths?: number[];
 }
@@ -54,11 +54,16 @@ async function runSteps(page: Page, steps: Step[], language: Language) {
   }
 }
 
+/** The development export lacks the PC client's style sheet, which has the line-breaking rules. */
+export function addPageStyles(page: Page) {
+  return page.addStyleTag({ path: 'desktop/public/page.css' });
+}
+
 async function openState(page: Page, { path, steps = [] }: ScreenState, projectId: string) {
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.context().setOffline(false);
   await page.goto(path.replace(':projectId', projectId));
-  await page.addStyleTag({ path: 'desktop/public/page.css' });
+  await addPageStyles(page);
   await page.getByRole('button').first().waitFor();
   await runSteps(page, [waitForData, ...steps, waitForData], 'en');
 }
@@ -77,16 +82,16 @@ function listPictures(name: string) {
 
 /** Takes the open page in each language and theme. */
 export async function capturePage(page: Page, name: string, state: Partial<ScreenState> = {}) {
-  const { messageSteps = [], confirmationSteps } = state;
+  const { messageSteps = [], dialogSteps } = state;
   for (const { language, files } of listPictures(name)) {
     await setLanguage(page, language);
-    await runSteps(page, confirmationSteps ?? messageSteps, language);
+    await runSteps(page, dialogSteps ?? messageSteps, language);
     for (const { colorScheme, path } of files) {
       await page.emulateMedia({ colorScheme });
       await waitForIdleDocument(page);
       await page.screenshot({ path, animations: 'disabled' });
     }
-    if (confirmationSteps) await page.keyboard.press('Escape');
+    if (dialogSteps) await page.keyboard.press('Escape');
   }
 }
 

@@ -96,7 +96,7 @@ export const FIRST_LAUNCH_STATES: ScreenStates = {
   'new-site': newSite,
   'new-site-end': scrollState(newSite),
   'new-site-invalid': { ...newSite, messageSteps: [pressControl('sites.new.submit')] },
-  'date-picker': extendState(newSite, pressControl('sites.form.startDate')),
+  'date-picker': { ...newSite, dialogSteps: [pressControl('sites.form.startDate')] },
   import: fileImport,
   'import-preview': importPreview,
   'import-tasks': extendState(importPreview, pressLabel(/^Tasks$/)),
@@ -106,6 +106,16 @@ export const FIRST_LAUNCH_STATES: ScreenStates = {
     fileImport,
     chooseFile('Depot.csv', ['Name,Start,End', 'Excavation,3/4/2027,5/6/2027']),
     waitForText('fileImport.dateOrder.explanation'),
+  ),
+  'import-no-dates': extendState(
+    fileImport,
+    chooseFile('Depot.csv', ['Name,Duration', 'Excavation,3']),
+    waitForText('fileImport.submit', { count: 1 }),
+  ),
+  'import-no-year': extendState(
+    fileImport,
+    chooseFile('Depot.csv', ['Name,Start,End', 'Excavation,15 Mar,18 Mar']),
+    waitForText('fileImport.submit', { count: 1 }),
   ),
   'import-error': extendState(
     fileImport,
@@ -185,7 +195,7 @@ export const SITE_STATES: ScreenStates = {
   'work-type-edit': extendState(workTypes, pressText('Carpentry')),
   'work-type-delete': {
     ...workTypes,
-    confirmationSteps: [pressControl('projectSettings.categories.delete', { name: 'Carpentry' })],
+    dialogSteps: [pressControl('projectSettings.categories.delete', { name: 'Carpentry' })],
   },
   groups: createState(`${GANTT_PATH}/categories/group`),
   workload,
@@ -227,12 +237,13 @@ export const SCHEDULE_STATES: ScreenStates = {
   },
   'task-editor': taskEditor,
   'task-editor-end': extendState(taskEditor, scrollToEnd),
+  'task-milestone': extendState(gantt, pressBar('Slab inspection')),
   'task-work-type': extendState(taskEditor, pressControl('taskEditor.workType.label')),
   'task-assignee': extendState(taskEditor, pressControl('taskEditor.assignees.add')),
   'task-predecessor': extendState(taskEditor, pressControl('taskEditor.predecessors.add')),
   status,
   'status-end': scrollState(status),
-  'baseline-replace': { ...status, confirmationSteps: [pressControl('status.baseline.replace')] },
+  'baseline-replace': { ...status, dialogSteps: [pressControl('status.baseline.replace')] },
   reschedule: extendState(status, pressControl('status.reschedule.title')),
   // These change what later states would show, so they come last.
   'gantt-critical-path': extendState(gantt, pressControl('gantt.criticalPath')),
@@ -260,17 +271,17 @@ export const DAILY_WORK_STATES: ScreenStates = {
   'memo-edit': extendState(siteTodos, pressText('No deliveries')),
   discard: {
     ...extendState(todoEditor, fillField('todos.todo.textLabel', 'Order sand')),
-    confirmationSteps: [pressControl('common.back')],
+    dialogSteps: [pressControl('common.back')],
   },
   instructions,
   instruction,
   'instruction-receipt': {
     ...instruction,
-    confirmationSteps: [pressControl('instructions.record.action')],
+    dialogSteps: [pressControl('instructions.record.action')],
   },
   'instruction-withdraw': {
     ...instruction,
-    confirmationSteps: [pressControl('instructions.withdraw.action')],
+    dialogSteps: [pressControl('instructions.withdraw.action')],
   },
   'instruction-new': newInstruction,
   'instruction-invalid': {
@@ -285,7 +296,7 @@ export const DAILY_WORK_STATES: ScreenStates = {
   'report-saved-end': scrollState(savedDailyReport),
   'report-delete': {
     ...extendState(savedDailyReport, scrollToEnd),
-    confirmationSteps: [pressControl('dailyReports.delete.action')],
+    dialogSteps: [pressControl('dailyReports.delete.action')],
   },
   'rain-day': extendState(
     dailyReport,
@@ -294,6 +305,7 @@ export const DAILY_WORK_STATES: ScreenStates = {
   ),
   // The rain day's choice of weather has left a draft.
   'report-draft': dailyReport,
+  'today-draft': today,
   'todo-done': {
     ...todos,
     messageSteps: [
@@ -308,7 +320,7 @@ export const ACCOUNT_STATES: ScreenStates = {
   settings,
   profile: account,
   name: extendState(account, pressControl('account.changeName')),
-  'sign-out': { ...account, confirmationSteps: [pressControl('account.signOut.action')] },
+  'sign-out': { ...account, dialogSteps: [pressControl('account.signOut.action')] },
   delete: extendState(account, pressControl('account.deletion.action')),
   plan,
   'plan-sales': extendState(
@@ -355,10 +367,7 @@ export const OWNER_STATES: ScreenStates = {
   member: extendState(members, pressText('Partner company')),
   transfer: {
     ...members,
-    confirmationSteps: [
-      pressText('Partner company'),
-      pressControl('members.actions.transfer.label'),
-    ],
+    dialogSteps: [pressText('Partner company'), pressControl('members.actions.transfer.label')],
   },
 };
 
@@ -375,6 +384,6 @@ export const VIEWER_STATES: ScreenStates = {
   instructions,
   instruction: extendState(instructions, pressText('Keep gate B clear')),
   members,
-  leave: { ...members, confirmationSteps: [pressControl('members.actions.leave.label')] },
+  leave: { ...members, dialogSteps: [pressControl('members.actions.leave.label')] },
   'missing-feature': siteTodos,
 };

@@ -1,11 +1,10 @@
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
 import { EmptyState } from '@Components/EmptyState';
 import type { ImportError } from '@Import/ImportError';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 /** Names the cause and the cell. `children` are the buttons that can resolve it. */
 export function ImportFailure({
@@ -27,12 +26,12 @@ export function ImportFailure({
         message={t(`fileImport.errors.${error.code}`)}
       >
         {location.length > 0 && (
-          <Card style={styles.cell}>
+          <View style={styles.cell}>
             <AppText variant="caption" tone="secondaryText" numberOfLines={3}>
               {location.join(' · ')}
             </AppText>
             {value ? <AppText variant="heading">{value}</AppText> : null}
-          </Card>
+          </View>
         )}
         {children}
       </EmptyState>
@@ -42,5 +41,5 @@ export function ImportFailure({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  cell: { alignItems: 'center', gap: 2 },
+  cell: { alignItems: 'center', gap: 2, marginBottom: 8 },
 });

@@ -15,6 +15,9 @@ export interface MountedRow {
 /** The layers' origin moves in steps of this width, which keeps coordinates small and stable. */
 const ORIGIN_STEP = 128 * TILE_WIDTH;
 
+/** The part of a tile that is mounted beyond the viewport's end, at least. */
+const MIN_OVERSCAN = 0.75;
+
 // One context each, so that a scroll along one axis renders nothing of the other.
 const [ScaleContext, useTimeScale] = createRequiredContext<TimeScale>('ScaleContext');
 const [ColumnsContext, useMountedColumns] = createRequiredContext<number[]>('ColumnsContext');
@@ -32,9 +35,10 @@ function useOverscan(axis: 'columns' | 'bands'): number[] {
   const deferredFirst = useDeferredValue<number | null>(first, null);
   const hasOverscan = deferredFirst !== null && Math.abs(deferredFirst - first) <= 1;
   const start = hasOverscan ? deferredFirst - 1 : first;
-  const end = useChartRange((range) =>
-    hasOverscan ? deferredFirst + range[axis].maxCount : range[axis].last,
-  );
+  const end = useChartRange((range) => {
+    const { last, length } = range[axis];
+    return hasOverscan ? Math.max(deferredFirst + Math.ceil(length + MIN_OVERSCAN), last) : last;
+  });
   return useMemo(
     () => Array.from({ length: end - start + 1 }, (_, offset) => start + offset),
     [start, end],

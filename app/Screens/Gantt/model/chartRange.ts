@@ -7,8 +7,8 @@ import type { ChartBounds } from './viewport';
 interface TileRange {
   first: number;
   last: number;
-  /** The most that are in view at any scroll offset. */
-  maxCount: number;
+  /** The viewport's length, in tiles. */
+  length: number;
 }
 
 /** What React knows of the viewport. Each last value is included. */
@@ -34,7 +34,7 @@ function getTileRange(offset: number, length: number, tileSize: number): TileRan
   return {
     first: Math.floor(offset / tileSize),
     last: Math.floor((offset + length) / tileSize),
-    maxCount: Math.ceil(length / tileSize) + 1,
+    length: length / tileSize,
   };
 }
 

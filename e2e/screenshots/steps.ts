@@ -59,7 +59,11 @@ export function failRequests(url: RegExp, status: number, code: string): Step {
   return (page) => page.route(url, (route) => route.fulfill({ status, json: { code } }));
 }
 
-export const goOffline: Step = (page) => page.context().setOffline(true);
+export const goOffline: Step = async (page) => {
+  await page.context().setOffline(true);
+  // `setOffline` does not end a long poll in flight. A return to the foreground replaces it.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+};
 
 /** For a failure that the state causes on purpose: a console error would fail the run. */
 export const ignoreErrorReports: Step = (page) =>

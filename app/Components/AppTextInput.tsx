@@ -1,4 +1,5 @@
 import { FONT_FAMILIES } from '@Constants/theme';
+import { useServices } from '@Contexts/RuntimeContext';
 import { createStyles, useTheme } from '@Hooks/useTheme';
 import {
   createContext,
@@ -27,11 +28,11 @@ export const SubmitContext = createContext<(() => void) | undefined>(undefined);
  */
 const DIALOG_FOCUS_DELAY_MILLIS = 200;
 
-function getSubmitProps(submitForm: () => void): TextInputProps {
+function getSubmitProps(submitForm: () => void, hasHardwareKeyboard: boolean): TextInputProps {
   return {
     onSubmitEditing: () => submitForm(),
     // On a PC the field keeps the focus, for correcting a refused value.
-    blurOnSubmit: Platform.OS === 'web' ? false : undefined,
+    blurOnSubmit: hasHardwareKeyboard ? false : undefined,
   };
 }
 
@@ -39,6 +40,7 @@ function getSubmitProps(submitForm: () => void): TextInputProps {
 export function AppTextInput(props: AppTextInputProps): ReactElement {
   const { ref, autoFocus, style, ...inputProps } = props;
   const { colors, isDark } = useTheme();
+  const { deskInput } = useServices();
   const submitForm = useContext(SubmitContext);
   const styles = useStyles();
   const isInDialog = useContext(IsInDialogContext);
@@ -61,7 +63,9 @@ export function AppTextInput(props: AppTextInputProps): ReactElement {
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.primaryText}
-      {...(submitForm && !inputProps.multiline && getSubmitProps(submitForm))}
+      {...(submitForm &&
+        !inputProps.multiline &&
+        getSubmitProps(submitForm, deskInput !== undefined))}
       {...inputProps}
       style={[styles.input, style]}
     />

@@ -1,6 +1,5 @@
-import { getSchedule } from '@Scheduling/index';
+import { findRecord, getSchedule } from '@Scheduling/index';
 import type { ProjectData } from '@Types/projectData';
-import { indexById } from '@Utils/collections';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,13 +7,12 @@ import { useTranslation } from 'react-i18next';
 export function useTaskLabel(data: ProjectData): (taskId: string) => string {
   const { t } = useTranslation();
   return useMemo(() => {
-    const tasksById = indexById(data.tasks);
     const { rowsByTaskId } = getSchedule(data);
     const untitledName = t('common.untitledTask');
     return (taskId) => {
       const row = rowsByTaskId.get(taskId);
       if (!row) return t('taskEditor.predecessors.deletedTask');
-      return `${row.wbs} ${tasksById.get(taskId)?.name || untitledName}`;
+      return `${row.wbs} ${findRecord(data.tasks, taskId)?.name || untitledName}`;
     };
   }, [data, t]);
 }

@@ -1,4 +1,4 @@
-import { useServices } from '@Contexts/RuntimeContext';
+import { useHasFinePointer } from '@Hooks/useHasFinePointer';
 import { useWindowLayout } from '@Hooks/useWindowLayout';
 import type { ScheduleRow } from '@Scheduling/index';
 import type { GanttView } from '@Stores/ganttView';
@@ -55,7 +55,7 @@ export interface Gantt {
 /** Composes the state and the commands that the toolbar and the chart share. */
 export function useGantt({ data, view, updateView, onOpenTask }: GanttOptions): Gantt {
   const hasTable = useWindowLayout().isWide;
-  const hasMouse = useServices().deskInput?.hasFinePointer() ?? false;
+  const hasMouse = useHasFinePointer();
   const leftInset = useSafeAreaInsets().left;
   const { isLocked, tableWidth } = view;
   const isPaneNarrow = view.isPaneNarrow && !hasTable;
